@@ -1,0 +1,91 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const MOBILE_SOURCE = './apps/mobile/src';
+
+/** Each layer may import its own directories and those of later layers. */
+const MOBILE_LAYERS = [['app'], ['features'], ['sync'], ['database', 'services', 'ui', 'i18n']];
+
+const importZones = [
+  ...MOBILE_LAYERS.slice(1).map((layer, index) => ({
+    target: layer.map((directory) => `${MOBILE_SOURCE}/${directory}`),
+    from: MOBILE_LAYERS.slice(0, index + 1)
+      .flat()
+      .map((directory) => `${MOBILE_SOURCE}/${directory}`),
+  })),
+  { target: './packages', from: './apps' },
+  { target: './packages/domain', from: ['./packages/foods', './packages/vision'] },
+  { target: './packages/foods', from: './packages/vision' },
+  { target: './apps/server', from: './apps/mobile' },
+  { target: './apps/mobile', from: ['./apps/server', './packages/vision'] },
+  { target: MOBILE_SOURCE, from: ['./apps/mobile/dev', './apps/mobile/test', './test'] },
+  { target: './apps/server/src', from: ['./apps/server/dev', './apps/server/test', './test'] },
+];
+
+const TEST_FILES = ['**/*.test.{ts,tsx}'];
+const PLATFORM_MODULES = ['expo', 'expo-*', 'expo/*', '@expo/*', 'react', 'react-*'];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.cache/', '.data/', 'test-results/', '**/migrations/']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: { project: import.meta.dirname } } },
+    rules: {
+      'no-empty': 'error',
+      // tsc reports these, and the rules parse every imported package to do the same.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules), {
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    }),
+  },
+  {
+    files: ['{apps,packages}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: importZones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['{apps,packages,benchmarks,scripts}/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/test/**'],
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['apps/mobile/src/{sync,database}/**/*.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ group: PLATFORM_MODULES, message: 'Sync and the repositories must run under Node.' }],
+        },
+      ],
+    },
+  },
+  {
+    files: ['packages/domain/src/**/*.ts'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: [...PLATFORM_MODULES, 'node:*'], message: 'The domain package has no I/O.' }] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: 'Take the current time as a parameter.',
+        },
+      ],
+    },
+  },
+);
