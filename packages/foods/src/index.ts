@@ -1,1 +1,3 @@
 export * from './food-row.ts';
+export * from './normalize-search-text.ts';
+export * from './search/food-index.ts';

@@ -1,0 +1,32 @@
+const NON_ASCII = /[^\0-\x7f]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['`’‘ʼʻ]/g;
+const SEPARATORS = /[^\p{L}\p{M}\p{N}%]+/gu;
+const ASCII_SEPARATORS = /[^a-z0-9%]+/g;
+
+/** Letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+};
+
+/** Returns lower-case words without accents or punctuation, separated by single spaces. `%` is kept. */
+export function normalizeSearchText(text: string): string {
+  const plainText = text.replace(APOSTROPHES, '').replace(/&/g, ' and ');
+  // Hermes calls the platform for `normalize`, which is too slow to run on every row of the table.
+  if (!NON_ASCII.test(plainText)) return plainText.toLowerCase().replace(ASCII_SEPARATORS, ' ').trim();
+  return plainText
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARKS, '')
+    .replace(/[ßæœøđłı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .normalize('NFC')
+    .replace(/\ufe0f/g, '')
+    .replace(SEPARATORS, ' ')
+    .trim();
+}
