@@ -1,33 +1,109 @@
 import type { FoodRow } from '../food-row.ts';
-import { rankRows } from './rank-rows.ts';
-import { splitSearchWords } from './search-words.ts';
+import { listQueryVariants } from './query-variants.ts';
+import { rankRows, type RankedRow, type RankOptions } from './rank-rows.ts';
+import { getWordStem, splitSearchWords } from './search-words.ts';
 import { buildTermIndex, getNameKey, type TermIndex } from './term-index.ts';
+import { USDA_COST } from './word-costs.ts';
 
 export interface FoodIndex<Row extends FoodRow = FoodRow> {
   /** Returns the best rows first. `query` may be incomplete, in any word order, and have a typo. */
   search(query: string, limit: number): Row[];
   /** Returns the row with this name or alias, ignoring case, accents, hyphens, spaces and plurals. */
   findByName(name: string): Row | undefined;
+  /** Returns the row that a complete description means. Unlike `search`, it makes no loose guess. */
+  findBestMatch(description: string): Row | undefined;
   /** Returns an index in which `rows` come before equally good matches. Only `rows` are indexed anew. */
   withRows<ExtraRow extends FoodRow>(rows: readonly ExtraRow[]): FoodIndex<Row | ExtraRow>;
 }
 
-function combineTermIndices<Row extends FoodRow>(termIndices: TermIndex<Row>[]): FoodIndex<Row> {
-  return {
-    search: (query, limit) =>
-      termIndices
-        .flatMap((index) =>
-          rankRows(splitSearchWords(query), index, { allowsPartialWords: true, allowsTypos: true }),
-        )
-        .sort((left, right) => left.cost - right.cost)
-        .slice(0, limit)
-        .map(({ row }) => row),
-    findByName: (name) => termIndices.flatMap((index) => index.rowsByNameKey.get(getNameKey(name)) ?? [])[0],
-    withRows: <ExtraRow extends FoodRow>(rows: readonly ExtraRow[]) =>
-      combineTermIndices<Row | ExtraRow>([buildTermIndex(rows), ...termIndices]),
-  };
+interface Tier<Row> extends TermIndex<Row> {
+  /** Added to the cost of each row. */
+  baseCost: number;
+}
+
+const EXTRA_ROW_COST = -3;
+const EXACT_NAME_COST = -5;
+const VARIANT_COST = 1;
+/** No name is longer, so the rest of a pasted text cannot match. */
+const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_WORD_COUNT = 12;
+
+function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
+  const hasStem = (stem: string): boolean => tiers.some(({ stems }) => stems.has(stem));
+  const hasUnknownWord = (words: string[]): boolean => !words.map(getWordStem).every(hasStem);
+
+  function findBestRows(words: string[], limit: number, options: RankOptions): RankedRow<Row>[] {
+    const variants = listQueryVariants(words, hasStem);
+    const nameKey = words.map(getWordStem).join('');
+    let bestRows: RankedRow<Row>[] = [];
+    for (const tier of tiers) {
+      if ((bestRows[limit - 1]?.cost ?? Infinity) <= tier.baseCost + EXACT_NAME_COST) break;
+      const exactRow = tier.rowsByNameKey.get(nameKey);
+      const candidates = [...bestRows];
+      if (exactRow) candidates.push({ row: exactRow, cost: tier.baseCost + EXACT_NAME_COST });
+      for (const variant of variants) {
+        const addedCost = tier.baseCost + (variant === words ? 0 : VARIANT_COST);
+        for (const { row, cost } of rankRows(variant, tier, options))
+          candidates.push({ row, cost: cost + addedCost });
+      }
+      bestRows = selectDistinctRows(candidates, limit);
+    }
+    return bestRows;
+  }
+
+  function search(query: string, limit: number): Row[] {
+    const words = splitSearchWords(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORD_COUNT);
+    const options = { isIncomplete: true, allowsTypos: false, allowsMissingWords: false };
+    let bestRows = findBestRows(words, limit, options);
+    const bestRow = bestRows[0]?.row;
+    if (!bestRow || (bestRow.source === 'usda' && hasUnknownWord(words))) {
+      bestRows = findBestRows(words, limit, { ...options, allowsTypos: true });
+    }
+    if (bestRows.length === 0 && words.length > 1) {
+      bestRows = findBestRows(words, limit, { ...options, allowsMissingWords: true });
+    }
+    return bestRows.map(({ row }) => row);
+  }
+
+  function findBestMatch(description: string): Row | undefined {
+    const words = splitSearchWords(description);
+    if (words.length > MAX_QUERY_WORD_COUNT || description.length > MAX_QUERY_LENGTH) return undefined;
+    const options = { isIncomplete: false, allowsTypos: hasUnknownWord(words), allowsMissingWords: false };
+    return findBestRows(words, 1, options)[0]?.row;
+  }
+
+  function findByName(name: string): Row | undefined {
+    const nameKey = getNameKey(name);
+    return tiers.find(({ rowsByNameKey }) => rowsByNameKey.has(nameKey))?.rowsByNameKey.get(nameKey);
+  }
+
+  function withRows<ExtraRow extends FoodRow>(rows: readonly ExtraRow[]): FoodIndex<Row | ExtraRow> {
+    return combineTiers<Row | ExtraRow>([{ ...buildTermIndex(rows), baseCost: EXTRA_ROW_COST }, ...tiers]);
+  }
+
+  return { search, findByName, findBestMatch, withRows };
+}
+
+/** Returns the `limit` cheapest rows, one for each name. */
+function selectDistinctRows<Row extends FoodRow>(
+  candidates: RankedRow<Row>[],
+  limit: number,
+): RankedRow<Row>[] {
+  const rowsByName = new Map<string, RankedRow<Row>>();
+  candidates.sort(
+    (left, right) => left.cost - right.cost || left.row.food_name.length - right.row.food_name.length,
+  );
+  for (const candidate of candidates) {
+    if (rowsByName.size >= limit) break;
+    const name = candidate.row.food_name.toLowerCase();
+    if (!rowsByName.has(name)) rowsByName.set(name, candidate);
+  }
+  return [...rowsByName.values()];
 }
 
 export function createFoodIndex<Row extends FoodRow>(rows: readonly Row[]): FoodIndex<Row> {
-  return combineTermIndices([buildTermIndex(rows)]);
+  return combineTiers([
+    { ...buildTermIndex(rows.filter(({ source }) => source === 'catalog')), baseCost: 0 },
+    { ...buildTermIndex(rows.filter(({ source }) => source !== 'catalog')), baseCost: USDA_COST },
+  ]);
 }

@@ -1,6 +1,12 @@
 import type { FoodRow } from '../food-row.ts';
 import { matchTerms, type MatchOptions } from './match-terms.ts';
-import type { Term, TermIndex } from './term-index.ts';
+import type { IndexedName, IndexedRow, TermIndex } from './term-index.ts';
+import { getMissingWordCost, REQUIRED_WORD_COST } from './word-costs.ts';
+
+export interface RankOptions extends MatchOptions {
+  /** Accepts a row that has only half of the required words. */
+  allowsMissingWords: boolean;
+}
 
 export interface RankedRow<Row> {
   row: Row;
@@ -8,30 +14,118 @@ export interface RankedRow<Row> {
   cost: number;
 }
 
-const USDA_COST = 15;
+interface QueryWord {
+  /** The match cost by term id, or NO_MATCH. */
+  termCosts: Uint8Array;
+  missingCost: number;
+}
 
-function calculateNameCost(terms: Term[], costsByWord: Map<Term, number>[]): number {
-  let cost = 0;
-  for (const costs of costsByWord) cost += Math.min(...terms.map((term) => costs.get(term) ?? Infinity));
-  for (const term of terms) if (!costsByWord.some((costs) => costs.has(term))) cost += term.unmatchedCost;
+const NO_MATCH = 255;
+const MAX_COMMONNESS = 5;
+const ALIAS_COST = 0.6;
+const OTHER_ALIAS_COST = 6;
+const WORD_ORDER_COST = 0.7;
+const UNMATCHED_HEAD_COST = 2;
+const UNMATCHED_START_COST = 0.5;
+
+/** Returns the cost of a word that one name lacks: another name of the row may still have it. */
+function getAbsentWordCost({ termCosts, missingCost }: QueryWord, names: IndexedName[]): number {
+  let cost = missingCost;
+  for (const { terms } of names) {
+    for (const { id } of terms) cost = Math.min(cost, (termCosts[id] ?? NO_MATCH) + OTHER_ALIAS_COST);
+  }
   return cost;
 }
 
+function calculateNameCost(
+  name: IndexedName,
+  names: IndexedName[],
+  words: QueryWord[],
+  options: RankOptions,
+): number {
+  const { terms, headIndex, groupTermCount } = name;
+  let cost = 0;
+  let matchedTermMask = 0;
+  let previousIndex = -1;
+  for (const word of words) {
+    let bestCost = NO_MATCH;
+    let bestIndex = -1;
+    terms.forEach(({ id }, index) => {
+      const termCost = word.termCosts[id] ?? NO_MATCH;
+      if (termCost >= bestCost || matchedTermMask & (1 << index)) return;
+      bestCost = termCost;
+      bestIndex = index;
+    });
+    if (bestCost > word.missingCost) {
+      // Complete text must match within one name, or `egg toast` would match through two unrelated aliases.
+      if (!options.isIncomplete && word.missingCost === REQUIRED_WORD_COST) return Infinity;
+      cost += getAbsentWordCost(word, names);
+      continue;
+    }
+    cost += bestCost + (bestIndex < previousIndex ? WORD_ORDER_COST : 0);
+    matchedTermMask |= 1 << bestIndex;
+    previousIndex = bestIndex;
+  }
+  if (matchedTermMask === 0) return Infinity;
+  if (!(matchedTermMask & (1 << headIndex))) cost += options.isIncomplete ? UNMATCHED_HEAD_COST : Infinity;
+  if (!(matchedTermMask & (1 << groupTermCount))) cost += UNMATCHED_START_COST;
+  terms.forEach(({ unmatchedCost }, index) => {
+    if (index >= groupTermCount && !(matchedTermMask & (1 << index))) cost += unmatchedCost;
+  });
+  return cost;
+}
+
+function calculateRowCost(
+  { row, names }: IndexedRow<FoodRow>,
+  words: QueryWord[],
+  options: RankOptions,
+): number {
+  let cost = Infinity;
+  names.forEach((name, index) => {
+    cost = Math.min(cost, calculateNameCost(name, names, words, options) + (index > 0 ? ALIAS_COST : 0));
+  });
+  return cost + (row.commonness > 0 ? MAX_COMMONNESS - row.commonness : 0);
+}
+
+/** Returns the rows that match `words`, unsorted. */
 export function rankRows<Row extends FoodRow>(
   words: string[],
   index: TermIndex<Row>,
-  options: MatchOptions,
+  options: RankOptions,
 ): RankedRow<Row>[] {
-  const matchesByWord = words.map((word) => matchTerms(word, index.terms, options));
-  const costsByWord = matchesByWord.map((matches) => new Map(matches.map(({ term, cost }) => [term, cost])));
-  const rowIndices = new Set(matchesByWord[0]?.flatMap(({ term }) => term.rowIndices));
-  return [...rowIndices]
-    .flatMap((rowIndex) => index.rows[rowIndex] ?? [])
-    .map(({ row, names }) => ({
-      row,
-      cost:
-        Math.min(...names.map((terms) => calculateNameCost(terms, costsByWord))) +
-        (row.source === 'usda' ? USDA_COST : -row.commonness * 0.2),
-    }))
-    .filter(({ cost }) => cost < Infinity);
+  const hasRequiredWord = words.some((word) => getMissingWordCost(word) === REQUIRED_WORD_COST);
+  const matchCounts = new Uint8Array(index.rows.length);
+  let requiredWordCount = 0;
+
+  const queryWords = words.map((word): QueryWord => {
+    const missingCost = hasRequiredWord ? getMissingWordCost(word) : REQUIRED_WORD_COST;
+    const termCosts = new Uint8Array(index.terms.length).fill(NO_MATCH);
+    const matches = matchTerms(word, index.terms, options);
+    for (const { term, cost } of matches) termCosts[term.id] = cost;
+    if (missingCost === REQUIRED_WORD_COST) {
+      requiredWordCount += 1;
+      const previousCounts = matchCounts.slice();
+      for (const { term } of matches) {
+        for (const rowIndex of term.rowIndices) matchCounts[rowIndex] = (previousCounts[rowIndex] ?? 0) + 1;
+      }
+    }
+    return { termCosts, missingCost };
+  });
+
+  const minMatchCount = options.allowsMissingWords ? Math.ceil(requiredWordCount / 2) : requiredWordCount;
+  const rankedRows: RankedRow<Row>[] = [];
+  for (let count = Math.max(minMatchCount, 1); count <= requiredWordCount; count += 1) {
+    // `indexOf` scans natively, which matters on Hermes because it has no JIT compiler.
+    for (
+      let rowIndex = matchCounts.indexOf(count);
+      rowIndex >= 0;
+      rowIndex = matchCounts.indexOf(count, rowIndex + 1)
+    ) {
+      const indexedRow = index.rows[rowIndex];
+      if (!indexedRow) continue;
+      const cost = calculateRowCost(indexedRow, queryWords, options);
+      if (cost < Infinity) rankedRows.push({ row: indexedRow.row, cost });
+    }
+  }
+  return rankedRows;
 }

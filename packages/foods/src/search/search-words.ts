@@ -34,6 +34,7 @@ export function convertToKeystrokes(word: string): string {
 
 /** Returns a key that the singular and the plural share. It need not be a word: `cookies` gives `cooki`. */
 export function getWordStem(word: string): string {
+  if (word === 'n') return 'and';
   if (word.length < 3 || !/[sey]$/.test(word)) return word;
   return word
     .replace(/(lea|loa|hal)ves$/, '$1f')

@@ -12,10 +12,18 @@ export interface Term {
   rowIndices: number[];
 }
 
+export interface IndexedName {
+  terms: Term[];
+  /** The index of the noun that the other words qualify: `pie` in `Apple pie with cream` and `Pie, apple`. */
+  headIndex: number;
+  /** How many leading terms only name a USDA food group, as `Fish` does in `Fish, salmon, raw`. */
+  groupTermCount: number;
+}
+
 export interface IndexedRow<Row> {
   row: Row;
-  /** The terms of `food_name`, then of each alias. */
-  names: Term[][];
+  /** `food_name`, then each alias. */
+  names: IndexedName[];
 }
 
 /** An inverted index of one list of rows. */
@@ -26,15 +34,34 @@ export interface TermIndex<Row> {
   rowsByNameKey: Map<string, Row>;
 }
 
+const GROUP_PREFIX =
+  /^(alcoholic beverages?|beverages|candies|cereals|cheese|crustaceans|fast foods?|fish|game meat|melons|mollusks|nuts|restaurant|seeds|snacks|spices|squash),/i;
+const QUALIFIER_START = /[,(]| (with|in|on) /;
+
 /** Spaces are left out, so that `hot dogs` equals `hotdog` and `김치 찌개` equals `김치찌개`. */
 export function getNameKey(name: string): string {
   return splitSearchWords(name).map(getWordStem).join('');
 }
 
+/** A key that several rows share goes to a name before an alias, then to the most common food. */
+function mapRowsByNameKey<Row extends FoodRow>(indexedRows: IndexedRow<Row>[]): Map<string, Row> {
+  const rowsByNameKey = new Map<string, Row>();
+  function addNames(row: Row, names: IndexedName[]): void {
+    for (const { terms } of names) {
+      const key = terms.map(({ stem }) => stem).join('');
+      if (key !== '' && !rowsByNameKey.has(key)) rowsByNameKey.set(key, row);
+    }
+  }
+  const sortedRows = [...indexedRows].sort((left, right) => right.row.commonness - left.row.commonness);
+  for (const { row, names } of sortedRows) addNames(row, names.slice(0, 1));
+  for (const { row, names } of sortedRows) addNames(row, names.slice(1));
+  return rowsByNameKey;
+}
+
 export function buildTermIndex<Row extends FoodRow>(rows: readonly Row[]): TermIndex<Row> {
   const termsByWord = new Map<string, Term>();
 
-  function addWord(word: string, rowIndex: number): Term {
+  function indexWord(word: string, rowIndex: number): Term {
     let term = termsByWord.get(word);
     if (!term) {
       term = {
@@ -50,11 +77,19 @@ export function buildTermIndex<Row extends FoodRow>(rows: readonly Row[]): TermI
     return term;
   }
 
+  function indexName(name: string, rowIndex: number): IndexedName {
+    const group = GROUP_PREFIX.exec(name)?.[0] ?? '';
+    const groupTermCount = group === '' ? 0 : group.split(' ').length;
+    const terms = splitSearchWords(name).map((word) => indexWord(word, rowIndex));
+    const qualifierOffset = name.slice(group.length).search(QUALIFIER_START);
+    const headWords =
+      qualifierOffset > 0 ? splitSearchWords(name.slice(0, group.length + qualifierOffset)) : terms;
+    return { terms, headIndex: headWords.length - 1, groupTermCount };
+  }
+
   const indexedRows = rows.map((row, rowIndex) => ({
     row,
-    names: [row.food_name, ...row.aliases].map((name) =>
-      splitSearchWords(name).map((word) => addWord(word, rowIndex)),
-    ),
+    names: [row.food_name, ...row.aliases].map((name) => indexName(name, rowIndex)),
   }));
   const terms = [...termsByWord.values()];
   return {
@@ -63,22 +98,4 @@ export function buildTermIndex<Row extends FoodRow>(rows: readonly Row[]): TermI
     stems: new Set(terms.map(({ stem }) => stem)),
     rowsByNameKey: mapRowsByNameKey(indexedRows),
   };
-}
-
-/** A shared key goes to a catalog name, then to the most common food's alias, then to a USDA name. */
-function mapRowsByNameKey<Row extends FoodRow>(indexedRows: IndexedRow<Row>[]): Map<string, Row> {
-  const rowsByNameKey = new Map<string, Row>();
-  function addNames(row: Row, names: Term[][]): void {
-    for (const terms of names) {
-      const key = terms.map(({ stem }) => stem).join('');
-      if (key !== '' && !rowsByNameKey.has(key)) rowsByNameKey.set(key, row);
-    }
-  }
-  const catalogRows = indexedRows
-    .filter(({ row }) => row.source === 'catalog')
-    .sort((left, right) => right.row.commonness - left.row.commonness);
-  for (const { row, names } of catalogRows) addNames(row, names.slice(0, 1));
-  for (const { row, names } of catalogRows) addNames(row, names.slice(1));
-  for (const { row, names } of indexedRows) if (row.source !== 'catalog') addNames(row, names);
-  return rowsByNameKey;
 }

@@ -1,0 +1,89 @@
+import type { FoodRow } from '../food-row.ts';
+import type { FoodIndex } from '../search/food-index.ts';
+import { getMissingWordCost, REQUIRED_WORD_COST } from '../search/word-costs.ts';
+import { hasRowUnit } from './convert-amount.ts';
+import type { Mention } from './group-mentions.ts';
+import { isPlural } from './mark-names.ts';
+import type { AmountSegment } from './split-phrases.ts';
+import { joinTokens, type Token } from './tokenize.ts';
+import { findUnit } from './units.ts';
+
+export interface MatchedMention<Row> extends Mention {
+  row: Row | null;
+}
+
+const MAX_NAME_WORD_COUNT = 5;
+
+/** Tells whether a word only describes a food, as `grilled` and `homemade` do. */
+export function isDescriptor({ text }: Token): boolean {
+  return getMissingWordCost(text) < REQUIRED_WORD_COST;
+}
+
+/** Matches `3 garlic cloves` and `2 fingers kitkat`, whose first or last word is a unit of the food. */
+function matchWithUnit<Row extends FoodRow>(
+  mention: Mention,
+  index: FoodIndex<Row>,
+): MatchedMention<Row> | null {
+  for (const token of [mention.words.at(-1), mention.words[0]]) {
+    const words = mention.words.filter((word) => word !== token);
+    const row = token && index.findBestMatch(joinTokens(words));
+    if (!row) continue;
+    const unit = findUnit(token.text) ?? (hasRowUnit(row, token.text) ? token.text.replace(/s$/, '') : null);
+    if (unit === null) continue;
+    const value = { quantity: 1, unit, size: null };
+    const unitSegment: AmountSegment = {
+      type: 'amount',
+      value,
+      tokens: [token],
+      isFactor: false,
+      attachment: null,
+    };
+    return { words, amounts: [...mention.amounts, unitSegment], row };
+  }
+  return null;
+}
+
+/** Splits `eggs toast coffee` at the longest names. Words between names form unmatched mentions. */
+function splitAtNames<Row extends FoodRow>(words: Token[], index: FoodIndex<Row>): MatchedMention<Row>[] {
+  const mentions: MatchedMention<Row>[] = [];
+  for (let start = 0; start < words.length;) {
+    const span = words.slice(start, start + MAX_NAME_WORD_COUNT);
+    while (span.length > 1 && !index.findByName(joinTokens(span))) span.pop();
+    start += span.length;
+    const row = index.findByName(joinTokens(span)) ?? null;
+    const previous = mentions.at(-1);
+    // Unknown words before a name qualify it: `Tesco hummus`, `grandma's lasagna`.
+    const isQualifier = mentions.length === 1 || previous?.words.every(isDescriptor);
+    if (previous?.row === null && (row === null || isQualifier)) {
+      previous.words.push(...span);
+      previous.row = row;
+    } else {
+      mentions.push({ words: span, amounts: [], row });
+    }
+  }
+  return mentions;
+}
+
+/** Finds the food of a mention, or its several foods when no separator was typed between them. */
+export function matchMention<Row extends FoodRow>(
+  mention: Mention,
+  index: FoodIndex<Row>,
+): MatchedMention<Row>[] {
+  const row = index.findBestMatch(joinTokens(mention.words)) ?? null;
+  if (mention.words.length < 2 || (row && row.source !== 'usda')) return [{ ...mention, row }];
+  const mentionWithUnit = matchWithUnit(mention, index);
+  if (mentionWithUnit) return [mentionWithUnit];
+  if (row) return [{ ...mention, row }];
+
+  const mentions = splitAtNames(mention.words, index);
+  const [first, last] = [mentions[0], mentions.at(-1)];
+  if (!first || !last) return mentions;
+  // The count agrees with the plural: `2 eggs toast`, but `2 salmon bagels`.
+  const countsLast =
+    mentions.length === 2 && !isPlural(joinTokens(first.words)) && isPlural(joinTokens(last.words));
+  for (const amount of mention.amounts) {
+    const isLeading = (amount.tokens[0]?.start ?? 0) < (first.words[0]?.start ?? 0);
+    (isLeading && !(countsLast && amount.value.unit === null) ? first : last).amounts.push(amount);
+  }
+  return mentions;
+}

@@ -1,0 +1,124 @@
+import { ARTICLES, DASHES, MULTIPLIER_WORDS, NUMBER_WORDS } from './keywords.ts';
+import { getKeyword, type Token } from './tokenize.ts';
+import { findSize, findUnit, type PortionSize } from './units.ts';
+
+export interface TypedAmount {
+  quantity: number;
+  /** A singular unit name such as `g`, `ml`, `cup`, `slice` or `serving`. Null for a count: `2 eggs`, `half`. */
+  unit: string | null;
+  size: PortionSize | null;
+  /** A count typed beside a measure, which may be of each piece or of all: `2 cans of cola (330 ml)`. */
+  pieces?: TypedAmount;
+}
+
+/** A value, and the index of the first token after it. */
+interface Reading<Value> {
+  value: Value;
+  end: number;
+}
+
+export interface AmountReading extends Reading<TypedAmount> {
+  /** Typed as `x2`, `2x` or `150g each`, so it multiplies another amount of the same food. */
+  isFactor: boolean;
+}
+
+const TIMES_SIGNS = new Set(['x', '×', '*']);
+const RANGE_WORDS = new Set([...DASHES, 'to', 'or']);
+const PARTITIVE_WORDS = new Set(['of', 'the', '-', ...ARTICLES]);
+
+function skipKeywords(tokens: Token[], start: number, keywords: Iterable<string>): number {
+  const keywordSet = new Set(keywords);
+  let end = start;
+  while (keywordSet.has(getKeyword(tokens[end]))) end += 1;
+  return end;
+}
+
+/** Reads `2`, `two`, `a`, `half`, `a couple`, `three quarters` or `half a dozen`. */
+function readProduct(tokens: Token[], start: number): Reading<number> | null {
+  const keyword = getKeyword(tokens[start]);
+  let value = ARTICLES.has(keyword)
+    ? 1
+    : (tokens[start]?.value ?? NUMBER_WORDS.get(keyword) ?? MULTIPLIER_WORDS.get(keyword));
+  if (value === undefined) return null;
+  let end = start + 1;
+  for (;;) {
+    const index = skipKeywords(tokens, end, value < 1 ? PARTITIVE_WORDS : ['-']);
+    const multiplier = MULTIPLIER_WORDS.get(getKeyword(tokens[index]));
+    if (multiplier === undefined) return { value, end };
+    value *= multiplier;
+    end = index + 1;
+  }
+}
+
+/** Also reads sums (`1 1/2`, `one and a half`, `twenty five`) and ranges (`2-3`, as their middle). */
+function readQuantity(tokens: Token[], start: number): Reading<number> | null {
+  const first = readProduct(tokens, start);
+  if (!first) return null;
+  const isArticle = first.end === start + 1 && ARTICLES.has(getKeyword(tokens[start]));
+  if (isArticle) return readQuantity(tokens, first.end) ?? first;
+
+  const addendStart = skipKeywords(tokens, first.end, ['and', '-']);
+  const isSpelled = tokens[start]?.type === 'word' && NUMBER_WORDS.has(getKeyword(tokens[addendStart]));
+  const addend = readQuantity(tokens, addendStart);
+  const addendLimit = isSpelled && first.value >= 20 ? first.value : 1;
+  if (addend && Number.isInteger(first.value) && addend.value < addendLimit) {
+    return { value: first.value + addend.value, end: addend.end };
+  }
+  const upperBound = RANGE_WORDS.has(getKeyword(tokens[first.end]))
+    ? readProduct(tokens, first.end + 1)
+    : null;
+  const isRange = upperBound && upperBound.value > first.value && upperBound.value <= first.value * 4;
+  return isRange ? { value: (first.value + upperBound.value) / 2, end: upperBound.end } : first;
+}
+
+function readSize(tokens: Token[], start: number): Reading<PortionSize> | null {
+  const index = skipKeywords(tokens, start, ['extra', 'very']);
+  const value = findSize(getKeyword(tokens[index]));
+  return value ? { value, end: index + 1 } : null;
+}
+
+function readUnit(tokens: Token[], start: number): Reading<string> | null {
+  const index = skipKeywords(tokens, start, ['fl', 'fluid', 'level', 'full']);
+  const unit = findUnit(getKeyword(tokens[index]));
+  if (!unit) return null;
+  if (unit === 'whole') return readUnit(tokens, index + 1) ?? { value: unit, end: index + 1 };
+  return { value: unit === 'oz' && index > start ? 'fl oz' : unit, end: index + 1 };
+}
+
+/** Reads the fraction that follows a unit in `a cup and a half` and `한 개 반`. */
+function readTrailingHalf(tokens: Token[], start: number): Reading<number> | null {
+  const keywords = tokens.slice(start, start + 3).map(getKeyword);
+  if (keywords[0] === '반') return { value: 0.5, end: start + 1 };
+  return keywords.join(' ') === 'and a half' && !readUnit(tokens, start + 3)
+    ? { value: 0.5, end: start + 3 }
+    : null;
+}
+
+/** Reads a quantity, a size and a unit at `start`. Each is optional; returns null when all are absent. */
+export function readAmount(tokens: Token[], start: number): AmountReading | null {
+  const hasLeadingSign = TIMES_SIGNS.has(getKeyword(tokens[start])) && tokens[start + 1]?.type === 'number';
+  const quantity = readQuantity(tokens, hasLeadingSign ? start + 1 : start);
+  let end = quantity?.end ?? start;
+  const hasTrailingSign = quantity !== null && !hasLeadingSign && TIMES_SIGNS.has(getKeyword(tokens[end]));
+  if (hasTrailingSign) end += 1;
+
+  const sizeStart = quantity
+    ? skipKeywords(tokens, end, quantity.value < 1 ? PARTITIVE_WORDS : ['of', '-'])
+    : end;
+  const size = readSize(tokens, sizeStart);
+  const unit = readUnit(tokens, size?.end ?? sizeStart);
+  if (!quantity && !size && !unit) return null;
+
+  const half = unit && readTrailingHalf(tokens, unit.end);
+  end = half?.end ?? unit?.end ?? size?.end ?? (quantity && quantity.value < 1 ? sizeStart : end);
+  const hasSign = hasLeadingSign || hasTrailingSign;
+  return {
+    value: {
+      quantity: (quantity?.value ?? 1) + (half?.value ?? 0),
+      unit: unit?.value ?? null,
+      size: size?.value ?? null,
+    },
+    end,
+    isFactor: hasSign || getKeyword(tokens[end]) === 'each',
+  };
+}

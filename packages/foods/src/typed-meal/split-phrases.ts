@@ -1,0 +1,106 @@
+import type { FoodIndex } from '../search/food-index.ts';
+import {
+  ARTICLES,
+  CONJUNCTIONS,
+  DASHES,
+  DISJUNCTIONS,
+  FILLER_WORDS,
+  NEGATIONS,
+  POSTFIX_NEGATIONS,
+  PUNCTUATION,
+} from './keywords.ts';
+import { markNames } from './mark-names.ts';
+import { readAmount, type AmountReading } from './read-amount.ts';
+import { splitKoreanWords } from './split-korean-words.ts';
+import { getKeyword, tokenize, type Token } from './tokenize.ts';
+import { findUnit } from './units.ts';
+
+export interface AmountSegment extends Omit<AmountReading, 'end'> {
+  type: 'amount';
+  tokens: Token[];
+  /** The food that the wording ties it to: `(150g)` and `x2` to the previous, `a` and `2 cups of` to the next. */
+  attachment: 'previous' | 'next' | null;
+}
+
+export type Segment = AmountSegment | { type: 'words'; tokens: Token[] };
+
+/** The text between two separators, without filler. */
+export interface Phrase {
+  segments: Segment[];
+  isNegated: boolean;
+  /** The keyword before it; '' for the first. */
+  separator: string;
+}
+
+const ABBREVIATION = /^(fl|oz|lbs?|tbsps?|tbs|tsps?|pcs?|gr|approx|med|lg|dr|st)$/;
+
+function readTokens(text: string, index: FoodIndex, decimalSeparator: string): Token[] {
+  const tokens = tokenize(text, decimalSeparator).filter((token, tokenIndex, allTokens) => {
+    const previousText = allTokens[tokenIndex - 1]?.text ?? '\n';
+    const isBullet = token.text === '*' && previousText === '\n';
+    return !isBullet && !(token.text === '.' && ABBREVIATION.test(previousText));
+  });
+  return markNames(splitKoreanWords(tokens, index), index);
+}
+
+function getAttachment(tokens: Token[], start: number, end: number): AmountSegment['attachment'] {
+  const firstKeyword = getKeyword(tokens[start]);
+  const isBracketed = /[([]/.test(getKeyword(tokens[start - 1])) && /[)\]]/.test(getKeyword(tokens[end]));
+  if (isBracketed || /^[x×*]$/.test(firstKeyword) || /[가-힣]/.test(getKeyword(tokens[end - 1])))
+    return 'previous';
+  const isArticle = ARTICLES.has(firstKeyword) || ARTICLES.has(getKeyword(tokens[end - 1]));
+  return isArticle || getKeyword(tokens[end]) === 'of' ? 'next' : null;
+}
+
+/** A unit word without a number is part of the name in `spring roll` and `whole wheat bread`. */
+function isPartOfName(tokens: Token[], start: number, reading: AmountReading, phrase: Phrase): boolean {
+  if (reading.end > start + 1 || !findUnit(getKeyword(tokens[start]))) return false;
+  if (getKeyword(tokens[reading.end]) === 'of') return false;
+  return phrase.segments.length > 0 || reading.value.unit === 'whole';
+}
+
+function isSeparator(tokens: Token[], index: number): boolean {
+  const [previousToken, token, nextToken] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  const keyword = getKeyword(token);
+  if ([CONJUNCTIONS, DISJUNCTIONS, PUNCTUATION, NEGATIONS].some((words) => words.has(keyword))) return true;
+  const isSpacedDash = DASHES.has(keyword) && previousToken?.end !== token?.start;
+  return (isSpacedDash || keyword === ':') && nextToken?.type !== 'number';
+}
+
+export function splitPhrases(text: string, index: FoodIndex, decimalSeparator: string): Phrase[] {
+  const tokens = readTokens(text, index, decimalSeparator);
+  let phrase: Phrase = { segments: [], isNegated: false, separator: '' };
+  const phrases = [phrase];
+  let nextIndex = 0;
+
+  tokens.forEach((token, start) => {
+    if (start < nextIndex) return;
+    const keyword = getKeyword(token);
+    const reading = readAmount(tokens, start);
+    if (reading && !isPartOfName(tokens, start, reading, phrase)) {
+      const { end, ...amount } = reading;
+      const attachment = getAttachment(tokens, start, end);
+      phrase.segments.push({ ...amount, type: 'amount', tokens: tokens.slice(start, end), attachment });
+      nextIndex = end;
+    } else if (
+      isSeparator(tokens, start) ||
+      POSTFIX_NEGATIONS.has(keyword) ||
+      (keyword === ')' && phrase.isNegated)
+    ) {
+      if (POSTFIX_NEGATIONS.has(keyword)) phrase.isNegated = true;
+      const continuesPhrase =
+        DISJUNCTIONS.has(keyword) || (CONJUNCTIONS.has(keyword) && phrase.segments.length === 0);
+      phrase = {
+        segments: [],
+        isNegated: NEGATIONS.has(keyword) || (phrase.isNegated && continuesPhrase),
+        separator: keyword,
+      };
+      phrases.push(phrase);
+    } else if (token.type !== 'symbol' && !FILLER_WORDS.has(keyword)) {
+      const lastSegment = phrase.segments.at(-1);
+      if (lastSegment?.type === 'words') lastSegment.tokens.push(token);
+      else phrase.segments.push({ type: 'words', tokens: [token] });
+    }
+  });
+  return phrases.filter(({ segments }) => segments.length > 0);
+}

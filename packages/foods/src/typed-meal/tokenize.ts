@@ -1,0 +1,69 @@
+import { parseDecimal } from '@meal-logging/domain';
+import { normalizeSearchText } from '../normalize-search-text.ts';
+
+export interface Token {
+  /** A `name` is a whole food name, whose words are never read as amounts, separators or filler. */
+  type: 'number' | 'word' | 'symbol' | 'name';
+  /** Normalised for words and names. */
+  text: string;
+  /** The value of a number. */
+  value?: number;
+  /** Offsets in the typed text. */
+  start: number;
+  end: number;
+}
+
+/** List numbers, clock times and lengths: digits that are not amounts. */
+const IGNORED_PATTERNS = [
+  /^[ \t]*\d{1,2}[.)](?=[ \t]|[a-z])/gim,
+  /\b\d{1,2}([:.]\d\d)? ?[ap]m\b|\b\d{1,2}:\d\d\b/gi,
+  /\b\d+[ -]?(inch(es)?\b|cm\b|["”](?= ?[a-z]))/gi,
+];
+
+const TOKEN_PATTERN =
+  /(\d+(?:[.,]\d+)? ?%|\d\d\/\d+)|(\d+ ?[/⁄] ?\d+|[¼-¾⅐-⅞])|(\d \d00(?= ?(?:g|ml)\b)|\d+(?:[.,]\d+)*|\B\.\d+)|(w\/(?:o(?:ut)?\b)?)|(\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)?)|[,;:.!?\n\r+&/|()[\]*×•·、。~–—-]/giu;
+
+function parseFraction(text: string): number {
+  const [numerator, denominator] = text.normalize('NFKC').split(/[/⁄]/);
+  return Number(numerator) / Number(denominator);
+}
+
+/** Every replacement keeps the length, so that offsets also hold for the typed text. */
+function maskText(text: string): string {
+  return IGNORED_PATTERNS.reduce(
+    (maskedText, pattern) => maskedText.replace(pattern, (match) => ' '.repeat(match.length)),
+    text.replace(/[\uff01-\uff5e]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC')),
+  );
+}
+
+export function tokenize(text: string, decimalSeparator: string): Token[] {
+  return [...maskText(text).matchAll(TOKEN_PATTERN)].map((match): Token => {
+    const [matchedText, percentage, fraction, decimal, withAbbreviation, word] = match;
+    const span = { start: match.index, end: match.index + matchedText.length };
+    if (percentage) return { ...span, type: 'word', text: normalizeSearchText(percentage.replace(' ', '')) };
+    if (withAbbreviation)
+      return { ...span, type: 'word', text: withAbbreviation.length > 2 ? 'without' : 'with' };
+    if (word || matchedText === '&') return { ...span, type: 'word', text: normalizeSearchText(matchedText) };
+    if (!fraction && !decimal) return { ...span, type: 'symbol', text: matchedText };
+    const value = fraction ? parseFraction(fraction) : parseDecimal(matchedText, decimalSeparator);
+    return { ...span, type: 'number', text: matchedText, value: value ?? NaN };
+  });
+}
+
+export function joinTokens(tokens: readonly Token[]): string {
+  return tokens.map(({ text }) => text).join(' ');
+}
+
+/** Returns the token's text for comparison with keywords, or '' for a name or a missing token. */
+export function getKeyword(token: Token | undefined): string {
+  return token && token.type !== 'name' ? token.text : '';
+}
+
+/** Returns the typed text from the first of `tokens` to the last, with a bracket that it opens closed. */
+export function sliceTypedText(text: string, tokens: readonly Token[]): string {
+  if (tokens.length === 0) return '';
+  const end = Math.max(...tokens.map((token) => token.end));
+  const slice = text.slice(Math.min(...tokens.map(({ start }) => start)), end);
+  const closingBracket = /[([][^)\]]*$/.test(slice) ? /^[^([]*?[)\]]/.exec(text.slice(end)) : null;
+  return slice + (closingBracket?.[0] ?? '');
+}
