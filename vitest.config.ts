@@ -1,10 +1,30 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+const DATABASE_TESTS = '{apps/server,test}/**/*.test.ts';
 
 // `*.test.ts` runs under Node with Vitest; `*.test.tsx` runs under jest-expo; `*.spec.ts` runs in Chromium.
 export default defineConfig({
   test: {
-    include: ['{apps,packages,test,benchmarks}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000, interval: 20 } },
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{apps,packages,benchmarks}/**/*.test.ts'],
+          exclude: [...defaultExclude, DATABASE_TESTS],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'database',
+          include: [DATABASE_TESTS],
+          globalSetup: 'apps/server/test/global-setup.ts',
+        },
+      },
+    ],
   },
 });

@@ -1,0 +1,21 @@
+import type { FastifyInstance } from 'fastify';
+import type { AppDependencies } from './dependencies.ts';
+import { createHttpServer } from './http/http-server.ts';
+import { registerWebApp } from './http/web-app.ts';
+import { registerAuthModule } from './modules/auth/auth-module.ts';
+import { registerHealthModule } from './modules/health/health-module.ts';
+import { registerQuotaModule } from './modules/quota/quota-module.ts';
+
+/** Neither listens nor runs background jobs: `startServer` does both. */
+export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
+  const app = await createHttpServer(dependencies.config, dependencies.logger);
+  app.decorate('backgroundJobs', []);
+
+  // The auth module is first because it provides `app.authenticate`.
+  registerAuthModule(app, dependencies);
+  registerHealthModule(app, dependencies);
+  registerQuotaModule(app, dependencies);
+
+  await registerWebApp(app, dependencies.webDirectory);
+  return app;
+}

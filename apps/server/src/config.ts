@@ -1,0 +1,77 @@
+import { DEFAULT_ANALYSIS_TIMEOUT_MS } from '@meal-logging/domain';
+import {
+  number,
+  object,
+  string,
+  ValidationError,
+  type InferType,
+  type NumberSchema,
+  type StringSchema,
+} from 'yup';
+import { StartupError } from './startup-error.ts';
+
+export type Environment = Record<string, string | undefined>;
+
+const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'] as const;
+
+function createIntegerSchema(min: number, max: number): NumberSchema {
+  return number().typeError('${path} must be an integer').integer().min(min).max(max);
+}
+
+function createUrlSchema(...schemes: string[]): StringSchema {
+  return string().test(
+    'url',
+    `\${path} must be a URL that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`,
+    (value) => !value || (URL.canParse(value) && schemes.some((scheme) => value.startsWith(`${scheme}://`))),
+  );
+}
+
+const configSchema = object({
+  DATABASE_URL: createUrlSchema('postgres', 'postgresql').required(),
+  DATABASE_POOL_SIZE: createIntegerSchema(3, 1000).default(10),
+  HOST: string().default('127.0.0.1'),
+  PORT: createIntegerSchema(0, 65_535).default(3000),
+  PUBLIC_URL: createUrlSchema('http', 'https'),
+  TRUST_PROXY: string()
+    .matches(
+      /^(true|false|\d+|([\da-f]*[.:][\da-f.:]+(\/\d+)?(, *|$))+)$/,
+      '${path} must be true, false, a proxy count, or comma-separated IP addresses or CIDR ranges',
+    )
+    .default('false'),
+  LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),
+  APP_SECRET: string().required().min(32),
+  SMTP_URL: createUrlSchema('smtp', 'smtps').required(),
+  MAIL_FROM: string().required().matches(/@/, '${path} must contain an email address'),
+  PHOTO_DIRECTORY: string().required(),
+  MODEL_BASE_URL: createUrlSchema('http', 'https'),
+  MODEL_NAME: string().when('MODEL_BASE_URL', ([baseUrl], schema) =>
+    baseUrl ? schema.required('${path} is required when MODEL_BASE_URL is set') : schema,
+  ),
+  MODEL_API_KEY: string(),
+  MODEL_DIRECTORY: string(),
+  HF_ENDPOINT: createUrlSchema('http', 'https'),
+  ANALYSIS_TIMEOUT_MS: createIntegerSchema(1, 600_000).default(DEFAULT_ANALYSIS_TIMEOUT_MS),
+  FREE_DAILY_LIMIT: createIntegerSchema(0, 1_000_000_000).default(3),
+});
+
+/** The validated environment variables, under their own names. */
+export type Config = InferType<typeof configSchema>;
+
+/**
+ * Throws one StartupError that lists every invalid variable. An empty variable counts as unset.
+ * A command that needs only some of the variables passes their `names`.
+ */
+export function parseConfig<Name extends keyof Config = keyof Config>(
+  environment: Environment,
+  names = Object.keys(configSchema.fields) as Name[],
+): Pick<Config, Name> {
+  const values = Object.fromEntries(names.map((name) => [name, environment[name] || undefined]));
+  try {
+    return configSchema.pick(names).validateSync(values, { abortEarly: false }) as Pick<Config, Name>;
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    throw new StartupError(
+      ['Invalid configuration (see docs/configuration.md):', ...error.errors].join('\n  '),
+    );
+  }
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { subHours } from 'date-fns/subHours';
+import { and, count, eq, gt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { ApiError } from '../../api-error.ts';
+import type { QueryExecutor } from '../../database/database.ts';
+import { authAttempts } from '../../database/schema/auth.ts';
+import { calculateHmac } from '../../hmac.ts';
+import type { AuthDependencies } from './auth-dependencies.ts';
+
+type AttemptKind = typeof authAttempts.$inferSelect.kind;
+
+interface AttemptLimit {
+  windowHours: number;
+  perEmailAndIp: number;
+  /** Higher than `perEmailAndIp`, so that one IP address cannot lock the owner out. */
+  perEmail: number;
+  /** High, because many users can share one IP address. */
+  perIp: number;
+}
+
+const LONGEST_WINDOW_HOURS = 24;
+const FAILURE_LIMITS: AttemptLimit[] = [
+  { windowHours: 1, perEmailAndIp: 10, perEmail: 40, perIp: 1000 },
+  { windowHours: LONGEST_WINDOW_HOURS, perEmailAndIp: 30, perEmail: 100, perIp: 5000 },
+];
+const ATTEMPT_LIMITS: Record<AttemptKind, AttemptLimit[]> = {
+  code_request: [{ windowHours: 1, perEmailAndIp: 5, perEmail: 20, perIp: 1000 }],
+  code_failure: FAILURE_LIMITS,
+  password_failure: FAILURE_LIMITS,
+};
+
+function countMatches(condition: SQL | undefined): SQL<number> {
+  return sql`${count()} filter (where ${condition})`.mapWith(Number);
+}
+
+/**
+ * Counts an attempt and returns its id, or throws `rate_limited`. A guess is recorded as a failure before it is
+ * checked, and deleted if it proves right, so parallel guesses cannot exceed a limit.
+ */
+export function recordAttempt(
+  { config, database, now }: AuthDependencies,
+  { kind, email, ip }: { kind: AttemptKind; email: string; ip: string },
+): Promise<string> {
+  const emailHmac = calculateHmac(config.APP_SECRET, 'attempt-email', email);
+  const ipHmac = calculateHmac(config.APP_SECRET, 'attempt-ip', ip);
+  const matchesEmail = eq(authAttempts.emailHmac, emailHmac);
+  const matchesIp = eq(authAttempts.ipHmac, ipHmac);
+
+  return database.transaction(async (transaction) => {
+    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${emailHmac}, 0))`);
+    for (const limit of ATTEMPT_LIMITS[kind]) {
+      const [counts] = await transaction
+        .select({
+          perEmailAndIp: countMatches(and(matchesEmail, matchesIp)),
+          perEmail: countMatches(matchesEmail),
+          perIp: countMatches(matchesIp),
+        })
+        .from(authAttempts)
+        .where(
+          and(
+            eq(authAttempts.kind, kind),
+            or(matchesEmail, matchesIp),
+            gt(authAttempts.createdAt, subHours(now(), limit.windowHours)),
+          ),
+        );
+      for (const scope of ['perEmailAndIp', 'perEmail', 'perIp'] as const) {
+        if (counts && counts[scope] >= limit[scope]) {
+          throw new ApiError(
+            'rate_limited',
+            `the ${kind} limit of ${limit[scope]} in ${limit.windowHours} h is reached`,
+          );
+        }
+      }
+    }
+    const id = randomUUID();
+    await transaction.insert(authAttempts).values({ id, kind, emailHmac, ipHmac, createdAt: now() });
+    return id;
+  });
+}
+
+export async function deleteAttempt(executor: QueryExecutor, attemptId: string): Promise<void> {
+  await executor.delete(authAttempts).where(eq(authAttempts.id, attemptId));
+}
+
+export async function deleteExpiredAttempts({ database, now }: AuthDependencies): Promise<void> {
+  await database
+    .delete(authAttempts)
+    .where(lte(authAttempts.createdAt, subHours(now(), LONGEST_WINDOW_HOURS)));
+}

@@ -1,0 +1,3 @@
+import type { AppDependencies } from '../../dependencies.ts';
+
+export type AuthDependencies = Pick<AppDependencies, 'config' | 'database' | 'mailer' | 'now'>;

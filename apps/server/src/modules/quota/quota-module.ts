@@ -1,0 +1,40 @@
+import type { Entitlement, UsageResponse } from '@meal-logging/domain';
+import { eq, lte, sql } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+import { meteredRequests, usageCounters } from '../../database/schema/quota.ts';
+import type { AppDependencies } from '../../dependencies.ts';
+import { getEntitlement } from './entitlement.ts';
+import { getCurrentCounter } from './usage-counter.ts';
+
+export function registerQuotaModule(app: FastifyInstance, { config, database, now }: AppDependencies): void {
+  const counterQuery = database
+    .select()
+    .from(usageCounters)
+    .where(eq(usageCounters.userId, sql.placeholder('userId')))
+    .prepare('find_usage_counter');
+
+  app.get('/usage', { onRequest: app.authenticate }, async ({ user }): Promise<UsageResponse> => {
+    const [storedCounter] = await counterQuery.execute({ userId: user.id });
+    const { date, analyses, recommendations, resetAt } = getCurrentCounter(storedCounter, user, now());
+    return {
+      date,
+      analyses,
+      recommendations,
+      dailyLimit: config.FREE_DAILY_LIMIT,
+      resetAt: resetAt.toISOString(),
+      analysisTimeoutMs: config.ANALYSIS_TIMEOUT_MS,
+    };
+  });
+
+  app.get('/entitlement', { onRequest: app.authenticate }, async ({ user }): Promise<Entitlement> => {
+    return getEntitlement(user.premiumExpiresAt, now());
+  });
+
+  app.backgroundJobs.push({
+    name: 'delete-expired-metered-requests',
+    schedule: '17 * * * *',
+    async run() {
+      await database.delete(meteredRequests).where(lte(meteredRequests.expiresAt, now()));
+    },
+  });
+}

@@ -1,0 +1,57 @@
+import closeWithGrace from 'close-with-grace';
+import { buildApp } from './app.ts';
+import type { Config } from './config.ts';
+import { migrateDatabase } from './database/migrate.ts';
+import {
+  closeDependencies,
+  createDependencies,
+  type AppDependencies,
+  type DependencyOverrides,
+} from './dependencies.ts';
+import { startJobRunner } from './jobs/job-runner.ts';
+import { StartupError } from './startup-error.ts';
+
+export interface RunningServer {
+  url: string;
+  dependencies: AppDependencies;
+  /** Waits for the requests and jobs in progress. */
+  close(): Promise<void>;
+}
+
+const SHUTDOWN_MARGIN_MS = 8000;
+
+/** Migrates the database, listens, and runs the background jobs. */
+export async function startServer(
+  config: Config,
+  overrides: DependencyOverrides = {},
+): Promise<RunningServer> {
+  await migrateDatabase(config.DATABASE_URL);
+  const dependencies = await createDependencies(config, overrides);
+  const app = await buildApp(dependencies);
+  const url = await app.listen({ host: config.HOST, port: config.PORT }).catch(async (error: Error) => {
+    await closeDependencies(dependencies);
+    throw new StartupError(`Cannot listen (${error.message}). Check HOST and PORT.`);
+  });
+  const jobRunner = startJobRunner(app.backgroundJobs, dependencies.database, dependencies.logger);
+
+  return {
+    url,
+    dependencies,
+    async close() {
+      await Promise.all([app.close(), jobRunner.stop()]);
+      await closeDependencies(dependencies);
+    },
+  };
+}
+
+/** On a termination signal or an uncaught error, lets the longest analysis finish and then exits. */
+export function enableGracefulShutdown(server: RunningServer): void {
+  const { config, logger } = server.dependencies;
+  closeWithGrace(
+    { delay: config.ANALYSIS_TIMEOUT_MS + SHUTDOWN_MARGIN_MS, logger },
+    async ({ err, signal }) => {
+      logger[err ? 'error' : 'info']({ err, signal }, 'shutting down');
+      await server.close();
+    },
+  );
+}
