@@ -1,5 +1,5 @@
 export * from './food-row.ts';
-export * from './normalize-search-text.ts';
+export { normalizeSearchText } from './normalize-search-text.ts';
 export * from './search/food-index.ts';
 export { convertAmountToGrams } from './typed-meal/convert-amount.ts';
 export * from './typed-meal/parse-typed-meal.ts';

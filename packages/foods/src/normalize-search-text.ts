@@ -1,7 +1,9 @@
 const NON_ASCII = /[^\0-\x7f]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['`’‘ʼʻ]/g;
-const SEPARATORS = /[^\p{L}\p{M}\p{N}%]+/gu;
+/** The Unicode blocks of letters and marks, for a character class. `\p{L}` is optional in Hermes builds. */
+export const LETTER_RANGES = 'a-zÀ-ÖØ-öø-\\u1fff\\u3041-\\ud7ff\\uff66-\\uffdc';
+const SEPARATORS = new RegExp(`[^${LETTER_RANGES}0-9%]+`, 'g');
 const ASCII_SEPARATORS = /[^a-z0-9%]+/g;
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
@@ -26,7 +28,7 @@ export function normalizeSearchText(text: string): string {
     .replace(COMBINING_MARKS, '')
     .replace(/[ßæœøđłı]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .normalize('NFC')
-    .replace(/\ufe0f/g, '')
+
     .replace(SEPARATORS, ' ')
     .trim();
 }

@@ -22,6 +22,7 @@ interface QueryWord {
 
 const NO_MATCH = 255;
 const MAX_COMMONNESS = 5;
+const UNCOOKED_COST = 4;
 const ALIAS_COST = 0.6;
 const OTHER_ALIAS_COST = 6;
 const WORD_ORDER_COST = 0.7;
@@ -75,6 +76,13 @@ function calculateNameCost(
   return cost;
 }
 
+/** Raw meat, fish, pulses and grains are rich in protein. Of the foods eaten raw only nuts are, and they have both fat and carbohydrate. */
+function needsCooking(row: FoodRow): boolean {
+  const grams = row.serving_weight_grams;
+  const isNut = row.nf_total_fat > grams * 0.3 && row.nf_total_carbohydrate > grams * 0.05;
+  return row.nf_protein > grams * 0.065 && !isNut && /\b(raw|dry)\b/.test(row.food_name);
+}
+
 function calculateRowCost(
   { row, names }: IndexedRow<FoodRow>,
   words: QueryWord[],
@@ -84,6 +92,7 @@ function calculateRowCost(
   names.forEach((name, index) => {
     cost = Math.min(cost, calculateNameCost(name, names, words, options) + (index > 0 ? ALIAS_COST : 0));
   });
+  if (row.source === 'usda') return cost + (needsCooking(row) ? UNCOOKED_COST : 0);
   return cost + (row.commonness > 0 ? MAX_COMMONNESS - row.commonness : 0);
 }
 

@@ -118,7 +118,8 @@ function getUnitGrams(unit: string | null, row: PortionedRow): number {
   return DEFAULT_GRAMS.get(unit) ?? pieceUnit?.grams ?? row.serving_weight_grams;
 }
 
-function getSizedUnitGrams({ unit, size }: TypedAmount, row: PortionedRow): number {
+function getSizedUnitGrams({ unit, size, isShare }: TypedAmount, row: PortionedRow): number {
+  if (isShare) return Math.max(getUnitGrams(null, row), row.serving_weight_grams);
   if (size === null) return getUnitGrams(unit, row);
   const sizedNames = unit === null || unit === 'serving' ? [size, `${size} serving`] : [`${size} ${unit}`];
   return (

@@ -1,7 +1,7 @@
 import { isPlural } from './mark-names.ts';
 import type { TypedAmount } from './read-amount.ts';
 import type { AmountSegment, Segment } from './split-phrases.ts';
-import type { Token } from './tokenize.ts';
+import { joinTokens, type Token } from './tokenize.ts';
 import { GRAMS_PER_MASS_UNIT, isMeasureUnit } from './units.ts';
 
 /** The words of one food and the amounts typed for it. Either list may be empty. */
@@ -48,34 +48,42 @@ function getPrecision({ unit }: TypedAmount): number {
   return unit === 'kcal' ? 1 : 0;
 }
 
-function combineAmounts(first: TypedAmount, second: TypedAmount, isFactor: boolean): TypedAmount {
+function combineAmounts(first: TypedAmount, second: TypedAmount, isProduct: boolean): TypedAmount {
   if (first.unit === 'lb' && second.unit === 'oz')
     return { ...second, quantity: first.quantity * 16 + second.quantity };
   const [measure, count] = getPrecision(second) > getPrecision(first) ? [second, first] : [first, second];
-  if (isFactor || getPrecision(measure) === 0) {
+  const areCounts = getPrecision(measure) === 0;
+  // A second count picks from the first: `3 slices of toast, 2 with jam`.
+  if (areCounts && !isProduct && first.quantity > 1 && second.quantity > 1) return first;
+  if (areCounts || isProduct || second.isShare) {
     return {
       quantity: first.quantity * second.quantity,
       unit: measure.unit ?? count.unit,
-      size: first.size ?? second.size,
+      size: areCounts ? (first.size ?? second.size) : measure.size,
     };
   }
-  return count.quantity === 1 || getPrecision(count) > 2 || count.unit === 'kcal'
-    ? measure
-    : { ...measure, pieces: count };
+  const isRestatement = count.quantity === 1 || getPrecision(count) > 0;
+  return isRestatement ? measure : { ...measure, pieces: count };
+}
+
+/** Tells whether the amount was typed before the words. */
+export function precedesWords({ tokens }: AmountSegment, words: Token[]): boolean {
+  return (tokens[0]?.start ?? 0) < (words[0]?.start ?? 0);
 }
 
 /** Combines the amounts of a mention, as in `2 x 150g` and `1 cup (240 ml)`. */
 export function getMentionAmount({ words, amounts }: Mention): TypedAmount | null {
-  if (amounts.length === 0) return null;
-  const hasFactor = amounts.some(({ isFactor }) => isFactor);
+  const [first, second] = amounts;
+  if (!first) return null;
+  const countsMeasures = first.value.unit === null && second !== undefined && precedesWords(second, words);
+  const isProduct = countsMeasures || amounts.some(({ isFactor }) => isFactor);
   const amount = amounts
     .map(({ value }) => value)
-    .reduce((first, second) => combineAmounts(first, second, hasFactor));
-  const lastWord = words.at(-1);
-  if (amount.unit !== null || !lastWord || hasFactor) return amount;
-  const followsName = (amounts[0]?.tokens[0]?.start ?? 0) > lastWord.start;
-  if (amount.quantity >= MIN_IMPLICIT_GRAMS && (followsName || !isPlural(lastWord.text)))
-    return { ...amount, unit: 'g' };
+    .reduce((left, right) => combineAmounts(left, right, isProduct));
+  if (amount.unit !== null || amount.isShare || words.length === 0 || isProduct) return amount;
+  const hasPluralName = isPlural(joinTokens(words));
+  const isCount = hasPluralName && precedesWords(first, words);
+  if (amount.quantity >= MIN_IMPLICIT_GRAMS && !isCount) return { ...amount, unit: 'g' };
   // `large fries` and `half the grapes` do not count pieces.
-  return amount.quantity <= 1 && isPlural(lastWord.text) ? { ...amount, unit: 'serving' } : amount;
+  return amount.quantity <= 1 && hasPluralName ? { ...amount, unit: 'serving' } : amount;
 }

@@ -5,7 +5,7 @@ export const ARTICLES = createWordSet('a an another');
 export const CONJUNCTIONS = createWordSet('and n with w plus then on in over alongside but + / 그리고 및');
 /** These continue a negation: `no rice or beans`. */
 export const DISJUNCTIONS = createWordSet('or nor');
-export const PUNCTUATION = new Set([...',;.!?|•·、。\n\r']);
+export const PUNCTUATION = new Set([...',;.!?|•·、。\n']);
 export const DASHES = createWordSet('- – — ~');
 
 export const NEGATIONS = createWordSet(`

@@ -2,7 +2,7 @@ import type { FoodRow } from '../food-row.ts';
 import type { FoodIndex } from '../search/food-index.ts';
 import { getMissingWordCost, REQUIRED_WORD_COST } from '../search/word-costs.ts';
 import { hasRowUnit } from './convert-amount.ts';
-import type { Mention } from './group-mentions.ts';
+import { precedesWords, type Mention } from './group-mentions.ts';
 import { isPlural } from './mark-names.ts';
 import type { AmountSegment } from './split-phrases.ts';
 import { joinTokens, type Token } from './tokenize.ts';
@@ -69,7 +69,10 @@ export function matchMention<Row extends FoodRow>(
   mention: Mention,
   index: FoodIndex<Row>,
 ): MatchedMention<Row>[] {
-  const row = index.findBestMatch(joinTokens(mention.words)) ?? null;
+  const description = joinTokens(mention.words);
+  const row =
+    (mention.words.every(isDescriptor) ? index.findByName(description) : index.findBestMatch(description)) ??
+    null;
   if (mention.words.length < 2 || (row && row.source !== 'usda')) return [{ ...mention, row }];
   const mentionWithUnit = matchWithUnit(mention, index);
   if (mentionWithUnit) return [mentionWithUnit];
@@ -82,7 +85,7 @@ export function matchMention<Row extends FoodRow>(
   const countsLast =
     mentions.length === 2 && !isPlural(joinTokens(first.words)) && isPlural(joinTokens(last.words));
   for (const amount of mention.amounts) {
-    const isLeading = (amount.tokens[0]?.start ?? 0) < (first.words[0]?.start ?? 0);
+    const isLeading = precedesWords(amount, first.words);
     (isLeading && !(countsLast && amount.value.unit === null) ? first : last).amounts.push(amount);
   }
   return mentions;

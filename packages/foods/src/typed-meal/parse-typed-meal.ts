@@ -1,14 +1,13 @@
-import { MAX_GRAMS, MIN_GRAMS } from '@meal-logging/domain';
+import { MAX_GRAMS, MAX_NOTE_LENGTH, MIN_GRAMS } from '@meal-logging/domain';
 import type { FoodRow } from '../food-row.ts';
 import type { FoodIndex } from '../search/food-index.ts';
 import { convertAmountToGrams, getTypedWeight } from './convert-amount.ts';
 import { getMentionAmount, groupMentions } from './group-mentions.ts';
-import { isDescriptor, matchMention, type MatchedMention } from './match-mention.ts';
+import { matchMention } from './match-mention.ts';
+import { mergeFragments, type MealMention } from './merge-fragments.ts';
 import type { TypedAmount } from './read-amount.ts';
-import { splitPhrases } from './split-phrases.ts';
-import { joinTokens, sliceTypedText } from './tokenize.ts';
-
-export const MAX_TYPED_MEAL_LENGTH = 500;
+import { splitPhrases, type Phrase } from './split-phrases.ts';
+import { sliceTypedText } from './tokenize.ts';
 
 export interface TypedMealPart<Row extends FoodRow = FoodRow> {
   /** The part as typed, with its amount. */
@@ -27,27 +26,17 @@ export interface TypedMealPart<Row extends FoodRow = FoodRow> {
   isNegated: boolean;
 }
 
-interface MealMention<Row> extends MatchedMention<Row> {
-  isNegated: boolean;
-}
-
-function mergeFragments<Row extends FoodRow>(
-  mentions: MealMention<Row>[],
+function listMentions<Row extends FoodRow>(
+  { segments, negation, separator }: Phrase,
   index: FoodIndex<Row>,
 ): MealMention<Row>[] {
-  const mergedMentions: MealMention<Row>[] = [];
-  for (const mention of mentions) {
-    const previous = mergedMentions.filter(({ isNegated }) => !isNegated).at(-1);
-    if (previous && !mention.isNegated && mention.words.every(isDescriptor)) {
-      previous.amounts.push(...mention.amounts);
-      previous.words.push(...mention.words);
-      if (mention.words.length > 0)
-        previous.row = index.findBestMatch(joinTokens(previous.words)) ?? previous.row;
-    } else {
-      mergedMentions.push(mention);
-    }
-  }
-  return mergedMentions;
+  const mentions = groupMentions(segments).flatMap((mention) => matchMention(mention, index));
+  const negatedMention = negation && mentions.at(negation === 'prefix' ? 0 : -1);
+  return mentions.map((mention) => ({
+    ...mention,
+    isNegated: mention === negatedMention,
+    separator: mention === mentions[0] ? separator : '',
+  }));
 }
 
 function createPart<Row extends FoodRow>(mention: MealMention<Row>, text: string): TypedMealPart<Row> {
@@ -69,22 +58,18 @@ function createPart<Row extends FoodRow>(mention: MealMention<Row>, text: string
 
 /**
  * Returns one part for each food in `text`, in order. `decimalSeparator` is the locale's, and decides only
- * numbers such as `1,500`. Throws a RangeError when `text` is longer than MAX_TYPED_MEAL_LENGTH.
+ * numbers such as `1,500`. Throws a RangeError when `text` is longer than MAX_NOTE_LENGTH.
  */
 export function parseTypedMeal<Row extends FoodRow>(
   text: string,
   index: FoodIndex<Row>,
   decimalSeparator: string = '.',
 ): TypedMealPart<Row>[] {
-  if (text.length > MAX_TYPED_MEAL_LENGTH) {
-    throw new RangeError(
-      `text must have at most ${MAX_TYPED_MEAL_LENGTH} characters, received ${text.length}`,
-    );
+  if (text.length > MAX_NOTE_LENGTH) {
+    throw new RangeError(`text must have at most ${MAX_NOTE_LENGTH} characters, received ${text.length}`);
   }
-  const mentions = splitPhrases(text, index, decimalSeparator).flatMap(({ segments, isNegated }) =>
-    groupMentions(segments)
-      .flatMap((mention) => matchMention(mention, index))
-      .map((mention) => ({ ...mention, isNegated })),
+  const mentions = splitPhrases(text, index, decimalSeparator).flatMap((phrase) =>
+    listMentions(phrase, index),
   );
   return mergeFragments(mentions, index).map((mention) => createPart(mention, text));
 }

@@ -1,4 +1,4 @@
-import { ARTICLES, DASHES, MULTIPLIER_WORDS, NUMBER_WORDS } from './keywords.ts';
+import { ARTICLES, DASHES, FILLER_WORDS, MULTIPLIER_WORDS, NUMBER_WORDS } from './keywords.ts';
 import { getKeyword, type Token } from './tokenize.ts';
 import { findSize, findUnit, type PortionSize } from './units.ts';
 
@@ -9,6 +9,8 @@ export interface TypedAmount {
   size: PortionSize | null;
   /** A count typed beside a measure, which may be of each piece or of all: `2 cans of cola (330 ml)`. */
   pieces?: TypedAmount;
+  /** A fraction of all that was served, not of one piece: `sushi, I ate half`. */
+  isShare?: boolean;
 }
 
 /** A value, and the index of the first token after it. */
@@ -55,13 +57,20 @@ function readQuantity(tokens: Token[], start: number): Reading<number> | null {
   const first = readProduct(tokens, start);
   if (!first) return null;
   const isArticle = first.end === start + 1 && ARTICLES.has(getKeyword(tokens[start]));
-  if (isArticle) return readQuantity(tokens, first.end) ?? first;
+  // The article counts nothing in `a bit of pizza` and `as a snack`.
+  if (isArticle)
+    return FILLER_WORDS.has(getKeyword(tokens[first.end]))
+      ? null
+      : (readQuantity(tokens, first.end) ?? first);
 
   const addendStart = skipKeywords(tokens, first.end, ['and', '-']);
   const isSpelled = tokens[start]?.type === 'word' && NUMBER_WORDS.has(getKeyword(tokens[addendStart]));
   const addend = readQuantity(tokens, addendStart);
   const addendLimit = isSpelled && first.value >= 20 ? first.value : 1;
-  if (addend && Number.isInteger(first.value) && addend.value < addendLimit) {
+  // The fraction belongs to the next food in `eggs 2 and half a banana`.
+  const startsNextFood =
+    addend !== null && addendStart > first.end && ARTICLES.has(getKeyword(tokens[addend.end]));
+  if (addend && !startsNextFood && Number.isInteger(first.value) && addend.value < addendLimit) {
     return { value: first.value + addend.value, end: addend.end };
   }
   const upperBound = RANGE_WORDS.has(getKeyword(tokens[first.end]))

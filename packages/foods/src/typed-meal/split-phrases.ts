@@ -12,7 +12,7 @@ import {
 import { markNames } from './mark-names.ts';
 import { readAmount, type AmountReading } from './read-amount.ts';
 import { splitKoreanWords } from './split-korean-words.ts';
-import { getKeyword, tokenize, type Token } from './tokenize.ts';
+import { getKeyword, joinTokens, tokenize, type Token } from './tokenize.ts';
 import { findUnit } from './units.ts';
 
 export interface AmountSegment extends Omit<AmountReading, 'end'> {
@@ -27,11 +27,13 @@ export type Segment = AmountSegment | { type: 'words'; tokens: Token[] };
 /** The text between two separators, without filler. */
 export interface Phrase {
   segments: Segment[];
-  isNegated: boolean;
+  /** A prefix (`no`) negates the phrase's first food, and a postfix (`빼고`) its last. */
+  negation: 'prefix' | 'postfix' | null;
   /** The keyword before it; '' for the first. */
   separator: string;
 }
 
+const UNNAMED_FOOD = /^(dessert|snacks?|side|meal|[\u2615\ud83c-\ud83e].*)$/;
 const ABBREVIATION = /^(fl|oz|lbs?|tbsps?|tbs|tsps?|pcs?|gr|approx|med|lg|dr|st)$/;
 
 function readTokens(text: string, index: FoodIndex, decimalSeparator: string): Token[] {
@@ -62,14 +64,39 @@ function isPartOfName(tokens: Token[], start: number, reading: AmountReading, ph
 function isSeparator(tokens: Token[], index: number): boolean {
   const [previousToken, token, nextToken] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   const keyword = getKeyword(token);
-  if ([CONJUNCTIONS, DISJUNCTIONS, PUNCTUATION, NEGATIONS].some((words) => words.has(keyword))) return true;
+  if (
+    [CONJUNCTIONS, DISJUNCTIONS, PUNCTUATION, NEGATIONS, POSTFIX_NEGATIONS].some((words) =>
+      words.has(keyword),
+    )
+  )
+    return true;
   const isSpacedDash = DASHES.has(keyword) && previousToken?.end !== token?.start;
   return (isSpacedDash || keyword === ':') && nextToken?.type !== 'number';
 }
 
+/** `dessert` and `🍰` are a food in `toast and dessert`, but not in `pie for dessert`, `Dessert: pie` or `pie 🍰`. */
+function isUnnamedFood(tokens: Token[], index: number, phrase: Phrase): boolean {
+  const nextKeyword = tokens[index + 1]?.text ?? '.';
+  const isHeading = nextKeyword === '\n' && ['', '\n'].includes(phrase.separator);
+  return (
+    UNNAMED_FOOD.test(getKeyword(tokens[index])) &&
+    (CONJUNCTIONS.has(nextKeyword) || PUNCTUATION.has(nextKeyword)) &&
+    !isHeading &&
+    !/\b(for|as)( a| my)?$/.test(joinTokens(tokens.slice(0, index))) &&
+    phrase.segments.every(({ type }) => type === 'amount')
+  );
+}
+
+function startPhrase(separator: string, previous: Phrase): Phrase {
+  const continuesPrevious =
+    DISJUNCTIONS.has(separator) || (CONJUNCTIONS.has(separator) && previous.segments.length === 0);
+  const isNegated = NEGATIONS.has(separator) || (previous.negation === 'prefix' && continuesPrevious);
+  return { segments: [], negation: isNegated ? 'prefix' : null, separator };
+}
+
 export function splitPhrases(text: string, index: FoodIndex, decimalSeparator: string): Phrase[] {
   const tokens = readTokens(text, index, decimalSeparator);
-  let phrase: Phrase = { segments: [], isNegated: false, separator: '' };
+  let phrase: Phrase = { segments: [], negation: null, separator: '' };
   const phrases = [phrase];
   let nextIndex = 0;
 
@@ -82,21 +109,14 @@ export function splitPhrases(text: string, index: FoodIndex, decimalSeparator: s
       const attachment = getAttachment(tokens, start, end);
       phrase.segments.push({ ...amount, type: 'amount', tokens: tokens.slice(start, end), attachment });
       nextIndex = end;
-    } else if (
-      isSeparator(tokens, start) ||
-      POSTFIX_NEGATIONS.has(keyword) ||
-      (keyword === ')' && phrase.isNegated)
-    ) {
-      if (POSTFIX_NEGATIONS.has(keyword)) phrase.isNegated = true;
-      const continuesPhrase =
-        DISJUNCTIONS.has(keyword) || (CONJUNCTIONS.has(keyword) && phrase.segments.length === 0);
-      phrase = {
-        segments: [],
-        isNegated: NEGATIONS.has(keyword) || (phrase.isNegated && continuesPhrase),
-        separator: keyword,
-      };
+    } else if (isSeparator(tokens, start) || (keyword === ')' && phrase.negation)) {
+      if (POSTFIX_NEGATIONS.has(keyword)) phrase.negation = 'postfix';
+      phrase = startPhrase(keyword, phrase);
       phrases.push(phrase);
-    } else if (token.type !== 'symbol' && !FILLER_WORDS.has(keyword)) {
+    } else if (
+      (token.type !== 'symbol' && !FILLER_WORDS.has(keyword) && !ARTICLES.has(keyword)) ||
+      isUnnamedFood(tokens, start, phrase)
+    ) {
       const lastSegment = phrase.segments.at(-1);
       if (lastSegment?.type === 'words') lastSegment.tokens.push(token);
       else phrase.segments.push({ type: 'words', tokens: [token] });

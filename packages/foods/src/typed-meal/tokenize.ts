@@ -1,5 +1,5 @@
 import { parseDecimal } from '@meal-logging/domain';
-import { normalizeSearchText } from '../normalize-search-text.ts';
+import { LETTER_RANGES, normalizeSearchText } from '../normalize-search-text.ts';
 
 export interface Token {
   /** A `name` is a whole food name, whose words are never read as amounts, separators or filler. */
@@ -20,8 +20,20 @@ const IGNORED_PATTERNS = [
   /\b\d+[ -]?(inch(es)?\b|cm\b|["”](?= ?[a-z]))/gi,
 ];
 
-const TOKEN_PATTERN =
-  /(\d+(?:[.,]\d+)? ?%|\d\d\/\d+)|(\d+ ?[/⁄] ?\d+|[¼-¾⅐-⅞])|(\d \d00(?= ?(?:g|ml)\b)|\d+(?:[.,]\d+)*|\B\.\d+)|(w\/(?:o(?:ut)?\b)?)|(\p{L}[\p{L}\p{M}]*(?:['’]\p{L}+)?)|[,;:.!?\n\r+&/|()[\]*×•·、。~–—-]/giu;
+/** `2%` and `80/20` are parts of names. */
+const PERCENTAGE = /(\d+(?:[.,]\d+)? ?%|[5-9]\d\/\d+)/u;
+const FRACTION = /(\d+ ?[/⁄] ?\d{1,2}(?!\d)|[¼-¾⅐-⅞])/u;
+const DECIMAL = /(\d 000|\d+(?:[.,]\d+)*|\B\.\d+)/u;
+const WITH_ABBREVIATION = /(w\/(?:o(?:ut)?\b)?)/u;
+const WORD = new RegExp(`([${LETTER_RANGES}]+(?:['’][a-z]+)?)`);
+const SYMBOL = /[,;:.!?\n+&/|()[\]*×•·、。~–—-]/u;
+const FOOD_EMOJI = /[☕🌭-🌯🌽🍄-🍿🥂-🥄🥐-🥯🧀-🧋🫐-🫜]/u;
+const TOKEN_PATTERN = new RegExp(
+  [PERCENTAGE, FRACTION, DECIMAL, WITH_ABBREVIATION, WORD, SYMBOL, FOOD_EMOJI]
+    .map(({ source }) => source)
+    .join('|'),
+  'giu',
+);
 
 function parseFraction(text: string): number {
   const [numerator, denominator] = text.normalize('NFKC').split(/[/⁄]/);

@@ -1,0 +1,70 @@
+import type { FoodRow } from '../food-row.ts';
+import type { FoodIndex } from '../search/food-index.ts';
+import { splitSearchWords } from '../search/search-words.ts';
+import { isDescriptor, type MatchedMention } from './match-mention.ts';
+import { joinTokens } from './tokenize.ts';
+
+export interface MealMention<Row> extends MatchedMention<Row> {
+  isNegated: boolean;
+  /** The keyword between this mention and the previous one; '' when there is none. */
+  separator: string;
+}
+
+/** Returns the one food that two neighbouring mentions name together: `coffee, black`, `mac and chese`. */
+function findJointRow<Row extends FoodRow>(
+  first: MealMention<Row>,
+  second: MealMention<Row>,
+  index: FoodIndex<Row>,
+): Row | undefined {
+  if (![',', 'and', 'n'].includes(second.separator)) return undefined;
+  const isMatched = first.row?.source === 'catalog' && second.row?.source === 'catalog';
+  const amountCount = Math.sign(first.amounts.length) + Math.sign(second.amounts.length);
+  if (amountCount === 2 || (isMatched && (amountCount > 0 || second.separator === ','))) return undefined;
+  const description = [joinTokens(first.words), second.separator, joinTokens(second.words)].join(' ');
+  const row = index.findBestMatch(description);
+  if (!row || !first.row || !second.row) return row;
+  // Two foods in their own right are one only when a name has exactly their words.
+  const wordCount = splitSearchWords(description).length;
+  return [row.food_name, ...row.aliases].some((name) => splitSearchWords(name).length === wordCount) &&
+    row.source === 'catalog'
+    ? row
+    : undefined;
+}
+
+function mergeAmounts(target: MealMention<FoodRow>, fragment: MealMention<FoodRow>): void {
+  const [targetAmount] = target.amounts;
+  for (const amount of fragment.amounts) {
+    if (targetAmount && fragment.separator === 'and' && joinTokens(amount.tokens) === 'a half') {
+      targetAmount.value.quantity += 0.5;
+      targetAmount.tokens.push(...amount.tokens);
+    } else {
+      target.amounts.push(amount);
+    }
+  }
+}
+
+/** Joins each mention that is not a food by itself (`150g`, `grilled`) to the previous food that is not negated. */
+export function mergeFragments<Row extends FoodRow>(
+  mentions: MealMention<Row>[],
+  index: FoodIndex<Row>,
+): MealMention<Row>[] {
+  const mergedMentions: MealMention<Row>[] = [];
+  let target: MealMention<Row> | undefined;
+  for (const mention of mentions) {
+    const isFragment = mention.words.every(isDescriptor);
+    if (isFragment)
+      for (const { value } of mention.amounts)
+        if (value.unit === null && value.quantity < 1) value.isShare = true;
+    const isAdjacent = target === mergedMentions.at(-1) && mention.words.length > 0;
+    const jointRow = target && isAdjacent ? findJointRow(target, mention, index) : undefined;
+    if (target && !mention.isNegated && (isFragment || jointRow)) {
+      mergeAmounts(target, mention);
+      target.words.push(...mention.words);
+      target.row = jointRow ?? target.row;
+    } else {
+      mergedMentions.push(mention);
+      if (!mention.isNegated) target = mention;
+    }
+  }
+  return mergedMentions;
+}
