@@ -1,0 +1,1 @@
+export { readFoodRows } from './read-table.ts';
