@@ -22,7 +22,8 @@ function findJointRow<Row extends FoodRow>(
   if (amountCount === 2 || (isMatched && (amountCount > 0 || second.separator === ','))) return undefined;
   const description = [joinTokens(first.words), second.separator, joinTokens(second.words)].join(' ');
   const row = index.findBestMatch(description);
-  if (!row || !first.row || !second.row) return row;
+  if (!row || [...first.words, ...second.words].some(({ type }) => type === 'symbol')) return undefined;
+  if (!first.row || !second.row) return row;
   // Two foods in their own right are one only when a name has exactly their words.
   const wordCount = splitSearchWords(description).length;
   return [row.food_name, ...row.aliases].some((name) => splitSearchWords(name).length === wordCount) &&
