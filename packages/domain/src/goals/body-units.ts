@@ -1,14 +1,14 @@
 const KILOGRAMS_PER_POUND = 0.45359237;
 const CENTIMETERS_PER_INCH = 2.54;
 
-// Metric values are stored unrounded and imperial values are rounded to one decimal, so input reads back unchanged.
+// Metric values are stored unrounded, so imperial input reads back unchanged.
 
 export function convertPoundsToKg(pounds: number): number {
   return pounds * KILOGRAMS_PER_POUND;
 }
 
 export function convertKgToPounds(weightKg: number): number {
-  return Math.round((weightKg / KILOGRAMS_PER_POUND) * 10) / 10;
+  return weightKg / KILOGRAMS_PER_POUND;
 }
 
 export function convertFeetAndInchesToCm(feet: number, inches: number): number {

@@ -4,6 +4,7 @@ import { localDateSchema, type LocalDate } from '../time/local-date.ts';
 export const SEXES = ['female', 'male', 'other'] as const;
 export const ACTIVITY_LEVELS = ['low', 'moderate', 'high'] as const;
 export const WEIGHT_GOALS = ['lose', 'maintain', 'gain'] as const;
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export const DIET_TAGS = [
   'vegetarian',
   'vegan',
@@ -16,10 +17,13 @@ export const DIET_TAGS = [
 ] as const;
 export type DietTag = (typeof DIET_TAGS)[number];
 
+export const MIN_AGE = 13;
+export const MAX_AGE = 120;
 export const MIN_KCAL_TARGET = 1200;
 export const MAX_KCAL_TARGET = 4000;
 export const DEFAULT_MACRO_SPLIT = { carbPct: 50, proteinPct: 20, fatPct: 30 };
 export type MacroSplit = typeof DEFAULT_MACRO_SPLIT;
+export const MACRO_SPLIT_KEYS = { carbsG: 'carbPct', proteinG: 'proteinPct', fatG: 'fatPct' } as const;
 
 export const dietTagsSchema = array(string().oneOf(DIET_TAGS).required()).max(DIET_TAGS.length);
 export const heightCmSchema = number().required().min(100).max(250);
@@ -27,13 +31,13 @@ export const weightKgSchema = number().required().min(25).max(400);
 export const kcalTargetSchema = number().required().integer().min(MIN_KCAL_TARGET).max(MAX_KCAL_TARGET);
 export const percentageSchema = number().required().integer().min(0).max(100);
 
-/** Accepts ages 13 to 120. A stored goal is not checked against this range, which moves every year. */
+/** A stored goal is not checked against this range, which moves every year. */
 export function createBirthYearSchema(currentYear: number): NumberSchema<number> {
   return number()
     .required()
     .integer()
-    .min(currentYear - 120)
-    .max(currentYear - 13);
+    .min(currentYear - MAX_AGE)
+    .max(currentYear - MIN_AGE);
 }
 
 export function sumMacroSplit({ carbPct, proteinPct, fatPct }: MacroSplit): number {
@@ -47,9 +51,7 @@ export const goalSchema = object({
   birthYear: number().required().integer().min(1900).max(9999),
   heightCm: heightCmSchema,
   weightKg: weightKgSchema,
-  unitSystem: string()
-    .oneOf(['metric', 'imperial'] as const)
-    .required(),
+  unitSystem: string().oneOf(UNIT_SYSTEMS).required(),
   activity: string().oneOf(ACTIVITY_LEVELS).required(),
   goal: string().oneOf(WEIGHT_GOALS).required(),
   kcalTarget: kcalTargetSchema,

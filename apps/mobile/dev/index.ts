@@ -1,0 +1,5 @@
+import '@expo/metro-runtime';
+import { registerApp } from '../src/register-app';
+import { createServices } from '../src/services/create-services';
+
+registerApp(createServices());

@@ -1,0 +1,1 @@
+export { GoalSettingsScreen as default } from '../../../../features/goals/goal-screens';

@@ -1,0 +1,50 @@
+import type { RecordType } from '@meal-logging/domain';
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { createNanoEvents } from 'nanoevents';
+import { AppError } from '../services/app-error';
+import { applyMigrations } from './migrate';
+import { MIGRATIONS } from './migrations';
+import { runTransaction, type SqlDriver, type SqlValue } from './sql-driver';
+
+export type Queries = SqliteRemoteDatabase;
+export type ChangeTopic = RecordType | 'outbox' | 'draft' | `localValue:${string}`;
+
+/** Serializes all access, because expo-sqlite on the web corrupts overlapping transactions. */
+export class Database {
+  private readonly mutex = new Mutex();
+  private readonly emitter = createNanoEvents<{ change: (topics: readonly ChangeTopic[]) => void }>();
+  private readonly queries: Queries;
+
+  private constructor(private readonly driver: SqlDriver) {
+    this.queries = drizzle(async (sql, parameters: SqlValue[], method) => {
+      const rows = await driver.query(sql, parameters);
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    });
+  }
+
+  static async open(driver: SqlDriver): Promise<Database> {
+    await applyMigrations(driver, MIGRATIONS);
+    return new Database(driver);
+  }
+
+  read<Result>(work: (queries: Queries) => Promise<Result>): Promise<Result> {
+    return this.mutex.runExclusive(() => work(this.queries));
+  }
+
+  /** Runs `work` in one transaction, then notifies the subscribers of `topics`. */
+  async write<Result>(
+    topics: readonly ChangeTopic[],
+    work: (queries: Queries) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await this.read((queries) => runTransaction(this.driver, () => work(queries))).catch(
+      (error: unknown) => Promise.reject(AppError.wrap(error, 'storage_failed')),
+    );
+    this.emitter.emit('change', topics);
+    return result;
+  }
+
+  subscribe(listener: (topics: readonly ChangeTopic[]) => void): () => void {
+    return this.emitter.on('change', listener);
+  }
+}

@@ -1,0 +1,49 @@
+import type { Meal } from '@meal-logging/domain';
+import type { PhotoFiles } from '../services/photos/photo-files';
+import type { Database } from './database';
+import { deleteDraft } from './draft-repository';
+import {
+  createRecordWrite,
+  createTombstoneWrite,
+  writeRecords,
+  type RecordRepository,
+} from './record-repository';
+
+/** The writes that involve a saved meal, its draft and its photo files together. */
+export class MealRepository {
+  constructor(
+    private readonly database: Database,
+    private readonly userId: string,
+    private readonly records: RecordRepository,
+    private readonly photoFiles: PhotoFiles,
+  ) {}
+
+  save(meal: Meal): Promise<void> {
+    return this.replace(meal.id, meal);
+  }
+
+  remove(mealId: string): Promise<void> {
+    return this.replace(mealId, null);
+  }
+
+  async discardDraft(mealId: string): Promise<void> {
+    await this.database.write(['draft'], (queries) => deleteDraft(queries, this.userId, mealId));
+    await this.pruneFiles(mealId, await this.records.find('meal', mealId));
+  }
+
+  /** The draft ends in the transaction that writes the meal, so a crash leaves exactly one of them. */
+  private async replace(mealId: string, meal: Meal | null): Promise<void> {
+    const write = meal ? createRecordWrite('meal', meal) : createTombstoneWrite('meal', mealId);
+    await this.database.write(['meal', 'outbox', 'draft'], async (queries) => {
+      await writeRecords(queries, this.userId, [write]);
+      await deleteDraft(queries, this.userId, mealId);
+    });
+    await this.pruneFiles(mealId, meal);
+  }
+
+  /** A failure leaves an unused file, which must not make the committed write appear to have failed. */
+  private async pruneFiles(mealId: string, meal: Meal | null): Promise<void> {
+    const retainedPhotoIds = meal?.photos.map((photo) => photo.id) ?? [];
+    await this.photoFiles.pruneMeal(this.userId, mealId, retainedPhotoIds).catch(console.warn);
+  }
+}

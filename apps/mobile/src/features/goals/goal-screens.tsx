@@ -1,0 +1,91 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { calculateKcalTarget, DEFAULT_MACRO_SPLIT, parseLocalDate, type Goal } from '@meal-logging/domain';
+import { useState, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Banner, ErrorBanner } from '../../ui/banner';
+import { Screen } from '../../ui/screen';
+import { navigateBack, ScreenHeader } from '../../ui/screen-header';
+import { Text } from '../../ui/text';
+import { TotalFooter } from '../../ui/total-footer';
+import { useAsyncAction } from '../../ui/use-async-action';
+import { useAccount } from '../session/session-context';
+import { useToday } from '../session/use-today';
+import { createGoalFormSchema, resolveGoalValues } from './goal-form-model';
+import { HabitsCard } from './habits-card';
+import { ProfileCard } from './profile-card';
+import { TargetCard } from './target-card';
+import { useGoal } from './use-goal';
+
+const DEFAULT_VALUES: Partial<Goal> = {
+  ...DEFAULT_MACRO_SPLIT,
+  unitSystem: 'metric',
+  activity: 'moderate',
+  goal: 'maintain',
+  mealsPerDay: 3,
+  dietTags: [],
+};
+
+function hasCustomTarget(goal: Goal): boolean {
+  return goal.kcalTarget !== calculateKcalTarget(goal, parseLocalDate(goal.effectiveDate).getFullYear());
+}
+
+function GoalForm({ currentGoal }: { currentGoal?: Goal }): ReactNode {
+  const { t } = useTranslation();
+  const { records } = useAccount().repositories;
+  const today = useToday();
+  const currentYear = parseLocalDate(today).getFullYear();
+  const schema = createGoalFormSchema(currentYear);
+  const [isTargetCustom, setIsTargetCustom] = useState(
+    currentGoal !== undefined && hasCustomTarget(currentGoal),
+  );
+  const { control, handleSubmit, formState } = useForm<Goal>({
+    resolver: (formValues, ...resolverArguments) =>
+      yupResolver(schema)(resolveGoalValues(formValues, isTargetCustom, currentYear), ...resolverArguments),
+    defaultValues: { ...(currentGoal ?? DEFAULT_VALUES), effectiveDate: today },
+  });
+  const values = resolveGoalValues(useWatch({ control }) as Goal, isTargetCustom, currentYear);
+  const save = useAsyncAction(
+    handleSubmit(async (goal) => {
+      await records.put('goal', { ...goal, effectiveDate: today });
+      // After the first goal, the route guard replaces the onboarding screens with Home.
+      if (currentGoal) navigateBack();
+    }),
+  );
+  const cardProps = { control, values, currentYear };
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(currentGoal ? 'goals.editTitle' : 'goals.setupTitle')} />}
+      footer={
+        <>
+          {formState.isSubmitted && !schema.isValidSync(values) && (
+            <Banner tone="attention" message={t('goals.validation.form')} />
+          )}
+          <ErrorBanner code={save.errorCode} />
+          <TotalFooter
+            kcal={values.kcalTarget}
+            action={{ label: t('common.save'), isBusy: save.isPending, onPress: save.run }}
+          >
+            <Text variant="caption" color="textMuted">
+              {t('goals.perDay')}
+            </Text>
+          </TotalFooter>
+        </>
+      }
+    >
+      <Text color="textMuted">{t(currentGoal ? 'goals.editMessage' : 'goals.setupMessage')}</Text>
+      <ProfileCard {...cardProps} />
+      <HabitsCard {...cardProps} />
+      <TargetCard {...cardProps} onTargetCustomChange={setIsTargetCustom} />
+    </Screen>
+  );
+}
+
+export function GoalSetupScreen(): ReactNode {
+  return <GoalForm />;
+}
+
+export function GoalSettingsScreen(): ReactNode {
+  return <GoalForm currentGoal={useGoal(useToday())} />;
+}

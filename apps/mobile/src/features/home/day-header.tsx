@@ -1,0 +1,83 @@
+import { addLocalDays } from '@meal-logging/domain';
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../i18n/use-formatter';
+import { Button, IconButton } from '../../ui/button';
+import { Calendar } from '../../ui/calendar';
+import { Icon } from '../../ui/icon';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+import { layout } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useSelectedDate } from '../meals/selected-date';
+import { useToday } from '../session/use-today';
+
+export function DayHeader(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatRelativeDate } = useFormatter();
+  const today = useToday();
+  const { selectedDate, selectDate } = useSelectedDate();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+
+  function chooseDate(localDate: string): void {
+    selectDate(localDate);
+    setIsCalendarOpen(false);
+  }
+
+  return (
+    <View style={layout.spread}>
+      <View role="heading" aria-level={1} style={layout.shrink}>
+        <Touchable accessibilityHint={t('home.chooseDay')} onPress={() => setIsCalendarOpen(true)}>
+          <Text variant="caption" color="textMuted">
+            {formatDate(selectedDate, 'weekdayMonthDay')}
+          </Text>
+          <View style={layout.row}>
+            <Text variant="display" style={layout.shrink}>
+              {formatRelativeDate(selectedDate, today)}
+            </Text>
+            <Icon source={ChevronDown} />
+          </View>
+        </Touchable>
+      </View>
+      <View style={styles.actions}>
+        <IconButton
+          variant="muted"
+          icon={ChevronLeft}
+          label={t('home.previousDay')}
+          onPress={() => selectDate(addLocalDays(selectedDate, -1))}
+        />
+        <IconButton
+          variant="muted"
+          icon={ChevronRight}
+          label={t('home.nextDay')}
+          isDisabled={selectedDate >= today}
+          onPress={() => selectDate(addLocalDays(selectedDate, 1))}
+        />
+        <IconButton
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
+      {isCalendarOpen && (
+        <Sheet
+          title={t('home.chooseDay')}
+          onClose={() => setIsCalendarOpen(false)}
+          footer={
+            <Button label={t('home.goToToday')} variant="secondary" onPress={() => chooseDate(today)} />
+          }
+        >
+          <Calendar value={selectedDate} maxDate={today} onChange={chooseDate} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', marginLeft: 'auto' } });

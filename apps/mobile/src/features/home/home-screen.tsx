@@ -1,0 +1,41 @@
+import { calculateTargetNutrients, sumMealNutrients } from '@meal-logging/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '../../ui/banner';
+import { Screen } from '../../ui/screen';
+import { useGoal } from '../goals/use-goal';
+import { useSelectedDate } from '../meals/selected-date';
+import { useAccount } from '../session/session-context';
+import { useRecords } from '../session/use-local-query';
+import { useToday } from '../session/use-today';
+import { DayHeader } from './day-header';
+import { DaySummaryCard } from './day-summary-card';
+import { MealList } from './meal-list';
+import { UnfinishedDrafts } from './unfinished-drafts';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { token } = useAccount();
+  const { selectedDate } = useSelectedDate();
+  const isToday = selectedDate === useToday();
+  const goal = useGoal(selectedDate);
+  const meals = useRecords('meal', { startDate: selectedDate, endDate: selectedDate });
+  return (
+    <Screen isTab header={<DayHeader />}>
+      {token === null && (
+        <ErrorBanner
+          code="unauthorized"
+          action={{ label: t('auth.signIn'), onPress: () => router.navigate('/sign-in') }}
+        />
+      )}
+      <DaySummaryCard
+        consumed={sumMealNutrients(meals ?? [])}
+        target={calculateTargetNutrients(goal)}
+        isToday={isToday}
+      />
+      <UnfinishedDrafts />
+      {meals && <MealList meals={meals} isToday={isToday} />}
+    </Screen>
+  );
+}

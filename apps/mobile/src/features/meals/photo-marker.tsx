@@ -1,0 +1,99 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { layout, MIN_TOUCH_SIZE } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { MarkerNumber } from './marker-number';
+
+const DRAG_THRESHOLD = 4;
+
+/** Fractions of the photo's width and height. */
+export interface MarkerPosition {
+  markerX: number;
+  markerY: number;
+}
+
+export interface MarkerDragHandlers {
+  onMove?: (position: MarkerPosition) => void;
+  /** The parent disables scrolling while a finger is on a marker: a native scroll view would take the gesture. */
+  onTouchChange?: (isTouched: boolean) => void;
+}
+
+interface PhotoMarkerProps extends MarkerDragHandlers {
+  number: number;
+  label: string;
+  position: MarkerPosition;
+  photoSize: { width: number; height: number };
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function clampFraction(value: number): number {
+  return Math.min(1, Math.max(0, value));
+}
+
+export function PhotoMarker({
+  number,
+  label,
+  position,
+  photoSize,
+  isSelected,
+  onPress,
+  onMove,
+  onTouchChange,
+}: PhotoMarkerProps): ReactNode {
+  const touchStart = useRef({ pageX: 0, pageY: 0 });
+  const [dragPosition, setDragPosition] = useState<MarkerPosition | null>(null);
+  const { markerX, markerY } = dragPosition ?? position;
+
+  function measureOffset({ nativeEvent }: GestureResponderEvent): [number, number] {
+    return [nativeEvent.pageX - touchStart.current.pageX, nativeEvent.pageY - touchStart.current.pageY];
+  }
+
+  function calculatePosition(event: GestureResponderEvent): MarkerPosition {
+    const [offsetX, offsetY] = measureOffset(event);
+    return {
+      markerX: clampFraction(position.markerX + offsetX / photoSize.width),
+      markerY: clampFraction(position.markerY + offsetY / photoSize.height),
+    };
+  }
+
+  return (
+    <View
+      onTouchStart={() => onTouchChange?.(true)}
+      onTouchEnd={() => onTouchChange?.(false)}
+      onTouchCancel={() => onTouchChange?.(false)}
+      onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY } }) => {
+        touchStart.current = { pageX, pageY };
+        return false;
+      }}
+      onMoveShouldSetResponderCapture={(event) =>
+        onMove !== undefined && Math.hypot(...measureOffset(event)) > DRAG_THRESHOLD
+      }
+      onResponderTerminationRequest={() => false}
+      onResponderMove={(event) => setDragPosition(calculatePosition(event))}
+      onResponderTerminate={() => setDragPosition(null)}
+      onResponderRelease={(event) => {
+        onMove?.(calculatePosition(event));
+        setDragPosition(null);
+      }}
+      style={[
+        styles.marker,
+        { left: `${markerX * 100}%`, top: `${markerY * 100}%`, zIndex: Number(isSelected) },
+      ]}
+    >
+      <Touchable
+        role="radio"
+        aria-label={label}
+        aria-checked={isSelected}
+        onPress={onPress}
+        style={layout.center}
+      >
+        <MarkerNumber number={number} isSelected={isSelected} isOnPhoto />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', marginLeft: -MIN_TOUCH_SIZE / 2, marginTop: -MIN_TOUCH_SIZE / 2 },
+});

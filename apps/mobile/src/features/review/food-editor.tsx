@@ -1,0 +1,93 @@
+import { foodItemSchema, setFoodAmount } from '@meal-logging/domain';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Search from 'lucide-react-native/icons/search';
+import Trash from 'lucide-react-native/icons/trash';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/button';
+import { Chip } from '../../ui/chip';
+import { Sheet } from '../../ui/sheet';
+import { layout, spacing } from '../../ui/theme';
+import { FoodSearch } from '../food-search/food-search';
+import { FoodDetailsEditor } from './food-details-editor';
+import { clearInvalidInputs, type FoodEditorProps } from './food-number-field';
+import { PortionEditor } from './portion-editor';
+import { replaceFood, ReplacementChips } from './replacement-chips';
+
+function hasInvalidDetails({ draft, food }: FoodEditorProps): boolean {
+  const inputKeys = Object.keys(draft.state.invalidInputs);
+  return (
+    !foodItemSchema.isValidSync(food) ||
+    inputKeys.some((key) => key.startsWith(food.id) && !key.endsWith('.amount'))
+  );
+}
+
+/** The controls below the selected food's row. */
+export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  if (!areDetailsOpen && hasInvalidDetails({ draft, food })) setAreDetailsOpen(true);
+  const hasAlternatives = food.alternatives.length > 0;
+
+  /** The food becomes an "Also had" chip, so one tap undoes the removal. */
+  function removeFood(): void {
+    clearInvalidInputs(draft, food.id);
+    void draft.update({
+      meal: { ...draft.meal, foods: draft.meal.foods.filter(({ id }) => id !== food.id) },
+      suggestions: [...(foodItemSchema.isValidSync(food) ? [food] : []), ...draft.state.suggestions],
+    });
+  }
+
+  return (
+    <View style={styles.editor}>
+      <View style={layout.fieldRow}>
+        <PortionEditor draft={draft} food={food} />
+        <IconButton
+          variant="muted"
+          icon={Trash}
+          label={t('review.removeFood', { name: food.name })}
+          onPress={removeFood}
+        />
+      </View>
+      <ReplacementChips
+        draft={draft}
+        food={food}
+        label={t('review.orWasIt')}
+        replacements={food.alternatives}
+      >
+        <Chip
+          icon={Search}
+          label={t('review.replaceFood')}
+          isLabelHidden={hasAlternatives}
+          onPress={() => setIsSearchOpen(true)}
+        />
+        <Chip
+          icon={PencilLine}
+          label={t('review.editDetails')}
+          isLabelHidden={hasAlternatives}
+          isChecked={areDetailsOpen}
+          onPress={() => setAreDetailsOpen(!areDetailsOpen)}
+        />
+      </ReplacementChips>
+      {areDetailsOpen && <FoodDetailsEditor draft={draft} food={food} />}
+      {isSearchOpen && (
+        <Sheet title={t('review.replaceFood')} isFullHeight onClose={() => setIsSearchOpen(false)}>
+          <FoodSearch
+            autoFocus
+            onSelect={(estimate, source) => {
+              setIsSearchOpen(false);
+              replaceFood({ draft, food }, estimate);
+              if (source === 'manual')
+                draft.updateFood(food.id, (currentFood) => setFoodAmount(currentFood, estimate.grams));
+            }}
+          />
+        </Sheet>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ editor: { gap: spacing.xs, paddingBottom: spacing.xs } });

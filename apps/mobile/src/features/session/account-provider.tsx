@@ -1,0 +1,38 @@
+import { useMemo, type ReactNode } from 'react';
+import { SWRConfig, type SWRConfiguration } from 'swr';
+import { createRepositories } from '../../database/repositories';
+import { useServices } from '../../services/services-provider';
+import { ActiveAccountProvider, useSessionStore } from './session-context';
+import type { SignedInAccount } from './session-store';
+import { LocalQueryInvalidator } from './use-local-query';
+
+const SWR_CONFIGURATION: SWRConfiguration = { provider: () => new Map() };
+
+/** Render it with `key={account.userId}`, so that switching accounts drops every cache and store below it. */
+export function AccountProvider({
+  account,
+  children,
+}: {
+  account: SignedInAccount;
+  children: ReactNode;
+}): ReactNode {
+  const { database } = useSessionStore();
+  const { photoFiles } = useServices();
+  const { userId, email, token } = account;
+  const repositories = useMemo(
+    () => createRepositories(database, photoFiles, userId),
+    [database, photoFiles, userId],
+  );
+  const activeAccount = useMemo(
+    () => ({ userId, email, token, repositories }),
+    [userId, email, token, repositories],
+  );
+  return (
+    <ActiveAccountProvider value={activeAccount}>
+      <SWRConfig value={SWR_CONFIGURATION}>
+        <LocalQueryInvalidator />
+        {children}
+      </SWRConfig>
+    </ActiveAccountProvider>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Repositories } from '../../database/repositories';
+import { AppError } from '../../services/app-error';
+import { createRequiredContext } from '../../ui/required-context';
+import type { SessionStore, SignedInAccount } from './session-store';
+
+export interface ActiveAccount extends SignedInAccount {
+  repositories: Repositories;
+}
+
+export const [SessionStoreProvider, useSessionStore] = createRequiredContext<SessionStore>('RootLayout');
+export const [ActiveAccountProvider, useAccount] = createRequiredContext<ActiveAccount>('AccountProvider');
+
+export function requireToken({ userId, token }: SignedInAccount): string {
+  if (token === null) throw new AppError('unauthorized', `No token is stored for userId ${userId}`);
+  return token;
+}

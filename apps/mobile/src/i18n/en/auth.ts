@@ -1,0 +1,32 @@
+export const auth = {
+  welcome: {
+    title: 'Snap it. Check it. Done.',
+    message: 'A calm food diary that names and estimates your meals from a photo.',
+  },
+  signUp: 'Create account',
+  signIn: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  code: 'Code',
+  passwordHint: 'At least 8 characters.',
+  signUpMessage: "We'll email you a code to confirm your address.",
+  signInMessage: 'Welcome back! Use your password, or a code by email.',
+  requestCode: 'Email me a code',
+  forgotPassword: 'Forgot password?',
+  verification: {
+    title: 'Check your email',
+    message: 'We sent a six-digit code to {{email}}. It works for 10 minutes.',
+    submit: 'Confirm',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  validation: {
+    email: 'Enter an email address, like name@example.com.',
+    password: 'Enter your password.',
+    newPassword: 'Use 8 to 128 characters.',
+    code: 'Enter the six digits from the email.',
+  },
+} as const;

@@ -1,0 +1,40 @@
+export const meals = {
+  slots: { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' },
+  estimatedValues: 'Estimated values',
+  notSure: 'Not sure',
+  learned: 'From your correction',
+  edited: 'Edited',
+  marker: 'Marker {{number}}: {{name}}',
+  photo: 'Photo {{number}}',
+  unnamedFood: 'Unnamed food',
+  moreFoods: '{{names}} +{{remainingCount}}',
+  detail: {
+    missingTitle: 'Meal not found',
+    missingMessage: 'It may have been deleted on another device.',
+    delete: 'Delete meal',
+    deleteTitle: 'Delete this meal?',
+    deleteMessage: 'Its foods and photos will be removed from your diary.',
+  },
+} as const;
+
+export const home = {
+  chooseDay: 'Choose a day',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  goToToday: 'Go to today',
+  ringTarget: 'of {{target}}',
+  ringDescription: '{{consumed}} of {{target}}',
+  overToday: 'a bit over today',
+  overThatDay: 'a bit over that day',
+  macroProgress: '{{consumed}} / {{target}} g',
+  emptySlotToday: 'Add it now or after you eat',
+  emptySlotEarlier: "It's never too late to add it",
+  unfinished: {
+    title: 'Unfinished',
+    draft: 'Ready to analyze',
+    analyzing: 'Tap to get the analysis',
+    failed: 'Not analyzed yet',
+    review: 'Not saved yet',
+    edit: 'Changes not saved yet',
+  },
+} as const;

@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { Services } from './services/services';
+import { ServicesProvider } from './services/services-provider';
+
+export function registerApp(services: Services): void {
+  function App(): ReactNode {
+    return (
+      <ServicesProvider value={services}>
+        <ExpoRoot context={require.context('./app')} />
+      </ServicesProvider>
+    );
+  }
+  registerRootComponent(App);
+}

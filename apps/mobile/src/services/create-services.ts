@@ -1,0 +1,30 @@
+import { randomUUID } from 'expo-crypto';
+import { ApiClient } from './api/api-client';
+import { createHttpAuthService } from './api/auth-service';
+import { createHttpMealAnalyzer } from './api/meal-analyzer';
+import { createExpoNetworkMonitor } from './device/expo-network-monitor';
+import { compressPhoto } from './photos/compress-photo';
+import { createDevicePhotoFiles } from './photos/device-photo-files';
+import { createExpoPhotoPicker } from './photos/expo-photo-picker';
+import type { Services } from './services';
+import { loadBundledFoodRows } from './storage/bundled-food-table';
+import { openExpoSqlDriver } from './storage/expo-sql-driver';
+import { createSecureTokenStorage } from './storage/secure-token-storage';
+
+export function createServices(): Services {
+  // Without EXPO_PUBLIC_API_URL, paths resolve against the origin that served the web build.
+  const apiClient = new ApiClient((process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/$/, ''));
+  return {
+    apiClient,
+    authService: createHttpAuthService(apiClient),
+    mealAnalyzer: createHttpMealAnalyzer(apiClient),
+    networkMonitor: createExpoNetworkMonitor(),
+    photoPicker: createExpoPhotoPicker(),
+    compressPhoto,
+    photoFiles: createDevicePhotoFiles(),
+    tokenStorage: createSecureTokenStorage(),
+    openSqlDriver: openExpoSqlDriver,
+    loadFoodRows: loadBundledFoodRows,
+    createId: randomUUID,
+  };
+}

@@ -1,0 +1,52 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconSource } from './icon';
+import { Text } from './text';
+import { layout, spacing } from './theme';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  icon?: IconSource;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. */
+  trailing?: ReactNode;
+  tone?: 'primary' | 'attention';
+  onPress?: () => void;
+  /** Further lines below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  tone,
+  onPress,
+  children,
+}: ListRowProps): ReactNode {
+  const content = (
+    <View style={[layout.row, styles.row]}>
+      {icon ? <Icon source={icon} color={tone ?? 'primary'} /> : leading}
+      <View style={layout.fill}>
+        <Text variant="label" color={tone}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing ?? (onPress && <Icon source={ChevronRight} color="textMuted" />)}
+    </View>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+const styles = StyleSheet.create({ row: { gap: spacing.md, minHeight: 52, paddingVertical: spacing.sm } });

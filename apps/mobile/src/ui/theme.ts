@@ -1,0 +1,95 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+
+const lightColors = {
+  background: '#F7F5EE',
+  surface: '#FFFFFF',
+  text: '#1F2A24',
+  textMuted: '#5C6B62',
+  primary: '#2F6B4F',
+  onPrimary: '#FFFFFF',
+  primaryContainer: '#E3EFE6',
+  carbs: '#B7811F',
+  protein: '#3A7CA5',
+  fat: '#8668B3',
+  attention: '#8A5A00',
+  attentionContainer: '#F8EBCF',
+  track: '#ECEAE1',
+  outline: '#CFCDC2',
+  scrim: '#12181499',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+const darkColors: Colors = {
+  background: '#121814',
+  surface: '#1C2520',
+  text: '#ECF1EC',
+  textMuted: '#A3B1A8',
+  primary: '#7FC39B',
+  onPrimary: '#121814',
+  primaryContainer: '#24382D',
+  carbs: '#E0B25A',
+  protein: '#74B2D8',
+  fat: '#B49BDD',
+  attention: '#E8BC6A',
+  attentionContainer: '#38301C',
+  track: '#2B352F',
+  outline: '#47554C',
+  scrim: '#000000B3',
+};
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const radius = { field: 14, tile: 18, card: 22, pill: 999 } as const;
+export const fonts = {
+  medium: 'Nunito_500Medium',
+  bold: 'Nunito_700Bold',
+  extraBold: 'Nunito_800ExtraBold',
+} as const;
+export const MIN_TOUCH_SIZE = 44;
+const MAX_CONTENT_WIDTH = 520;
+
+export const typography = StyleSheet.create({
+  display: { fontFamily: fonts.extraBold, fontSize: 28 },
+  title: { fontFamily: fonts.extraBold, fontSize: 20 },
+  heading: { fontFamily: fonts.extraBold, fontSize: 17 },
+  label: { fontFamily: fonts.bold, fontSize: 16 },
+  body: { fontFamily: fonts.medium, fontSize: 16 },
+  captionBold: { fontFamily: fonts.bold, fontSize: 14 },
+  caption: { fontFamily: fonts.medium, fontSize: 14 },
+  footnote: { fontFamily: fonts.bold, fontSize: 12 },
+});
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  stack: { gap: spacing.md },
+  tightStack: { gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fieldRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: spacing.sm },
+  spread: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+});
+
+export function useColors(): Colors {
+  return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+/** Returns a hook that selects between two style sheets, each built once. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+  return function useStyles(): Styles {
+    return useColors() === darkColors ? darkStyles : lightStyles;
+  };
+}
