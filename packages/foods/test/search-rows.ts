@@ -55,5 +55,5 @@ export const SEARCH_ROWS: FoodRow[] = [
   createRow('Fries', { units: { fry: 4 } }),
   createRow('Pizza', { units: { slice: 100, whole: 800 } }),
   createRow('Garlic', { units: { bulb: 40, clove: 3 } }),
-  createRow('Olive oil', { units: { tbsp: 13.5 } }),
+  createRow('Olive oil', { units: { tbsp: 13.5, ml: 0.9 } }),
 ];

@@ -1,4 +1,5 @@
 import type { FoodRow } from '../food-row.ts';
+import { MATCH_COSTS } from './match-terms.ts';
 import { listQueryVariants } from './query-variants.ts';
 import { rankRows, type RankedRow, type RankOptions } from './rank-rows.ts';
 import { getWordStem, splitSearchWords } from './search-words.ts';
@@ -29,7 +30,7 @@ const MAX_QUERY_LENGTH = 100;
 const MAX_QUERY_WORD_COUNT = 12;
 
 function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
-  const hasStem = (stem: string): boolean => tiers.some(({ stems }) => stems.has(stem));
+  const hasStem = (stem: string): boolean => tiers.some(({ vocabulary }) => vocabulary.termsByStem.has(stem));
   const hasUnknownWord = (words: string[]): boolean => !words.map(getWordStem).every(hasStem);
 
   function findBestRows(words: string[], limit: number, options: RankOptions): RankedRow<Row>[] {
@@ -37,13 +38,14 @@ function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
     const nameKey = words.map(getWordStem).join('');
     let bestRows: RankedRow<Row>[] = [];
     for (const tier of tiers) {
-      if ((bestRows[limit - 1]?.cost ?? Infinity) <= tier.baseCost + EXACT_NAME_COST) break;
+      const maxCost = (bestRows[limit - 1]?.cost ?? Infinity) - tier.baseCost;
+      if (maxCost <= EXACT_NAME_COST) break;
       const exactRow = tier.rowsByNameKey.get(nameKey);
       const candidates = [...bestRows];
       if (exactRow) candidates.push({ row: exactRow, cost: tier.baseCost + EXACT_NAME_COST });
       for (const variant of variants) {
         const addedCost = tier.baseCost + (variant === words ? 0 : VARIANT_COST);
-        for (const { row, cost } of rankRows(variant, tier, options))
+        for (const { row, cost } of rankRows(variant, tier, maxCost, options))
           candidates.push({ row, cost: cost + addedCost });
       }
       bestRows = selectDistinctRows(candidates, limit);
@@ -55,8 +57,8 @@ function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
     const words = splitSearchWords(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORD_COUNT);
     const options = { isIncomplete: true, allowsTypos: false, allowsMissingWords: false };
     let bestRows = findBestRows(words, limit, options);
-    const bestRow = bestRows[0]?.row;
-    if (!bestRow || (bestRow.source === 'usda' && hasUnknownWord(words))) {
+    const bestCost = bestRows[0]?.cost ?? Infinity;
+    if (bestCost >= (hasUnknownWord(words) ? USDA_COST : MATCH_COSTS.likelyTypo)) {
       bestRows = findBestRows(words, limit, { ...options, allowsTypos: true });
     }
     if (bestRows.length === 0 && words.length > 1) {

@@ -1,6 +1,7 @@
 import { convertToKeystrokes, getWordStem, hasHangul } from './search-words.ts';
-import type { Term } from './term-index.ts';
-import { isLikelyTypo, isPrefixTypo, isTypo } from './typos.ts';
+
+import { isLikelyTypo, isPrefixTypo, isTypo, listTypoFragments } from './typos.ts';
+import type { Term, Vocabulary } from './vocabulary.ts';
 
 /** The ranking cost of each way in which a query word can match a term. */
 export const MATCH_COSTS = {
@@ -27,11 +28,12 @@ interface TermMatch {
 /** Scripts after Cyrillic in Unicode include those in which one or two characters are a whole word. */
 const SYLLABIC_SCRIPT = /[\u0530-\uffff]/;
 
-export function matchTerms(word: string, terms: readonly Term[], options: MatchOptions): TermMatch[] {
+export function matchTerms(word: string, vocabulary: Vocabulary, options: MatchOptions): TermMatch[] {
   const { isIncomplete } = options;
   const keystrokes = convertToKeystrokes(word);
   const stem = getWordStem(word);
-  const allowsSuffix = hasHangul(word) || stem.length >= 4;
+  // `burger` is the last part of the compound `cheeseburger`; `aple` in `maple` is not.
+  const minCompoundLength = hasHangul(word) ? 0 : stem.length >= 4 ? stem.length + 3 : Infinity;
   const allowsInfix = word.length >= 3 || SYLLABIC_SCRIPT.test(word);
   const allowsTypos = options.allowsTypos && !/\d/.test(word);
 
@@ -40,7 +42,7 @@ export function matchTerms(word: string, terms: readonly Term[], options: MatchO
     if (isIncomplete) {
       const offset = term.keystrokes.indexOf(keystrokes);
       if (offset === 0) return MATCH_COSTS.prefix;
-      if (allowsSuffix && term.stem.endsWith(stem)) return MATCH_COSTS.suffix;
+      if (term.stem.length >= minCompoundLength && term.stem.endsWith(stem)) return MATCH_COSTS.suffix;
       if (allowsInfix && offset > 0) return MATCH_COSTS.infix;
     }
     if (!allowsTypos) return null;
@@ -51,8 +53,15 @@ export function matchTerms(word: string, terms: readonly Term[], options: MatchO
     return isIncomplete && isPrefixTypo(keystrokes, term.keystrokes) ? MATCH_COSTS.prefixTypo : null;
   }
 
+  function listCandidates(): Term[] {
+    const fragments = allowsTypos ? listTypoFragments(keystrokes) : [];
+    // Without its ending, `berry` is also found in `strawberries`.
+    if (isIncomplete) fragments.push(keystrokes.replace(/(...)(ies|es|[sey])$/, '$1'));
+    return (vocabulary.termsByStem.get(stem) ?? []).concat(...fragments.map(vocabulary.findTermsContaining));
+  }
+
   const matches: TermMatch[] = [];
-  for (const term of terms) {
+  for (const term of listCandidates()) {
     const cost = getCost(term);
     if (cost !== null) matches.push({ term, cost });
   }

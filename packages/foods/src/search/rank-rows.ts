@@ -38,20 +38,28 @@ function getAbsentWordCost({ termCosts, missingCost }: QueryWord, names: Indexed
   return cost;
 }
 
+function calculateUnmatchedCost({ terms, groupTermCount }: IndexedName, matchedTermMask: number): number {
+  let cost = 0;
+  terms.forEach(({ unmatchedCost }, index) => {
+    if (index < groupTermCount || matchedTermMask & (1 << index)) return;
+    cost += unmatchedCost + (index === groupTermCount ? UNMATCHED_START_COST : 0);
+  });
+  return cost;
+}
+
 function calculateNameCost(
   name: IndexedName,
   names: IndexedName[],
   words: QueryWord[],
   options: RankOptions,
 ): number {
-  const { terms, headIndex, groupTermCount } = name;
   let cost = 0;
   let matchedTermMask = 0;
   let previousIndex = -1;
   for (const word of words) {
     let bestCost = NO_MATCH;
     let bestIndex = -1;
-    terms.forEach(({ id }, index) => {
+    name.terms.forEach(({ id }, index) => {
       const termCost = word.termCosts[id] ?? NO_MATCH;
       if (termCost >= bestCost || matchedTermMask & (1 << index)) return;
       bestCost = termCost;
@@ -68,12 +76,12 @@ function calculateNameCost(
     previousIndex = bestIndex;
   }
   if (matchedTermMask === 0) return Infinity;
-  if (!(matchedTermMask & (1 << headIndex))) cost += options.isIncomplete ? UNMATCHED_HEAD_COST : Infinity;
-  if (!(matchedTermMask & (1 << groupTermCount))) cost += UNMATCHED_START_COST;
-  terms.forEach(({ unmatchedCost }, index) => {
-    if (index >= groupTermCount && !(matchedTermMask & (1 << index))) cost += unmatchedCost;
-  });
-  return cost;
+  const isHeadMatched = matchedTermMask & (1 << name.headIndex);
+  if (!isHeadMatched && !options.isIncomplete) return Infinity;
+  const unmatchedCost =
+    calculateUnmatchedCost(name, matchedTermMask) + (isHeadMatched ? 0 : UNMATCHED_HEAD_COST);
+  // The user never sees the alias, so a row found by part of one (`pancake syrup`) looks unrelated.
+  return cost + (name === names[0] ? unmatchedCost : unmatchedCost * 2 + ALIAS_COST);
 }
 
 /** Raw meat, fish, pulses and grains are rich in protein. Of the foods eaten raw only nuts are, and they have both fat and carbohydrate. */
@@ -89,17 +97,16 @@ function calculateRowCost(
   options: RankOptions,
 ): number {
   let cost = Infinity;
-  names.forEach((name, index) => {
-    cost = Math.min(cost, calculateNameCost(name, names, words, options) + (index > 0 ? ALIAS_COST : 0));
-  });
+  for (const name of names) cost = Math.min(cost, calculateNameCost(name, names, words, options));
   if (row.source === 'usda') return cost + (needsCooking(row) ? UNCOOKED_COST : 0);
   return cost + (row.commonness > 0 ? MAX_COMMONNESS - row.commonness : 0);
 }
 
-/** Returns the rows that match `words`, unsorted. */
+/** Returns the rows that match `words`, unsorted. Rows that cost `maxCost` or more may be left out. */
 export function rankRows<Row extends FoodRow>(
   words: string[],
   index: TermIndex<Row>,
+  maxCost: number,
   options: RankOptions,
 ): RankedRow<Row>[] {
   const hasRequiredWord = words.some((word) => getMissingWordCost(word) === REQUIRED_WORD_COST);
@@ -108,10 +115,10 @@ export function rankRows<Row extends FoodRow>(
 
   const queryWords = words.map((word): QueryWord => {
     const missingCost = hasRequiredWord ? getMissingWordCost(word) : REQUIRED_WORD_COST;
-    const termCosts = new Uint8Array(index.terms.length).fill(NO_MATCH);
-    const matches = matchTerms(word, index.terms, options);
+    const termCosts = new Uint8Array(index.vocabulary.terms.length).fill(NO_MATCH);
+    const matches = matchTerms(word, index.vocabulary, options);
     for (const { term, cost } of matches) termCosts[term.id] = cost;
-    if (missingCost === REQUIRED_WORD_COST) {
+    if (missingCost >= Math.min(maxCost, REQUIRED_WORD_COST)) {
       requiredWordCount += 1;
       const previousCounts = matchCounts.slice();
       for (const { term } of matches) {

@@ -1,18 +1,10 @@
 import type { FoodRow } from '../food-row.ts';
-import { convertToKeystrokes, getWordStem, splitSearchWords } from './search-words.ts';
-import { getUnmatchedWordCost } from './word-costs.ts';
-
-/** A distinct word of the names and aliases. */
-export interface Term {
-  id: number;
-  keystrokes: string;
-  stem: string;
-  unmatchedCost: number;
-  /** Ascending, without duplicates. */
-  rowIndices: number[];
-}
+import { getWordStem, splitSearchWords } from './search-words.ts';
+import { createTerm, createVocabulary, type Term, type Vocabulary } from './vocabulary.ts';
 
 export interface IndexedName {
+  /** Equals `getNameKey` of the name. */
+  key: string;
   terms: Term[];
   /** The index of the noun that the other words qualify: `pie` in `Apple pie with cream` and `Pie, apple`. */
   headIndex: number;
@@ -29,14 +21,21 @@ export interface IndexedRow<Row> {
 /** An inverted index of one list of rows. */
 export interface TermIndex<Row> {
   rows: IndexedRow<Row>[];
-  terms: Term[];
-  stems: Set<string>;
+  vocabulary: Vocabulary;
   rowsByNameKey: Map<string, Row>;
 }
 
-const GROUP_PREFIX =
-  /^(alcoholic beverages?|beverages|candies|cereals|cheese|crustaceans|fast foods?|fish|game meat|melons|mollusks|nuts|restaurant|seeds|snacks|spices|squash),/i;
-const QUALIFIER_START = /[,(]| (with|in|on) /;
+/** The text between two spaces of a name. Names repeat their chunks, so each is normalised only once. */
+interface Chunk {
+  terms: Term[];
+  key: string;
+  isGroupName: boolean;
+  startsQualifier: boolean;
+  precedesQualifier: boolean;
+}
+
+const GROUP_NAME = /^(Candy|Cereals?|Cheese|Fish|Melons|Nuts|Seeds|Squash),$/;
+const QUALIFIER_START = /^(\(|(with|in|on)$)/;
 
 /** Spaces are left out, so that `hot dogs` equals `hotdog` and `김치 찌개` equals `김치찌개`. */
 export function getNameKey(name: string): string {
@@ -45,57 +44,68 @@ export function getNameKey(name: string): string {
 
 /** A key that several rows share goes to a name before an alias, then to the most common food. */
 function mapRowsByNameKey<Row extends FoodRow>(indexedRows: IndexedRow<Row>[]): Map<string, Row> {
-  const rowsByNameKey = new Map<string, Row>();
-  function addNames(row: Row, names: IndexedName[]): void {
-    for (const { terms } of names) {
-      const key = terms.map(({ stem }) => stem).join('');
-      if (key !== '' && !rowsByNameKey.has(key)) rowsByNameKey.set(key, row);
-    }
+  const rowsByName = new Map<string, Row>();
+  const rowsByAlias = new Map<string, Row>();
+  for (const { row, names } of indexedRows) {
+    names.forEach(({ key }, index) => {
+      const rowsByKey = index === 0 ? rowsByName : rowsByAlias;
+      if (row.commonness > (rowsByKey.get(key)?.commonness ?? -1)) rowsByKey.set(key, row);
+    });
   }
-  const sortedRows = [...indexedRows].sort((left, right) => right.row.commonness - left.row.commonness);
-  for (const { row, names } of sortedRows) addNames(row, names.slice(0, 1));
-  for (const { row, names } of sortedRows) addNames(row, names.slice(1));
-  return rowsByNameKey;
+  rowsByAlias.forEach((row, key) => rowsByName.set(key, rowsByName.get(key) ?? row));
+  rowsByName.delete('');
+  return rowsByName;
 }
 
 export function buildTermIndex<Row extends FoodRow>(rows: readonly Row[]): TermIndex<Row> {
   const termsByWord = new Map<string, Term>();
+  const chunksByText = new Map<string, Chunk>();
 
-  function indexWord(word: string, rowIndex: number): Term {
-    let term = termsByWord.get(word);
-    if (!term) {
-      term = {
-        id: termsByWord.size,
-        keystrokes: convertToKeystrokes(word),
-        stem: getWordStem(word),
-        unmatchedCost: getUnmatchedWordCost(word),
-        rowIndices: [],
-      };
-      termsByWord.set(word, term);
-    }
-    if (term.rowIndices.at(-1) !== rowIndex) term.rowIndices.push(rowIndex);
+  function getTerm(word: string): Term {
+    const term = termsByWord.get(word) ?? createTerm(word, termsByWord.size);
+    termsByWord.set(word, term);
     return term;
   }
 
+  function addChunk(text: string): Chunk {
+    const terms = splitSearchWords(text).map(getTerm);
+    const chunk = {
+      terms,
+      key: terms.map(({ stem }) => stem).join(''),
+      isGroupName: GROUP_NAME.test(text),
+      startsQualifier: QUALIFIER_START.test(text),
+      precedesQualifier: text.endsWith(','),
+    };
+    chunksByText.set(text, chunk);
+    return chunk;
+  }
+
   function indexName(name: string, rowIndex: number): IndexedName {
-    const group = GROUP_PREFIX.exec(name)?.[0] ?? '';
-    const groupTermCount = group === '' ? 0 : group.split(' ').length;
-    const terms = splitSearchWords(name).map((word) => indexWord(word, rowIndex));
-    const qualifierOffset = name.slice(group.length).search(QUALIFIER_START);
-    const headWords =
-      qualifierOffset > 0 ? splitSearchWords(name.slice(0, group.length + qualifierOffset)) : terms;
-    return { terms, headIndex: headWords.length - 1, groupTermCount };
+    const terms: Term[] = [];
+    let key = '';
+    let headTermCount = 0;
+    let groupTermCount = 0;
+    for (const text of name.split(' ')) {
+      const chunk = chunksByText.get(text) ?? addChunk(text);
+      if (chunk.startsQualifier) headTermCount ||= terms.length;
+      for (const term of chunk.terms) {
+        terms.push(term);
+        term.rowIndices.push(rowIndex);
+      }
+      key += chunk.key;
+      if (chunk.isGroupName && terms.length === 1) groupTermCount = 1;
+      else if (chunk.precedesQualifier) headTermCount ||= terms.length;
+    }
+    return { key, terms, headIndex: (headTermCount || terms.length) - 1, groupTermCount };
   }
 
   const indexedRows = rows.map((row, rowIndex) => ({
     row,
     names: [row.food_name, ...row.aliases].map((name) => indexName(name, rowIndex)),
   }));
-  const terms = [...termsByWord.values()];
   return {
     rows: indexedRows,
-    terms,
-    stems: new Set(terms.map(({ stem }) => stem)),
+    vocabulary: createVocabulary([...termsByWord.values()]),
     rowsByNameKey: mapRowsByNameKey(indexedRows),
   };
 }

@@ -3,6 +3,14 @@ const MIN_PREFIX_TYPO_LENGTH = 4;
 /** From this length, few real words are one edit apart. */
 const LONG_WORD_LENGTH = 6;
 
+/** Returns parts of `word` of which one edit leaves at least one intact. */
+export function listTypoFragments(word: string): string[] {
+  if (word.length < MIN_TYPO_LENGTH) return [];
+  return word.length === MIN_TYPO_LENGTH
+    ? [word.slice(0, 1), word.slice(2)]
+    : [word.slice(0, 2), word.slice(3, 5)];
+}
+
 /** After one edit, one of the first two characters is still among the first two. */
 function hasSimilarStart(word: string, target: string): boolean {
   return word[0] === target[0] || word[1] === target[1] || word[0] === target[1] || word[1] === target[0];

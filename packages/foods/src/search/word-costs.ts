@@ -43,5 +43,5 @@ export function getMissingWordCost(word: string): number {
   if (STOP_WORDS.has(word)) return 3;
   if (NEUTRAL_DESCRIPTORS.has(word)) return 8;
   // A USDA row that names the variant in few words ranks before the plain catalog row.
-  return VARIANT_DESCRIPTORS.has(word) ? USDA_COST + 1 : REQUIRED_WORD_COST;
+  return VARIANT_DESCRIPTORS.has(word) || /\d%$/.test(word) ? USDA_COST + 1 : REQUIRED_WORD_COST;
 }

@@ -43,6 +43,14 @@ const DEFAULT_GRAMS = new Map(
     sprig: 1,
     leaf: 5,
     cube: 10,
+    square: 10,
+    clove: 3,
+    floret: 12,
+    spear: 15,
+    chunk: 15,
+    rasher: 15,
+    strip: 20,
+    scoop: 60,
   }),
 );
 
@@ -86,11 +94,7 @@ export function hasRowUnit(row: PortionedRow, word: string): boolean {
 }
 
 function getGramsPerMilliliter(row: PortionedRow): number {
-  for (const [name, milliliters] of MILLILITERS_PER_VOLUME_UNIT) {
-    const unit = findRowUnit(row, [name]);
-    if (unit) return unit.grams / milliliters;
-  }
-  return 1;
+  return row.units.find(({ name }) => name === 'ml')?.grams ?? 1;
 }
 
 /** Returns the most usual unit that is one piece of the food. */

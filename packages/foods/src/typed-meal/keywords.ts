@@ -1,4 +1,5 @@
 import { createWordSet } from '../search/search-words.ts';
+import { getNameKey } from '../search/term-index.ts';
 
 export const ARTICLES = createWordSet('a an another');
 
@@ -27,6 +28,21 @@ export const FILLER_WORDS = createWordSet(`
   오늘 어제 아침 점심 저녁 간식 야식 나 저 약 정도 조금 이거 이건
   먹음 먹었다 먹었어 먹었어요 먹었습니다 먹었음 먹고 마심 마셨다 마셨어 마셨어요
 `);
+
+const DISH_NOUN_KEYS = new Set(
+  [
+    ...createWordSet(`
+    soup stew curry casserole pie tart quiche pizza risotto omelette omelet sandwich wrap burger burrito taco
+    dumpling sausage cake cheesecake cupcake muffin cookie biscuit brownie doughnut donut scone pancake bread
+    crisps cracker yogurt yoghurt icecream sorbet pudding smoothie milkshake juice soda latte jam sauce dressing
+  `),
+  ].map(getNameKey),
+);
+
+/** Tells whether a food named before `name` is its flavour or filling (`leek soup`), not a food of its own. */
+export function isDishNoun(name: string): boolean {
+  return DISH_NOUN_KEYS.has(getNameKey(name));
+}
 
 const COUNTING_WORDS = [
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen',

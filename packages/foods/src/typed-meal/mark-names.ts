@@ -1,3 +1,4 @@
+import type { FoodRow } from '../food-row.ts';
 import type { FoodIndex } from '../search/food-index.ts';
 import {
   ARTICLES,
@@ -27,15 +28,13 @@ function isKeyword({ type, text }: Token): boolean {
   );
 }
 
-/** `milk, chocolate` is two foods although a USDA row has that name; `Rice, white, cooked` is one. */
-function isList(span: Token[], rowName: string, index: FoodIndex): boolean {
+/** `milk, chocolate` and `beans and rice` are lists although USDA rows have those names; `Rice, white` is not. */
+function isList(span: Token[], row: FoodRow, index: FoodIndex): boolean {
   const separators = span.filter(({ text }) => PUNCTUATION.has(text) || text === '+' || text === '/');
-  if (separators.length === 0) return false;
-  if (!separators.every(({ text }) => rowName.includes(text))) return true;
-  const segments = joinTokens(span).split(',');
+  if (!separators.every(({ text }) => row.food_name.includes(text))) return true;
+  const segments = joinTokens(span).split(/,| and | with /);
   return (
-    index.findByName(rowName)?.source === 'usda' &&
-    segments.every((segment) => index.findByName(segment)?.source === 'catalog')
+    row.source === 'usda' && segments.every((segment) => index.findByName(segment)?.source === 'catalog')
   );
 }
 
@@ -46,7 +45,7 @@ function isName(span: Token[], previousToken: Token | undefined, index: FoodInde
     return false;
   if (lastToken?.type === 'symbol' || !span.some(isKeyword)) return false;
   const row = index.findByName(joinTokens(span));
-  if (!row || isList(span, row.food_name, index)) return false;
+  if (!row || isList(span, row, index)) return false;
   const count = previousToken?.value ?? NUMBER_WORDS.get(previousToken?.text ?? '');
   if (count === undefined) return true;
   // The number belongs to the first word in `2 cups noodles` and in `2 eggs and bacon`.

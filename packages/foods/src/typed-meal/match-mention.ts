@@ -3,10 +3,11 @@ import type { FoodIndex } from '../search/food-index.ts';
 import { getMissingWordCost, REQUIRED_WORD_COST } from '../search/word-costs.ts';
 import { hasRowUnit } from './convert-amount.ts';
 import { precedesWords, type Mention } from './group-mentions.ts';
+import { isDishNoun } from './keywords.ts';
 import { isPlural } from './mark-names.ts';
 import type { AmountSegment } from './split-phrases.ts';
 import { joinTokens, type Token } from './tokenize.ts';
-import { findUnit } from './units.ts';
+import { findUnit, GRAMS_PER_MASS_UNIT } from './units.ts';
 
 export interface MatchedMention<Row> extends Mention {
   row: Row | null;
@@ -29,7 +30,7 @@ function matchWithUnit<Row extends FoodRow>(
     const row = token && index.findBestMatch(joinTokens(words));
     if (!row) continue;
     const unit = findUnit(token.text) ?? (hasRowUnit(row, token.text) ? token.text.replace(/s$/, '') : null);
-    if (unit === null) continue;
+    if (unit === null || GRAMS_PER_MASS_UNIT.has(unit)) continue;
     const value = { quantity: 1, unit, size: null };
     const unitSegment: AmountSegment = {
       type: 'amount',
@@ -43,6 +44,23 @@ function matchWithUnit<Row extends FoodRow>(
   return null;
 }
 
+function findRow<Row extends FoodRow>(words: Token[], index: FoodIndex<Row>): Row | null {
+  const description = joinTokens(words);
+  return (
+    (words.every(isDescriptor) ? index.findByName(description) : index.findBestMatch(description)) ?? null
+  );
+}
+
+/** Tells whether `previous` only qualifies `next`: a brand in `Tesco hummus`, a flavour in `mango yogurt`. */
+function isQualifier(
+  previous: MatchedMention<FoodRow>,
+  next: MatchedMention<FoodRow>,
+  isFirst: boolean,
+): boolean {
+  if (previous.row === null) return next.row === null || isFirst || previous.words.every(isDescriptor);
+  return next.row !== null && !isPlural(joinTokens(previous.words)) && isDishNoun(joinTokens(next.words));
+}
+
 /** Splits `eggs toast coffee` at the longest names. Words between names form unmatched mentions. */
 function splitAtNames<Row extends FoodRow>(words: Token[], index: FoodIndex<Row>): MatchedMention<Row>[] {
   const mentions: MatchedMention<Row>[] = [];
@@ -50,11 +68,9 @@ function splitAtNames<Row extends FoodRow>(words: Token[], index: FoodIndex<Row>
     const span = words.slice(start, start + MAX_NAME_WORD_COUNT);
     while (span.length > 1 && !index.findByName(joinTokens(span))) span.pop();
     start += span.length;
-    const row = index.findByName(joinTokens(span)) ?? null;
+    const row = findRow(span, index);
     const previous = mentions.at(-1);
-    // Unknown words before a name qualify it: `Tesco hummus`, `grandma's lasagna`.
-    const isQualifier = mentions.length === 1 || previous?.words.every(isDescriptor);
-    if (previous?.row === null && (row === null || isQualifier)) {
+    if (previous && isQualifier(previous, { words: span, amounts: [], row }, mentions.length === 1)) {
       previous.words.push(...span);
       previous.row = row;
     } else {
@@ -69,10 +85,7 @@ export function matchMention<Row extends FoodRow>(
   mention: Mention,
   index: FoodIndex<Row>,
 ): MatchedMention<Row>[] {
-  const description = joinTokens(mention.words);
-  const row =
-    (mention.words.every(isDescriptor) ? index.findByName(description) : index.findBestMatch(description)) ??
-    null;
+  const row = findRow(mention.words, index);
   if (mention.words.length < 2 || (row && row.source !== 'usda')) return [{ ...mention, row }];
   const mentionWithUnit = matchWithUnit(mention, index);
   if (mentionWithUnit) return [mentionWithUnit];

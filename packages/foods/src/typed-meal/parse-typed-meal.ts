@@ -2,7 +2,8 @@ import { MAX_GRAMS, MAX_NOTE_LENGTH, MIN_GRAMS } from '@meal-logging/domain';
 import type { FoodRow } from '../food-row.ts';
 import type { FoodIndex } from '../search/food-index.ts';
 import { convertAmountToGrams, getTypedWeight } from './convert-amount.ts';
-import { getMentionAmount, groupMentions } from './group-mentions.ts';
+import { getMentionAmount, groupMentions, type Mention } from './group-mentions.ts';
+import { isDishNoun } from './keywords.ts';
 import { matchMention } from './match-mention.ts';
 import { mergeFragments, type MealMention } from './merge-fragments.ts';
 import type { TypedAmount } from './read-amount.ts';
@@ -39,11 +40,24 @@ function listMentions<Row extends FoodRow>(
   }));
 }
 
-function createPart<Row extends FoodRow>(mention: MealMention<Row>, text: string): TypedMealPart<Row> {
+/** A USDA row without portions takes those of its kind of dish: `turtle soup` is served like `soup`. */
+function getPortionRow(row: FoodRow, { words }: Mention, index: FoodIndex): FoodRow {
+  const noun = words.at(-1)?.text ?? '';
+  const lacksPortions = row.source === 'usda' && row.units.length === 0;
+  return (lacksPortions && isDishNoun(noun) ? index.findByName(noun) : undefined) ?? row;
+}
+
+function createPart<Row extends FoodRow>(
+  mention: MealMention<Row>,
+  text: string,
+  index: FoodIndex<Row>,
+): TypedMealPart<Row> {
   const { row, words, amounts, isNegated } = mention;
   const amount = getMentionAmount(mention);
-  const typedGrams = amount && (row ? convertAmountToGrams(amount, row) : getTypedWeight(amount));
-  const grams = typedGrams ?? row?.serving_weight_grams ?? null;
+  const portionRow = row && getPortionRow(row, mention, index);
+  const typedGrams =
+    amount && (portionRow ? convertAmountToGrams(amount, portionRow) : getTypedWeight(amount));
+  const grams = typedGrams ?? portionRow?.serving_weight_grams ?? null;
   return {
     text: sliceTypedText(text, [...words, ...amounts.flatMap(({ tokens }) => tokens)]),
     query: sliceTypedText(text, words),
@@ -71,5 +85,5 @@ export function parseTypedMeal<Row extends FoodRow>(
   const mentions = splitPhrases(text, index, decimalSeparator).flatMap((phrase) =>
     listMentions(phrase, index),
   );
-  return mergeFragments(mentions, index).map((mention) => createPart(mention, text));
+  return mergeFragments(mentions, index).map((mention) => createPart(mention, text, index));
 }

@@ -82,7 +82,7 @@ function isUnnamedFood(tokens: Token[], index: number, phrase: Phrase): boolean 
     UNNAMED_FOOD.test(getKeyword(tokens[index])) &&
     (CONJUNCTIONS.has(nextKeyword) || PUNCTUATION.has(nextKeyword)) &&
     !isHeading &&
-    !/\b(for|as)( a| my)?$/.test(joinTokens(tokens.slice(0, index))) &&
+    !/\b(for|as|the)( a| my)?$/.test(joinTokens(tokens.slice(0, index))) &&
     phrase.segments.every(({ type }) => type === 'amount')
   );
 }

@@ -11,7 +11,7 @@ export const GRAMS_PER_MASS_UNIT = new Map([
   ['lb', OUNCE_UNIT.grams * 16],
 ]);
 
-/** US measures, in order of preference as the source of a food's density. */
+/** Cups, spoons and pints are US measures. */
 export const MILLILITERS_PER_VOLUME_UNIT = new Map([
   ['ml', 1],
   ['cup', 240],
