@@ -186,3 +186,7 @@ Protein powder: {kind: item, commonness: 3, serving: 30, units: {scoop: 30}, ali
   usda: 'Nutritional powder mix, whey based, NFS', contains: [dairy]}
 Sweetener: {kind: item, commonness: 1, serving: 1, units: {packet: 1}, aliases: [stevia, sucralose], appearance: null,
   usda: 'Sugar substitute, stevia, powder', contains: []}
+Açaí puree: {kind: item, commonness: 1, serving: 100, units: {pack: 100}, appearance: null,
+  usda: Acai puree, contains: []}
+Konjac noodles: {kind: item, commonness: 1, serving: 110, units: {pack: 200}, aliases: [shirataki], appearance: null,
+  usda: Konjac noodles, contains: []}

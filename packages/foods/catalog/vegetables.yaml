@@ -164,7 +164,7 @@ Potato wedges: {kind: item, commonness: 3, serving: 150, units: {wedge: 25}, ali
   recipe: {Raw potato: 225, Vegetable oil: 10}, cookedWeight: 150}
 Home fries: {kind: item, commonness: 3, serving: 150, units: {cup: 160}, aliases: [fried potatoes, breakfast potatoes, sauteed potatoes, bratkartoffeln], appearance: browned pan-fried potato cubes,
   recipe: {Raw potato: 185, Onion: 15, Vegetable oil: 12}, cookedWeight: 150}
-Sweet potato: {kind: item, commonness: 4, serving: 130, units: {medium: 130, cup: 200}, aliases: [baked sweet potato, roasted sweet potato, kumara], appearance: 'soft orange flesh with reddish skin, whole or cubed',
+Sweet potato: {kind: item, commonness: 4, serving: 130, units: {medium: 130, cup: 200}, aliases: [고구마, 군고구마, baked sweet potato, roasted sweet potato, kumara], appearance: 'soft orange flesh with reddish skin, whole or cubed',
   usda: 'Sweet potato, cooked, baked in skin, flesh, without salt', contains: []}
 Mashed sweet potato: {kind: item, commonness: 2, serving: 150, units: {cup: 250}, aliases: [sweet potato mash], appearance: smooth orange mound,
   recipe: {Sweet potato: 130, Milk: 15, Butter: 5}, cookedWeight: 150}
