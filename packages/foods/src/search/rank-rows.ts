@@ -1,5 +1,5 @@
 import type { FoodRow } from '../food-row.ts';
-import { matchTerms, type MatchOptions } from './match-terms.ts';
+import { MATCH_COSTS, matchTerms, type MatchOptions } from './match-terms.ts';
 import type { IndexedName, IndexedRow, TermIndex } from './term-index.ts';
 import { getMissingWordCost, REQUIRED_WORD_COST } from './word-costs.ts';
 
@@ -81,7 +81,8 @@ function calculateNameCost(
   const unmatchedCost =
     calculateUnmatchedCost(name, matchedTermMask) + (isHeadMatched ? 0 : UNMATCHED_HEAD_COST);
   // The user never sees the alias, so a row found by part of one (`pancake syrup`) looks unrelated.
-  return cost + (name === names[0] ? unmatchedCost : unmatchedCost * 2 + ALIAS_COST);
+  const aliasCost = ALIAS_COST + unmatchedCost + Math.min(cost, MATCH_COSTS.prefix);
+return cost + unmatchedCost + (name === names[0] ? 0 : aliasCost);
 }
 
 /** Raw meat, fish, pulses and grains are rich in protein. Of the foods eaten raw only nuts are, and they have both fat and carbohydrate. */
