@@ -64,5 +64,5 @@ Bunny chow: {kind: dish, commonness: 1, serving: 420, units: {quarter: 420}, app
   recipe: {White bread: 165, Chicken curry: 255}, cookedWeight: 420}
 Chakalaka: {kind: dish, commonness: 1, serving: 140, units: {portion: 140}, appearance: 'spicy relish of beans, carrot and peppers',
   recipe: {Baked beans: 55, Carrot: 35, Bell pepper: 25, Curry base: 30}, cookedWeight: 140}
-Moroccan mint tea: {kind: drink, commonness: 1, serving: 150, units: {glass: 150}, aliases: [mint tea], appearance: amber tea with mint leaves in a small glass,
+Moroccan mint tea: {kind: drink, commonness: 1, serving: 150, units: {glass: 150}, appearance: amber tea with mint leaves in a small glass,
   recipe: {Green tea: 140, Sugar: 10}, cookedWeight: 150}

@@ -23,7 +23,7 @@ Chicken-fried steak: {kind: dish, commonness: 1, serving: 180, units: {steak: 18
 Barbecue ribs: {kind: dish, commonness: 3, serving: 220, units: {rib: 40, half rack: 240}, aliases: [bbq ribs, baby back ribs, ribs], appearance: a rack of ribs in sticky dark red glaze,
   recipe: {Pork ribs: 185, Barbecue sauce: 35}, cookedWeight: 220, servedWith: [Coleslaw, French fries]}
 Barbecue chicken: {kind: dish, commonness: 3, serving: 180, units: {piece: 110}, aliases: [bbq chicken], appearance: charred chicken in sticky red-brown sauce,
-  recipe: {Roast chicken: 155, Barbecue sauce: 25}, cookedWeight: 180, servedWith: [Corn on the cob]}
+  recipe: {Chicken drumstick: 90, Chicken breast: 65, Barbecue sauce: 25}, cookedWeight: 180, servedWith: [Corn on the cob]}
 Pulled pork: {kind: dish, commonness: 3, serving: 140, units: {cup: 240}, appearance: shredded pork in barbecue sauce,
   recipe: {Raw pork shoulder: 150, Barbecue sauce: 28}, cookedWeight: 140, servedWith: [Coleslaw]}
 Chicken pot pie: {kind: dish, commonness: 2, serving: 280, units: {pie: 280, slice: 220}, aliases: [chicken pie, pot pie], appearance: golden pastry over creamy chicken and vegetables,
@@ -43,8 +43,8 @@ Scalloped potatoes: {kind: dish, commonness: 2, serving: 180, units: {cup: 245},
 Stuffed peppers: {kind: dish, commonness: 2, serving: 250, units: {pepper: 250}, appearance: whole bell peppers filled with rice and meat,
   recipe: {Bell pepper: 120, Raw ground beef: 65, White rice: 50, Tomato sauce: 35, Cheddar cheese: 12}, cookedWeight: 250}
 Stuffed mushrooms: {kind: dish, commonness: 1, serving: 100, units: {mushroom: 25}, appearance: mushroom caps with a browned filling,
-  recipe: {Raw mushrooms: 90, Cream cheese: 18, Breadcrumbs: 9, Parmesan: 5, Olive oil: 3}, cookedWeight: 100}
-Loaded baked potato: {kind: dish, commonness: 2, serving: 300, units: {potato: 300}, aliases: [potato skins, jacket potato with cheese], appearance: 'split potato with cheese, sour cream and bacon',
+  recipe: {Raw mushrooms: 95, Cream cheese: 22, Breadcrumbs: 14, Parmesan: 8, Olive oil: 5}, cookedWeight: 100}
+Loaded baked potato: {kind: dish, commonness: 2, serving: 300, units: {potato: 300}, aliases: [jacket potato with cheese], appearance: 'split potato with cheese, sour cream and bacon',
   recipe: {Baked potato: 230, Cheddar cheese: 30, Sour cream: 30, Bacon: 10}, cookedWeight: 300}
 Jambalaya: {kind: dish, commonness: 2, serving: 350, units: {plate: 350, cup: 230}, appearance: 'reddish rice with sausage, shrimp and peppers',
   recipe: {White rice: 180, Kielbasa: 40, Raw chicken thigh: 50, Raw shrimp: 35, Canned tomatoes: 45, Green pepper: 22, Vegetable oil: 5}, cookedWeight: 350}
@@ -68,3 +68,5 @@ Cheese board: {kind: dish, commonness: 2, serving: 140, units: {portion: 140}, a
   recipe: {Cheddar cheese: 30, Brie: 30, Blue cheese: 20, Grapes: 40, Crackers: 20}, cookedWeight: 140}
 Charcuterie board: {kind: dish, commonness: 2, serving: 130, units: {portion: 130}, aliases: [antipasto, cold cuts], appearance: folded cured meats with cheese and olives on a board,
   recipe: {Salami: 35, Prosciutto: 30, Gouda: 30, Green olives: 20, Crackers: 15}, cookedWeight: 130}
+Potato skins: {kind: dish, commonness: 1, serving: 150, units: {piece: 38}, appearance: crisp potato halves filled with cheese and bacon,
+  recipe: {Baked potato: 115, Cheddar cheese: 24, Bacon: 9, Vegetable oil: 6}, cookedWeight: 150, servedWith: [Sour cream]}

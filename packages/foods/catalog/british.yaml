@@ -26,3 +26,7 @@ Pigs in blankets: {kind: dish, commonness: 1, serving: 75, units: {piece: 25}, a
   recipe: {Sausage: 60, Bacon: 15}, cookedWeight: 75}
 Bubble and squeak: {kind: dish, commonness: 1, serving: 180, units: {cup: 200}, aliases: [colcannon], appearance: fried mashed potato with green cabbage,
   recipe: {Boiled potatoes: 115, Cooked cabbage: 70, Vegetable oil: 12}, cookedWeight: 180}
+Coronation chicken: {kind: dish, commonness: 1, serving: 120, units: {cup: 220}, appearance: chicken in creamy yellow curry mayonnaise,
+  recipe: {Shredded chicken: 72, Mayonnaise: 34, Mango chutney: 8, Raisins: 5, Curry powder: 1}, cookedWeight: 120}
+Victoria sponge: {kind: dish, commonness: 2, serving: 90, units: {slice: 90}, appearance: two golden sponge layers with jam and cream between,
+  recipe: {Pound cake: 66, Jam: 14, Heavy cream: 10}, cookedWeight: 90, servedWith: [Tea with milk]}

@@ -35,7 +35,7 @@ Pork rib soup: {kind: dish, commonness: 2, serving: 400, units: {bowl: 400}, ali
 Congee: {kind: dish, commonness: 3, serving: 350, units: {bowl: 350}, aliases: [rice porridge, jook, 죽, 粥], appearance: plain white soupy rice,
   recipe: {Uncooked rice: 42}, cookedWeight: 350, servedWith: [Youtiao]}
 Chicken congee: {kind: dish, commonness: 2, serving: 400, units: {bowl: 400}, aliases: [pork congee, 닭죽, arroz caldo, bubur ayam], appearance: rice porridge with shredded meat and scallions,
-  recipe: {Uncooked rice: 45, Shredded chicken: 45, Chicken stock: 200, Scallion: 5, Sesame oil: 2}, cookedWeight: 400}
+  recipe: {Uncooked rice: 36, Shredded chicken: 35, Chicken stock: 200, Scallion: 5, Sesame oil: 1}, cookedWeight: 400}
 Millet porridge: {kind: dish, commonness: 1, serving: 320, units: {bowl: 320}, aliases: [小米粥], appearance: thin yellow grain porridge,
   recipe: {Millet: 115}, cookedWeight: 320}
 Dumplings: {kind: dish, commonness: 4, serving: 200, units: {dumpling: 25}, aliases: [jiaozi, steamed dumplings, boiled dumplings, pork dumplings, 饺子, 물만두], appearance: pale pleated crescent dumplings,
@@ -73,7 +73,7 @@ Zongzi: {kind: dish, commonness: 1, serving: 180, units: {piece: 180}, aliases: 
 Tea egg: {kind: item, commonness: 2, serving: 50, units: {egg: 50}, aliases: [soy egg, 茶叶蛋], appearance: brown marbled boiled egg,
   recipe: {Boiled egg: 49, Soy sauce: 1}, cookedWeight: 50}
 Kung pao chicken: {kind: dish, commonness: 3, serving: 250, units: {portion: 250, cup: 165}, aliases: [宫保鸡丁], appearance: diced chicken with peanuts and dried red chilies,
-  recipe: {Raw chicken thigh: 165, Peanuts: 24, Bell pepper: 35, Scallion: 15, Soy sauce: 13, Sugar: 7, Vegetable oil: 14, Cornstarch: 5}, cookedWeight: 250, servedWith: [White rice]}
+  recipe: {Raw chicken thigh: 130, Peanuts: 16, Bell pepper: 45, Celery: 35, Scallion: 15, Soy sauce: 13, Sugar: 5, Vegetable oil: 9, Cornstarch: 4}, cookedWeight: 250, servedWith: [White rice]}
 General Tso's chicken: {kind: dish, commonness: 3, serving: 250, units: {portion: 250, cup: 150}, aliases: [sesame chicken, 깐풍기], appearance: battered chicken chunks in dark sticky glaze,
   recipe: {Raw chicken thigh: 175, Cornstarch: 28, Vegetable oil: 25, Sugar: 24, Soy sauce: 16, Raw egg: 12}, cookedWeight: 250, servedWith: [White rice, Broccoli]}
 Orange chicken: {kind: dish, commonness: 3, serving: 240, units: {portion: 240, cup: 150}, appearance: battered chicken in shiny orange glaze,
@@ -148,8 +148,8 @@ Salt and pepper squid: {kind: dish, commonness: 1, serving: 160, units: {portion
   recipe: {Raw squid: 160, Cornstarch: 20, Vegetable oil: 16, Chili pepper: 5}, cookedWeight: 160}
 Hot pot: {kind: dish, commonness: 3, serving: 550, units: {portion: 550}, aliases: [火锅, 훠궈], appearance: a simmering pot of broth with sliced meat and vegetables,
   recipe: {Raw marbled beef: 100, Raw lamb: 45, Napa cabbage: 90, Tofu: 60, Enoki mushrooms: 35, Korean fish cake: 40, Chicken stock: 165, Chili oil: 18}, cookedWeight: 550}
-Malatang: {kind: dish, commonness: 2, serving: 620, units: {bowl: 620}, aliases: [麻辣烫, 마라탕], appearance: 'red numbing broth with noodles, greens and fish balls',
-  recipe: {Dry glass noodles: 42, Raw marbled beef: 50, Korean fish cake: 40, Bok choy: 60, Fried tofu: 25, Enoki mushrooms: 28, Chicken stock: 280, Chili oil: 20, Tahini: 9}, cookedWeight: 620}
+Malatang: {kind: dish, commonness: 2, serving: 720, units: {bowl: 720}, aliases: [麻辣烫, 마라탕], appearance: 'red numbing broth with noodles, greens and fish balls',
+  recipe: {Dry glass noodles: 40, Raw marbled beef: 45, Korean fish cake: 40, Bok choy: 80, Fried tofu: 22, Enoki mushrooms: 35, Chicken stock: 360, Chili oil: 18, Tahini: 8}, cookedWeight: 720}
 Egg foo young: {kind: dish, commonness: 1, serving: 170, units: {patty: 170}, appearance: thick browned omelette with gravy,
   recipe: {Raw egg: 85, Bean sprouts: 35, Onion: 14, Vegetable oil: 11, Gravy: 35}, cookedWeight: 170, servedWith: [White rice]}
 Mooncake: {kind: item, commonness: 1, serving: 90, units: {whole: 180}, aliases: [月饼], appearance: round golden pastry with an embossed pattern,
@@ -166,3 +166,5 @@ Tofu pudding: {kind: dish, commonness: 1, serving: 250, units: {bowl: 250}, alia
   recipe: {Silken tofu: 200, Brown sugar: 20}, cookedWeight: 250}
 Fortune cookie: {kind: item, commonness: 1, serving: 8, units: {cookie: 8}, appearance: folded crisp tan cookie,
   usda: 'Cookie, fortune', contains: [egg, gluten]}
+Lemon chicken: {kind: dish, commonness: 1, serving: 230, units: {portion: 230}, appearance: sliced battered chicken in glossy yellow sauce,
+  recipe: {Raw chicken breast: 160, Cornstarch: 20, Vegetable oil: 14, Sugar: 16, Lemon juice: 22, Raw egg: 10, Soy sauce: 4}, cookedWeight: 230, servedWith: [White rice]}

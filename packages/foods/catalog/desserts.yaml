@@ -4,7 +4,7 @@ Chocolate cake: {kind: dish, commonness: 4, serving: 110, units: {slice: 110, wh
   usda: 'Cake, chocolate, commercially prepared with chocolate frosting, in-store bakery', contains: [dairy, egg, gluten]}
 Vanilla cake: {kind: dish, commonness: 3, serving: 100, units: {slice: 100, whole: 1200}, aliases: [birthday cake, layer cake], appearance: pale layered cake with white frosting,
   usda: 'Cake, yellow, commercially prepared, with vanilla frosting', contains: [dairy, egg, gluten]}
-Sponge cake: {kind: dish, commonness: 2, serving: 70, units: {slice: 70}, aliases: [victoria sponge, castella, chiffon cake], appearance: light airy yellow cake,
+Sponge cake: {kind: dish, commonness: 2, serving: 70, units: {slice: 70}, aliases: [castella, chiffon cake], appearance: light airy yellow cake,
   usda: 'Cake, sponge', contains: [dairy, egg, gluten]}
 Carrot cake: {kind: dish, commonness: 3, serving: 120, units: {slice: 120}, appearance: brown spiced cake with white cream cheese frosting,
   usda: 'Cake or cupcake, carrot', contains: [dairy, egg, gluten]}
@@ -67,7 +67,7 @@ Flan: {kind: dish, commonness: 2, serving: 130, units: {piece: 130}, aliases: [c
 Panna cotta: {kind: dish, commonness: 2, serving: 130, units: {pot: 130}, appearance: smooth white set cream with berry sauce,
   recipe: {Heavy cream: 68, Milk: 30, Sugar: 13, Gelatin: 1.5, Raspberries: 18}, cookedWeight: 130}
 Chocolate mousse: {kind: dish, commonness: 2, serving: 90, units: {pot: 90}, aliases: [mousse], appearance: airy dark chocolate cream in a glass,
-  recipe: {Dark chocolate: 25, Heavy cream: 32, Raw egg: 26, Sugar: 7}, cookedWeight: 90}
+  recipe: {Dark chocolate: 19, Heavy cream: 22, Raw egg: 25, Egg whites: 17, Sugar: 7}, cookedWeight: 90}
 Chocolate pudding: {kind: dish, commonness: 2, serving: 110, units: {pot: 110}, aliases: [pudding], appearance: smooth glossy brown pudding,
   usda: 'Pudding, chocolate, NFS', contains: [dairy]}
 Custard: {kind: dish, commonness: 2, serving: 120, units: {cup: 245}, aliases: [vanilla pudding], appearance: smooth pale yellow cream,
@@ -80,7 +80,7 @@ Sticky toffee pudding: {kind: dish, commonness: 1, serving: 140, units: {portion
   recipe: {Dates: 22, Flour: 24, Brown sugar: 32, Butter: 18, Raw egg: 14, Heavy cream: 20}, cookedWeight: 140, servedWith: [Vanilla ice cream]}
 Trifle: {kind: dish, commonness: 1, serving: 170, units: {portion: 170}, appearance: 'layers of sponge, fruit, custard and cream in glass',
   recipe: {Sponge cake: 30, Custard: 60, Gelatin dessert: 28, Strawberries: 25, Heavy cream: 27}, cookedWeight: 170}
-Pavlova: {kind: dish, commonness: 1, serving: 110, units: {slice: 110}, aliases: [meringue, eton mess], appearance: white meringue with cream and berries,
+Pavlova: {kind: dish, commonness: 1, serving: 110, units: {slice: 110}, aliases: [eton mess], appearance: white meringue with cream and berries,
   recipe: {Sugar: 30, Egg whites: 16, Heavy cream: 34, Mixed berries: 38}, cookedWeight: 110}
 Gelatin dessert: {kind: dish, commonness: 2, serving: 120, units: {pot: 120}, aliases: [jello, fruit jelly], appearance: bright translucent wobbly dessert,
   usda: Gelatin dessert, contains: [meat, pork]}
@@ -102,9 +102,11 @@ Ice cream sundae: {kind: dish, commonness: 2, serving: 200, units: {sundae: 200}
   recipe: {Vanilla ice cream: 145, Chocolate sauce: 34, Whipped cream: 15, Peanuts: 6}, cookedWeight: 200}
 Frozen yogurt: {kind: item, commonness: 2, serving: 175, units: {cup: 175}, aliases: [froyo], appearance: a tall white swirl with toppings in a cup,
   usda: 'Frozen yogurt, vanilla', contains: [dairy]}
-Sorbet: {kind: item, commonness: 2, serving: 130, units: {scoop: 65}, aliases: [sherbet], appearance: bright icy fruit scoops,
+Sorbet: {kind: item, commonness: 2, serving: 130, units: {scoop: 65}, appearance: bright icy fruit scoops,
   usda: Sorbet, contains: []}
 Popsicle: {kind: item, commonness: 2, serving: 60, units: {popsicle: 60}, aliases: [ice lolly, ice pop], appearance: coloured ice on a stick,
   usda: Popsicle, contains: []}
 Chocolate-covered strawberries: {kind: dish, commonness: 1, serving: 75, units: {strawberry: 25}, appearance: strawberries dipped in chocolate,
   recipe: {Strawberries: 54, Dark chocolate: 21}, cookedWeight: 75}
+Meringue: {kind: item, commonness: 1, serving: 15, units: {piece: 15}, aliases: [meringues], appearance: crisp white swirled peaks,
+  recipe: {Sugar: 13.5, Egg whites: 7}, cookedWeight: 15}

@@ -34,7 +34,7 @@ Tea with milk: {kind: drink, commonness: 4, serving: 280, units: {mug: 280, cup:
   recipe: {Black tea: 250, Semi-skimmed milk: 30}, cookedWeight: 280}
 Green tea: {kind: drink, commonness: 4, serving: 240, units: {cup: 240}, aliases: [녹차, oolong tea, jasmine tea], appearance: a cup of clear pale green tea,
   usda: 'Tea, hot, leaf, green', contains: []}
-Herbal tea: {kind: drink, commonness: 3, serving: 240, units: {cup: 240, mug: 300}, aliases: [chamomile tea, peppermint tea, rooibos], appearance: a cup of pale golden tea with herbs,
+Herbal tea: {kind: drink, commonness: 3, serving: 240, units: {cup: 240, mug: 300}, aliases: [chamomile tea, peppermint tea, rooibos, mint tea], appearance: a cup of pale golden tea with herbs,
   usda: 'Tea, hot, herbal', contains: []}
 Iced tea: {kind: drink, commonness: 3, serving: 350, units: {glass: 350, bottle: 500}, aliases: [sweet tea], appearance: amber tea over ice with lemon,
   usda: 'Tea, iced, bottled, black', contains: []}
@@ -71,7 +71,7 @@ Coconut water: {kind: drink, commonness: 2, serving: 240, units: {cup: 240}, app
 Lemonade: {kind: drink, commonness: 3, serving: 300, units: {glass: 300}, appearance: pale yellow drink with ice and lemon,
   usda: 'Lemonade, fruit juice drink', contains: []}
 Fruit punch: {kind: drink, commonness: 2, serving: 250, units: {glass: 250}, aliases: [fruit drink, cordial, orange squash], appearance: a glass of bright red drink,
-  usda: Fruit juice drink, contains: []}
+  usda: 'Beverages, Fruit punch drink, with added nutrients, canned', contains: []}
 Fruit smoothie: {kind: drink, commonness: 4, serving: 350, units: {glass: 350, cup: 240}, aliases: [smoothie, berry smoothie, strawberry smoothie], appearance: thick pink or purple blended drink,
   recipe: {Banana: 80, Mixed berries: 100, Plain yogurt: 80, Apple juice: 90}, cookedWeight: 350}
 Banana smoothie: {kind: drink, commonness: 2, serving: 350, units: {glass: 350}, appearance: thick pale yellow blended drink,
@@ -96,7 +96,7 @@ Tonic water: {kind: drink, commonness: 1, serving: 200, units: {glass: 200}, app
   usda: 'Water, tonic', contains: []}
 Energy drink: {kind: drink, commonness: 3, serving: 258, units: {can: 258}, aliases: [red bull, monster], appearance: a tall slim drink can,
   usda: Energy Drink, contains: []}
-Sports drink: {kind: drink, commonness: 2, serving: 520, units: {bottle: 520}, aliases: [gatorade, powerade, lucozade], appearance: a bottle of brightly coloured drink,
+Sports drink: {kind: drink, commonness: 2, serving: 520, units: {bottle: 520}, aliases: [gatorade, powerade], appearance: a bottle of brightly coloured drink,
   usda: 'Sports drink, NFS', contains: []}
 Kombucha: {kind: drink, commonness: 2, serving: 350, units: {bottle: 350}, appearance: null,
   usda: 'Tea, kombucha', contains: []}
@@ -152,3 +152,11 @@ Sangria: {kind: drink, commonness: 2, serving: 230, units: {glass: 230}, appeara
   usda: 'Sangria, red', contains: []}
 Spritz: {kind: drink, commonness: 2, serving: 200, units: {glass: 200}, aliases: [aperol spritz], appearance: bright orange fizzy drink with ice in a wine glass,
   recipe: {Sparkling wine: 100, Vodka: 15, Sugar: 14, Sparkling water: 71}, cookedWeight: 200}
+Rum and cola: {kind: drink, commonness: 2, serving: 225, units: {glass: 225}, aliases: [rum and coke, whiskey and coke], appearance: null,
+  usda: Rum and cola, contains: []}
+Vodka soda: {kind: drink, commonness: 2, serving: 225, units: {glass: 225}, aliases: [highball], appearance: null,
+  usda: Vodka and soda, contains: []}
+Hard seltzer: {kind: drink, commonness: 2, serving: 355, units: {can: 355}, appearance: null,
+  usda: Hard seltzer, contains: []}
+Cream liqueur: {kind: drink, commonness: 1, serving: 50, units: {glass: 50}, aliases: [irish cream, baileys], appearance: beige creamy drink over ice in a short glass,
+  usda: 'Liqueur, cream', contains: [dairy]}

@@ -27,7 +27,7 @@ Cheese fondue: {kind: dish, commonness: 1, serving: 200, units: {portion: 200}, 
 Paella: {kind: dish, commonness: 3, serving: 380, units: {plate: 380, cup: 220}, aliases: [seafood paella, 빠에야], appearance: yellow rice with shrimp and mussels in a wide pan,
   recipe: {Uncooked rice: 80, Raw chicken thigh: 55, Raw shrimp: 50, Mussels: 25, Peas: 18, Bell pepper: 22, Olive oil: 15, Fish stock: 150}, cookedWeight: 380}
 Spanish omelette: {kind: dish, commonness: 2, serving: 150, units: {slice: 150, whole: 900}, aliases: [tortilla espanola, tortilla de patatas], appearance: thick round potato omelette,
-  recipe: {Raw potato: 100, Raw egg: 65, Onion: 20, Olive oil: 13}, cookedWeight: 150}
+  recipe: {Raw potato: 90, Raw egg: 60, Onion: 22, Olive oil: 9}, cookedWeight: 150}
 Patatas bravas: {kind: dish, commonness: 2, serving: 200, units: {plate: 200}, appearance: fried potato cubes with red sauce and aioli,
   recipe: {Home fries: 160, Tomato sauce: 27, Aioli: 13}, cookedWeight: 200}
 Gazpacho: {kind: dish, commonness: 1, serving: 280, units: {bowl: 280, cup: 244}, aliases: [salmorejo], appearance: cold smooth red soup with diced garnish,
@@ -35,7 +35,7 @@ Gazpacho: {kind: dish, commonness: 1, serving: 280, units: {bowl: 280, cup: 244}
 Croquettes: {kind: dish, commonness: 2, serving: 120, units: {croquette: 30}, aliases: [croquetas, bitterballen], appearance: small breaded fried ovals,
   recipe: {White sauce: 75, Ham: 16, Breadcrumbs: 16, Raw egg: 8, Vegetable oil: 11}, cookedWeight: 120}
 Schnitzel: {kind: dish, commonness: 3, serving: 180, units: {schnitzel: 180}, aliases: [pork schnitzel, wiener schnitzel, milanesa], appearance: large flat golden breaded cutlet,
-  recipe: {Raw pork loin: 150, Breadcrumbs: 24, Flour: 8, Raw egg: 15, Vegetable oil: 13}, cookedWeight: 180, servedWith: [French fries, Potato salad, Lemon]}
+  recipe: {Pork tenderloin: 125, Breadcrumbs: 22, Flour: 8, Raw egg: 15, Vegetable oil: 14}, cookedWeight: 180, servedWith: [French fries, Potato salad, Lemon]}
 Chicken schnitzel: {kind: dish, commonness: 3, serving: 170, units: {cutlet: 170}, aliases: [breaded chicken, chicken cutlet], appearance: flat golden breaded chicken breast,
   recipe: {Raw chicken breast: 150, Breadcrumbs: 22, Flour: 7, Raw egg: 14, Vegetable oil: 13}, cookedWeight: 170, servedWith: [French fries, Garden salad]}
 Currywurst: {kind: dish, commonness: 1, serving: 200, units: {portion: 200}, appearance: sliced sausage under red curry sauce,
@@ -49,7 +49,7 @@ Potato dumplings: {kind: dish, commonness: 1, serving: 180, units: {dumpling: 90
 Soft pretzel: {kind: item, commonness: 2, serving: 100, units: {pretzel: 100}, aliases: [brezel], appearance: large glossy brown knot with coarse salt,
   usda: 'Pretzels, soft, NFS', contains: [dairy, gluten]}
 Goulash: {kind: dish, commonness: 2, serving: 350, units: {bowl: 350}, aliases: [beef goulash, gulyas], appearance: beef chunks in deep red paprika sauce,
-  recipe: {Raw beef: 160, Onion: 70, Bell pepper: 35, Raw potato: 50, Canned tomatoes: 40, Paprika: 5, Vegetable oil: 11}, cookedWeight: 350, servedWith: [Bread roll]}
+  recipe: {Raw beef: 130, Onion: 65, Bell pepper: 35, Raw potato: 50, Canned tomatoes: 45, Paprika: 5, Vegetable oil: 7}, cookedWeight: 350, servedWith: [Bread roll]}
 Chicken paprikash: {kind: dish, commonness: 1, serving: 300, units: {plate: 300}, appearance: chicken in creamy orange paprika sauce,
   recipe: {Raw chicken thigh: 185, Onion: 45, Sour cream: 42, Canned tomatoes: 40, Paprika: 5, Vegetable oil: 8, Flour: 5}, cookedWeight: 300, servedWith: [Egg noodles]}
 Beef stroganoff: {kind: dish, commonness: 3, serving: 280, units: {cup: 250}, aliases: [stroganoff], appearance: beef strips and mushrooms in creamy tan sauce,
@@ -86,3 +86,7 @@ Plov: {kind: dish, commonness: 2, serving: 350, units: {plate: 350}, aliases: [u
   recipe: {Uncooked rice: 78, Raw lamb: 90, Carrot: 60, Onion: 28, Vegetable oil: 17}, cookedWeight: 350}
 Ćevapi: {kind: dish, commonness: 1, serving: 170, units: {piece: 24}, aliases: [cevapcici], appearance: small skinless grilled sausages,
   recipe: {Raw ground beef: 145, Raw ground lamb: 65, Onion: 10}, cookedWeight: 170, servedWith: [Pita, Onion]}
+Cheese soufflé: {kind: dish, commonness: 1, serving: 130, units: {ramekin: 130}, aliases: [souffle], appearance: golden puffed top rising from a ramekin,
+  recipe: {White sauce: 60, Raw egg: 55, Swiss cheese: 24}, cookedWeight: 130, servedWith: [Garden salad]}
+Tuna tartare: {kind: dish, commonness: 1, serving: 150, units: {portion: 150}, aliases: [salmon tartare], appearance: a round stack of diced raw fish and avocado,
+  recipe: {Raw tuna: 100, Avocado: 38, Soy sauce: 7, Sesame oil: 5}, cookedWeight: 150}

@@ -20,7 +20,7 @@ Veggie patty: {kind: item, commonness: 1, serving: 70, units: {patty: 70}, alias
   usda: 'Veggie burger patty, no bun', contains: [egg, gluten]}
 Sliders: {kind: dish, commonness: 2, serving: 170, units: {slider: 85}, aliases: [mini burgers], appearance: several tiny burgers,
   recipe: {Bread roll: 64, Beef patty: 76, American cheese: 20, Pickles: 10}, cookedWeight: 170}
-Hot dog: {kind: dish, commonness: 4, serving: 115, units: {hot dog: 115}, aliases: [hotdog, 핫도그], appearance: sausage in a long bun with mustard and ketchup,
+Hot dog: {kind: dish, commonness: 4, serving: 115, units: {hot dog: 115}, aliases: [hotdog], appearance: sausage in a long bun with mustard and ketchup,
   recipe: {Burger bun: 45, Frankfurter: 55, Ketchup: 10, Mustard: 5}, cookedWeight: 115, servedWith: [French fries]}
 Chili dog: {kind: dish, commonness: 1, serving: 180, units: {hot dog: 180}, appearance: hot dog covered in chili and cheese,
   recipe: {Burger bun: 45, Frankfurter: 55, Chili con carne: 66, Cheddar cheese: 14}, cookedWeight: 180}

@@ -90,7 +90,7 @@ Dried apricots: {kind: item, commonness: 2, serving: 35, units: {piece: 7, cup: 
   usda: 'Apricots, dried, sulfured, uncooked', contains: []}
 Prunes: {kind: item, commonness: 2, serving: 38, units: {prune: 9.5}, aliases: [dried plums], appearance: wrinkled black dried plums,
   usda: 'Plums, dried (prunes), uncooked', contains: []}
-Dried cranberries: {kind: item, commonness: 2, serving: 30, units: {tbsp: 10, cup: 160}, aliases: [craisins, cranberries], appearance: small wrinkled dark red berries,
+Dried cranberries: {kind: item, commonness: 2, serving: 30, units: {tbsp: 10, cup: 160}, aliases: [craisins], appearance: small wrinkled dark red berries,
   usda: 'Cranberries, dried, sweetened', contains: []}
 Dried mango: {kind: item, commonness: 2, serving: 40, units: {piece: 10}, appearance: flat leathery orange strips,
   usda: 'Mango, dried', contains: []}
@@ -99,7 +99,7 @@ Dried figs: {kind: item, commonness: 1, serving: 40, units: {piece: 20}, appeara
 Applesauce: {kind: item, commonness: 3, serving: 122, units: {cup: 244, tbsp: 15, pot: 110}, aliases: [apple sauce, apple puree], appearance: smooth pale yellow puree,
   usda: 'Applesauce, regular', contains: []}
 Fruit salad: {kind: dish, commonness: 4, serving: 170, units: {cup: 170, bowl: 250}, aliases: [mixed fruit, fruit, fruit cup, fruit bowl], appearance: 'colourful mix of cut melon, berries and grapes',
-  recipe: {Cantaloupe: 40, Pineapple: 35, Grapes: 35, Strawberries: 30, Apple: 30}, cookedWeight: 170}
+  recipe: {Cantaloupe: 35, Pineapple: 30, Grapes: 35, Strawberries: 25, Apple: 25, Banana: 20}, cookedWeight: 170}
 Canned peaches: {kind: item, commonness: 2, serving: 125, units: {cup: 250}, aliases: [tinned peaches], appearance: glossy yellow peach slices in syrup,
   usda: 'Peach, canned, NFS', contains: []}
 Fried plantain: {kind: item, commonness: 3, serving: 120, units: {slice: 20, cup: 170}, aliases: [plantain, maduros, dodo, platanos], appearance: caramelised golden-brown oval slices,

@@ -190,3 +190,15 @@ Açaí puree: {kind: item, commonness: 1, serving: 100, units: {pack: 100}, appe
   usda: Acai puree, contains: []}
 Konjac noodles: {kind: item, commonness: 1, serving: 110, units: {pack: 200}, aliases: [shirataki], appearance: null,
   usda: Konjac noodles, contains: []}
+Raw abalone: {kind: item, commonness: 1, serving: 45, units: {piece: 45}, appearance: null,
+  usda: 'Mollusks, abalone, mixed species, raw', contains: [fish]}
+Burdock root: {kind: item, commonness: 1, serving: 60, units: {cup: 125}, aliases: [우엉], appearance: null,
+  usda: 'Burdock root, cooked, boiled, drained, without salt', contains: []}
+Fiddlehead ferns: {kind: item, commonness: 1, serving: 50, units: {cup: 120}, aliases: [고사리], appearance: null,
+  usda: 'Fiddlehead ferns, raw', contains: []}
+Grape leaves: {kind: item, commonness: 1, serving: 20, units: {leaf: 4}, aliases: [vine leaves], appearance: null,
+  usda: 'Grape leaves, canned', contains: []}
+Hominy: {kind: item, commonness: 1, serving: 165, units: {cup: 165}, appearance: null,
+  usda: 'Hominy, canned, white', contains: []}
+Beef tallow: {kind: item, commonness: 1, serving: 12.8, units: {tbsp: 12.8}, aliases: [dripping], appearance: null,
+  usda: 'Fat, beef tallow', contains: [meat]}

@@ -56,7 +56,7 @@ Chicken parmesan: {kind: dish, commonness: 3, serving: 250, units: {piece: 250},
   recipe: {Chicken schnitzel: 160, Tomato sauce: 55, Mozzarella: 35}, cookedWeight: 250, servedWith: [Pasta]}
 Eggplant parmesan: {kind: dish, commonness: 2, serving: 260, units: {piece: 260}, aliases: [aubergine parmigiana, melanzane], appearance: 'baked layers of eggplant, red sauce and cheese',
   recipe: {Raw eggplant: 170, Tomato sauce: 80, Mozzarella: 35, Breadcrumbs: 15, Olive oil: 15, Parmesan: 8}, cookedWeight: 260}
-Chicken piccata: {kind: dish, commonness: 2, serving: 190, units: {plate: 190}, aliases: [lemon chicken], appearance: thin chicken cutlets in lemon and caper sauce,
+Chicken piccata: {kind: dish, commonness: 2, serving: 190, units: {plate: 190}, appearance: thin chicken cutlets in lemon and caper sauce,
   recipe: {Raw chicken breast: 180, Flour: 9, Butter: 11, Olive oil: 6, Lemon juice: 15, Chicken stock: 25}, cookedWeight: 190}
 Chicken cacciatore: {kind: dish, commonness: 1, serving: 300, units: {plate: 300}, appearance: chicken braised in tomato with peppers,
   recipe: {Raw chicken with skin: 160, Canned tomatoes: 120, Bell pepper: 35, Onion: 25, Olive oil: 6}, cookedWeight: 300}

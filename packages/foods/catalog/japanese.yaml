@@ -126,8 +126,8 @@ Natto: {kind: item, commonness: 2, serving: 45, units: {pack: 45}, aliases: [낫
   usda: Natto, contains: [], servedWith: [White rice]}
 Seaweed salad: {kind: dish, commonness: 2, serving: 70, units: {side dish: 70}, aliases: [wakame salad], appearance: glossy bright green seaweed strands with sesame,
   recipe: {Wakame: 56, Sesame oil: 3, Sugar: 4, Soy sauce: 4, Vinegar: 2, Sesame seeds: 1}, cookedWeight: 70}
-Kinpira: {kind: dish, commonness: 1, serving: 60, units: {side dish: 60}, aliases: [braised burdock, 우엉조림], appearance: brown matchsticks of burdock and carrot,
-  recipe: {Lotus root: 38, Carrot: 16, Soy sauce: 5, Sugar: 3, Sesame oil: 2.5}, cookedWeight: 60}
+Kinpira: {kind: dish, commonness: 1, serving: 60, units: {side dish: 60}, appearance: brown matchsticks of burdock and carrot,
+  recipe: {Burdock root: 38, Carrot: 16, Soy sauce: 5, Sugar: 3, Sesame oil: 2.5}, cookedWeight: 60}
 Japanese pickles: {kind: item, commonness: 2, serving: 30, units: {side dish: 30}, aliases: [tsukemono], appearance: a tiny dish of assorted pickled vegetables,
   recipe: {Cucumber: 15, Daikon: 15, Sugar: 1}, cookedWeight: 30, servedWith: [White rice]}
 Mochi: {kind: item, commonness: 2, serving: 50, units: {piece: 50}, aliases: [daifuku, 찹쌀떡], appearance: soft round powdery rice cakes,
@@ -138,3 +138,5 @@ Dorayaki: {kind: item, commonness: 1, serving: 80, units: {piece: 80}, appearanc
   recipe: {Flour: 18, Raw egg: 16, Sugar: 12, Honey: 3, Sweet red bean paste: 34}, cookedWeight: 80}
 Sake: {kind: drink, commonness: 2, serving: 175, units: {cup: 175}, aliases: [rice wine, 사케], appearance: clear drink in a small ceramic cup with a flask,
   usda: 'Wine, rice', contains: []}
+Instant noodles: {kind: dish, commonness: 4, serving: 450, units: {bowl: 450, pack: 450, pot: 340}, aliases: [instant ramen, cup noodles, pot noodle, maggi, 컵라면], appearance: 'curly yellow noodles in broth, in a bowl or paper cup',
+  recipe: {Dry instant noodles: 85}, cookedWeight: 450}

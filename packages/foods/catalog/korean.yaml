@@ -13,7 +13,7 @@ Radish water kimchi: {kind: item, commonness: 1, serving: 150, units: {bowl: 150
 Stir-fried kimchi: {kind: item, commonness: 2, serving: 60, units: {side dish: 60}, aliases: [볶음김치, 김치볶음, bokkeum kimchi], appearance: glossy soft orange-red kimchi,
   recipe: {Kimchi: 68, Vegetable oil: 3.5, Sugar: 1.5}, cookedWeight: 60}
 Yellow pickled radish: {kind: item, commonness: 3, serving: 30, units: {side dish: 30, slice: 8}, aliases: [단무지, danmuji, takuan], appearance: bright yellow half-moon slices,
-  recipe: {Daikon: 28, Sugar: 1, Vinegar: 2}, cookedWeight: 30}
+  recipe: {Daikon: 27, Sugar: 0.3, Vinegar: 2}, cookedWeight: 30}
 Pickled radish cubes: {kind: item, commonness: 2, serving: 60, units: {side dish: 60}, aliases: [치킨무, chicken mu], appearance: white radish cubes in clear brine,
   recipe: {Daikon: 55, Sugar: 3, Vinegar: 4}, cookedWeight: 60}
 Gochujang: {kind: item, commonness: 2, serving: 18, units: {tbsp: 18}, aliases: [고추장, korean chili paste], appearance: thick deep red chili paste,
@@ -39,9 +39,9 @@ Raw fish bibimbap: {kind: dish, commonness: 1, serving: 430, units: {bowl: 430},
 Scorched rice soup: {kind: dish, commonness: 1, serving: 350, units: {bowl: 350}, aliases: [누룽지, nurungji], appearance: browned rice crust in hot water,
   recipe: {Uncooked rice: 55}, cookedWeight: 350}
 Abalone porridge: {kind: dish, commonness: 2, serving: 420, units: {bowl: 420}, aliases: [전복죽, jeonbokjuk], appearance: pale green rice porridge with sliced abalone,
-  recipe: {Uncooked rice: 55, Clams: 35, Sesame oil: 6, Carrot: 10}, cookedWeight: 420, servedWith: [Kimchi]}
+  recipe: {Uncooked rice: 55, Raw abalone: 45, Sesame oil: 6, Carrot: 10}, cookedWeight: 420, servedWith: [Kimchi]}
 Pumpkin porridge: {kind: dish, commonness: 2, serving: 350, units: {bowl: 350}, aliases: [호박죽, hobakjuk], appearance: smooth thick golden porridge,
-  recipe: {Pumpkin: 200, Uncooked glutinous rice: 28, Sugar: 16}, cookedWeight: 350}
+  recipe: {Pumpkin: 200, Uncooked glutinous rice: 22, Sugar: 12}, cookedWeight: 350}
 Red bean porridge: {kind: dish, commonness: 1, serving: 380, units: {bowl: 380}, aliases: [팥죽, patjuk], appearance: thick maroon porridge with white rice balls,
   recipe: {Adzuki beans: 130, Uncooked glutinous rice: 32, Sugar: 8}, cookedWeight: 380}
 Kimchi stew: {kind: dish, commonness: 5, serving: 400, units: {bowl: 400}, aliases: [김치찌개, kimchi jjigae, kimchi soup], appearance: 'bubbling red stew with kimchi, tofu and pork',
@@ -53,11 +53,11 @@ Soft tofu stew: {kind: dish, commonness: 4, serving: 400, units: {bowl: 400}, al
 Army stew: {kind: dish, commonness: 3, serving: 500, units: {bowl: 500}, aliases: [부대찌개, budae jjigae], appearance: 'red stew with sausage, spam and instant noodles',
   recipe: {Spam: 45, Frankfurter: 40, Kimchi: 70, Tofu: 45, Dry instant noodles: 28, Baked beans: 18, Onion: 20, Gochujang: 10, Chicken stock: 220}, cookedWeight: 500, servedWith: [White rice]}
 Fermented soybean stew: {kind: dish, commonness: 2, serving: 380, units: {bowl: 380}, aliases: [청국장, cheonggukjang, 청국장찌개], appearance: thick brown stew with whole soybeans and tofu,
-  recipe: {Natto: 55, Tofu: 75, Kimchi: 45, Raw pork shoulder: 20, Onion: 20, Fish stock: 170}, cookedWeight: 380, servedWith: [White rice]}
+  recipe: {Natto: 42, Tofu: 65, Kimchi: 45, Raw pork shoulder: 15, Onion: 20, Fish stock: 150}, cookedWeight: 380, servedWith: [White rice]}
 Seaweed soup: {kind: dish, commonness: 4, serving: 350, units: {bowl: 350}, aliases: [미역국, miyeokguk], appearance: clear broth full of dark green seaweed,
   recipe: {Wakame: 50, Raw beef: 28, Sesame oil: 4, Soy sauce: 7, Garlic: 2}, cookedWeight: 350, servedWith: [White rice, Kimchi]}
 Soybean sprout soup: {kind: dish, commonness: 3, serving: 320, units: {bowl: 320}, aliases: [콩나물국, kongnamulguk], appearance: clear broth with yellow-headed sprouts,
-  recipe: {Bean sprouts: 65, Fish stock: 120, Scallion: 6, Garlic: 2}, cookedWeight: 320, servedWith: [White rice, Kimchi]}
+  recipe: {Bean sprouts: 50, Fish stock: 50, Scallion: 5, Garlic: 1}, cookedWeight: 320, servedWith: [White rice, Kimchi]}
 Soybean paste soup: {kind: dish, commonness: 3, serving: 320, units: {bowl: 320}, aliases: [된장국, doenjangguk, 배추된장국], appearance: thin brown broth with wilted greens,
   recipe: {Doenjang: 20, Napa cabbage: 60, Fish stock: 160, Scallion: 6}, cookedWeight: 320, servedWith: [White rice, Kimchi]}
 Beef and radish soup: {kind: dish, commonness: 3, serving: 350, units: {bowl: 350}, aliases: [소고기무국, 쇠고기무국, soegogi muguk, 뭇국], appearance: clear broth with square radish slices and beef,
@@ -69,18 +69,18 @@ Fish cake soup: {kind: dish, commonness: 3, serving: 380, units: {bowl: 380}, al
 Rice cake soup: {kind: dish, commonness: 3, serving: 550, units: {bowl: 550}, aliases: [떡국, tteokguk], appearance: white oval rice cakes in broth with egg strips,
   recipe: {Plain rice cake: 170, Raw beef: 30, Raw egg: 28, Beef stock: 310, Scallion: 6}, cookedWeight: 550, servedWith: [Kimchi]}
 Dumpling soup: {kind: dish, commonness: 2, serving: 550, units: {bowl: 550}, aliases: [만둣국, 만두국, manduguk, 떡만둣국], appearance: plump dumplings in broth with egg and seaweed,
-  recipe: {Korean dumplings: 190, Raw egg: 25, Beef stock: 325, Scallion: 6}, cookedWeight: 550, servedWith: [Kimchi]}
-Spicy beef soup: {kind: dish, commonness: 3, serving: 500, units: {bowl: 500}, aliases: [육개장, yukgaejang], appearance: red oily broth with shredded beef and long scallions,
-  recipe: {Raw beef: 80, Scallion: 45, Bean sprouts: 45, Raw egg: 22, Chili powder: 6, Vegetable oil: 7, Beef stock: 290}, cookedWeight: 500, servedWith: [White rice, Cubed radish kimchi]}
+  recipe: {Korean dumplings: 170, Raw egg: 25, Beef stock: 345, Scallion: 6}, cookedWeight: 550, servedWith: [Kimchi]}
+Spicy beef soup: {kind: dish, commonness: 3, serving: 600, units: {bowl: 600}, aliases: [육개장, yukgaejang], appearance: red oily broth with shredded beef and long scallions,
+  recipe: {Raw beef: 65, Scallion: 45, Bean sprouts: 45, Raw egg: 18, Chili powder: 5, Vegetable oil: 5, Beef stock: 390}, cookedWeight: 600, servedWith: [White rice, Cubed radish kimchi]}
 Short rib soup: {kind: dish, commonness: 3, serving: 600, units: {bowl: 600}, aliases: [갈비탕, galbitang], appearance: clear broth with large beef ribs and glass noodles,
   recipe: {Raw beef short ribs: 110, Daikon: 55, Dry glass noodles: 12, Raw egg: 15, Scallion: 10, Beef stock: 380}, cookedWeight: 600, servedWith: [White rice, Cubed radish kimchi]}
 Ox bone soup: {kind: dish, commonness: 3, serving: 600, units: {bowl: 600}, aliases: [설렁탕, seolleongtang, 곰탕, gomtang], appearance: milky white broth with sliced beef and scallions,
-  recipe: {Beef brisket: 60, Wheat noodles: 45, Beef stock: 480, Scallion: 15}, cookedWeight: 600, servedWith: [White rice, Cubed radish kimchi]}
+  recipe: {Beef brisket: 45, Wheat noodles: 30, Beef stock: 510, Scallion: 15}, cookedWeight: 600, servedWith: [White rice, Cubed radish kimchi]}
 Ginseng chicken soup: {kind: dish, commonness: 3, serving: 800, units: {bowl: 800}, aliases: [삼계탕, samgyetang], appearance: a whole small chicken in pale broth in a black pot,
   recipe: {Raw chicken with skin: 300, Uncooked glutinous rice: 35, Garlic: 10, Dates: 6, Scallion: 6}, cookedWeight: 800, servedWith: [Cubed radish kimchi]}
 Pork bone stew: {kind: dish, commonness: 3, serving: 600, units: {bowl: 600}, aliases: [감자탕, gamjatang, 뼈해장국], appearance: large pork bones and greens in red broth,
   recipe: {Raw pork shoulder: 145, Raw potato: 90, Napa cabbage: 80, Doenjang: 14, Chili powder: 6, Sesame seeds: 7, Chicken stock: 260}, cookedWeight: 600, servedWith: [White rice, Cubed radish kimchi]}
-Pork rice soup: {kind: dish, commonness: 2, serving: 700, units: {bowl: 700}, aliases: [돼지국밥, dwaeji gukbap, 국밥, gukbap], appearance: 'milky broth with sliced pork, rice and chives',
+Pork rice soup: {kind: dish, commonness: 2, serving: 700, units: {bowl: 700}, aliases: [돼지국밥, dwaeji gukbap], appearance: 'milky broth with sliced pork, rice and chives',
   recipe: {Raw pork shoulder: 125, Short-grain rice: 200, Chicken stock: 370, Scallion: 18, Lard: 4}, cookedWeight: 700, servedWith: [Cubed radish kimchi]}
 Blood sausage soup: {kind: dish, commonness: 3, serving: 600, units: {bowl: 600}, aliases: [순대국, 순댓국, sundaeguk], appearance: cloudy broth with dark sausage slices in a black pot,
   recipe: {Korean blood sausage: 100, Raw pork shoulder: 80, Chicken stock: 400, Scallion: 14, Sesame seeds: 5}, cookedWeight: 600, servedWith: [White rice, Cubed radish kimchi]}
@@ -109,7 +109,7 @@ Grilled short rib patties: {kind: dish, commonness: 2, serving: 160, units: {pat
 Korean beef tartare: {kind: dish, commonness: 2, serving: 150, units: {portion: 150}, aliases: [육회, yukhoe], appearance: strips of raw beef with pear and an egg yolk,
   recipe: {Raw beef: 98, Asian pear: 25, Egg yolk: 14, Sesame oil: 5, Soy sauce: 4, Sugar: 4}, cookedWeight: 150}
 Grilled beef intestines: {kind: dish, commonness: 2, serving: 160, units: {portion: 160}, aliases: [곱창, gopchang, 곱창구이, 막창], appearance: browned tubes of intestine on a griddle,
-  recipe: {Tripe: 135, Lard: 28, Onion: 25}, cookedWeight: 160}
+  recipe: {Tripe: 135, Beef tallow: 28, Onion: 25}, cookedWeight: 160}
 Boiled pork wraps: {kind: dish, commonness: 3, serving: 180, units: {portion: 180, slice: 18}, aliases: [보쌈, bossam, 수육, suyuk], appearance: neat slices of boiled pork belly,
   recipe: {Raw pork shoulder: 130, Raw pork belly: 70, Doenjang: 5}, cookedWeight: 180, servedWith: [Kimchi, Napa cabbage, Ssamjang]}
 Braised pig's trotters: {kind: dish, commonness: 3, serving: 200, units: {portion: 200, slice: 20}, aliases: [족발, jokbal], appearance: sliced pork with glossy brown gelatinous skin,
@@ -131,7 +131,7 @@ Spicy chicken feet: {kind: dish, commonness: 1, serving: 150, units: {portion: 1
 Spicy stir-fried squid: {kind: dish, commonness: 3, serving: 220, units: {portion: 220}, aliases: [오징어볶음, ojingeo bokkeum], appearance: curled squid and vegetables in red sauce,
   recipe: {Raw squid: 130, Onion: 40, Cabbage: 35, Gochujang: 20, Vegetable oil: 8, Sugar: 5}, cookedWeight: 220, servedWith: [White rice]}
 Spicy stir-fried octopus: {kind: dish, commonness: 2, serving: 220, units: {portion: 220}, aliases: [낙지볶음, nakji bokkeum, 주꾸미볶음], appearance: small octopus tentacles in red sauce,
-  recipe: {Octopus: 70, Onion: 45, Cabbage: 40, Gochujang: 20, Chili powder: 4, Vegetable oil: 7, Sugar: 5}, cookedWeight: 220, servedWith: [White rice]}
+  recipe: {Octopus: 55, Onion: 55, Cabbage: 55, Gochujang: 18, Chili powder: 4, Vegetable oil: 6, Sugar: 4}, cookedWeight: 220, servedWith: [White rice]}
 Grilled mackerel: {kind: dish, commonness: 3, serving: 130, units: {fillet: 130}, aliases: [고등어구이, godeungeo gui, saba shioyaki], appearance: split mackerel with blistered golden skin,
   recipe: {Mackerel: 129, Salt: 1}, cookedWeight: 130, servedWith: [White rice, Kimchi]}
 Braised mackerel: {kind: dish, commonness: 2, serving: 230, units: {portion: 230}, aliases: [고등어조림, godeungeo jorim], appearance: mackerel and thick radish slices in red sauce,
@@ -147,7 +147,7 @@ Korean sliced raw fish: {kind: dish, commonness: 3, serving: 150, units: {portio
 Tteokbokki: {kind: dish, commonness: 5, serving: 280, units: {portion: 280, cup: 220}, aliases: [떡볶이, spicy rice cakes, ddeokbokki, topokki], appearance: cylindrical rice cakes in bright red sauce,
   recipe: {Plain rice cake: 145, Korean fish cake: 35, Gochujang: 24, Sugar: 10, Cabbage: 20, Scallion: 8}, cookedWeight: 280, servedWith: [Fish cake soup, Boiled egg]}
 Rabokki: {kind: dish, commonness: 2, serving: 380, units: {portion: 380}, aliases: [라볶이], appearance: curly noodles and rice cakes in red sauce,
-  recipe: {Tteokbokki: 230, Dry instant noodles: 55, Gochujang: 10}, cookedWeight: 380}
+  recipe: {Tteokbokki: 190, Dry instant noodles: 52, Gochujang: 10, Cabbage: 20}, cookedWeight: 380}
 Plain rice cake: {kind: item, commonness: 2, serving: 100, units: {piece: 50}, aliases: [가래떡, garaetteok, 떡, tteok], appearance: smooth white cylinders of rice cake,
   recipe: {Rice flour: 62}, cookedWeight: 100}
 Half-moon rice cakes: {kind: item, commonness: 2, serving: 100, units: {piece: 20}, aliases: [송편, songpyeon, 꿀떡], appearance: 'small glossy white, green and pink rice cakes',
@@ -172,10 +172,10 @@ Hand-torn noodle soup: {kind: dish, commonness: 2, serving: 620, units: {bowl: 6
   recipe: {Flour: 92, Fish stock: 350, Raw potato: 55, Zucchini: 35}, cookedWeight: 620, servedWith: [Kimchi]}
 Cold soy milk noodles: {kind: dish, commonness: 2, serving: 650, units: {bowl: 650}, aliases: [콩국수, kongguksu], appearance: noodles in thick creamy white broth with cucumber,
   recipe: {Wheat noodles: 250, Soybeans: 125, Cucumber: 25, Sesame seeds: 4}, cookedWeight: 650, servedWith: [Kimchi]}
-Black bean noodles: {kind: dish, commonness: 4, serving: 600, units: {bowl: 600}, aliases: [짜장면, 자장면, jjajangmyeon, jajangmyeon], appearance: noodles under glossy black sauce,
-  recipe: {Wheat noodles: 330, Black bean paste: 38, Raw pork shoulder: 45, Onion: 95, Cabbage: 35, Vegetable oil: 18, Sugar: 8, Cornstarch: 7}, cookedWeight: 600, servedWith: [Yellow pickled radish, Korean sweet and sour pork]}
-Spicy seafood noodle soup: {kind: dish, commonness: 4, serving: 800, units: {bowl: 800}, aliases: [짬뽕, jjamppong], appearance: noodles in red broth with mussels and squid,
-  recipe: {Wheat noodles: 300, Raw squid: 45, Mussels: 20, Raw pork shoulder: 22, Onion: 50, Cabbage: 50, Chili powder: 7, Vegetable oil: 12, Chicken stock: 310}, cookedWeight: 800, servedWith: [Yellow pickled radish]}
+Black bean noodles: {kind: dish, commonness: 4, serving: 650, units: {bowl: 650}, aliases: [짜장면, 자장면, jjajangmyeon, jajangmyeon], appearance: noodles under glossy black sauce,
+  recipe: {Wheat noodles: 330, Black bean paste: 36, Raw pork shoulder: 40, Onion: 110, Cabbage: 45, Vegetable oil: 15, Sugar: 7, Cornstarch: 7}, cookedWeight: 650, servedWith: [Yellow pickled radish, Korean sweet and sour pork]}
+Spicy seafood noodle soup: {kind: dish, commonness: 4, serving: 900, units: {bowl: 900}, aliases: [짬뽕, jjamppong], appearance: noodles in red broth with mussels and squid,
+  recipe: {Wheat noodles: 280, Raw squid: 45, Mussels: 20, Raw pork shoulder: 20, Onion: 55, Cabbage: 55, Chili powder: 7, Vegetable oil: 9, Chicken stock: 420}, cookedWeight: 900, servedWith: [Yellow pickled radish]}
 Korean instant noodles: {kind: dish, commonness: 5, serving: 550, units: {bowl: 550}, aliases: [라면, ramyeon, ramyun, shin ramyun], appearance: curly noodles in spicy red-orange broth,
   recipe: {Dry instant noodles: 115, Chili powder: 1, Scallion: 5, Fish stock: 10}, cookedWeight: 550, servedWith: [Kimchi]}
 Korean sweet and sour pork: {kind: dish, commonness: 3, serving: 220, units: {portion: 220}, aliases: [탕수육, tangsuyuk], appearance: pale crisp pork strips with clear sweet sauce,
@@ -187,9 +187,9 @@ Kimchi dumplings: {kind: dish, commonness: 2, serving: 180, units: {dumpling: 30
 Seafood scallion pancake: {kind: dish, commonness: 3, serving: 200, units: {whole: 400, piece: 35}, aliases: [해물파전, 파전, pajeon, haemul pajeon], appearance: large crisp pancake with long scallions and squid,
   recipe: {Flour: 45, Scallion: 50, Raw squid: 30, Raw shrimp: 18, Raw egg: 25, Vegetable oil: 13}, cookedWeight: 200, servedWith: [Makgeolli]}
 Kimchi pancake: {kind: dish, commonness: 3, serving: 160, units: {whole: 260, piece: 30}, aliases: [김치전, kimchijeon, 김치부침개], appearance: flat orange-red pancake with crisp edges,
-  recipe: {Flour: 44, Kimchi: 75, Onion: 10, Vegetable oil: 12}, cookedWeight: 160}
+  recipe: {Flour: 38, Kimchi: 75, Onion: 10, Vegetable oil: 9}, cookedWeight: 160}
 Korean potato pancake: {kind: dish, commonness: 1, serving: 170, units: {whole: 170}, aliases: [감자전, gamjajeon], appearance: pale chewy pancake with golden edges,
-  recipe: {Raw potato: 200, Cornstarch: 6, Vegetable oil: 12}, cookedWeight: 170}
+  recipe: {Raw potato: 195, Cornstarch: 4, Vegetable oil: 10}, cookedWeight: 170}
 Mung bean pancake: {kind: dish, commonness: 2, serving: 170, units: {whole: 170}, aliases: [빈대떡, bindaetteok, 녹두전], appearance: thick coarse golden pancake,
   recipe: {Mung beans: 115, Raw ground pork: 22, Kimchi: 22, Bean sprouts: 18, Vegetable oil: 15}, cookedWeight: 170}
 Pan-fried zucchini: {kind: dish, commonness: 2, serving: 90, units: {piece: 15}, aliases: [호박전, hobakjeon], appearance: zucchini rounds in yellow egg batter,
@@ -211,7 +211,7 @@ Seasoned spinach: {kind: item, commonness: 3, serving: 55, units: {side dish: 55
 Seasoned soybean sprouts: {kind: item, commonness: 3, serving: 55, units: {side dish: 55}, aliases: [콩나물무침, kongnamul muchim, 숙주나물], appearance: a small dish of blanched yellow-headed sprouts,
   recipe: {Bean sprouts: 55, Sesame oil: 1.5, Scallion: 2, Sesame seeds: 0.5}, cookedWeight: 55, servedWith: [White rice]}
 Seasoned bracken: {kind: item, commonness: 1, serving: 50, units: {side dish: 50}, aliases: [고사리나물, gosari namul], appearance: soft brown fern stems,
-  recipe: {Asparagus: 48, Sesame oil: 3, Soy sauce: 4}, cookedWeight: 50, servedWith: [White rice]}
+  recipe: {Fiddlehead ferns: 48, Sesame oil: 3, Soy sauce: 4}, cookedWeight: 50, servedWith: [White rice]}
 Spicy radish salad: {kind: item, commonness: 2, serving: 55, units: {side dish: 55}, aliases: [무생채, musaengchae], appearance: red-tinted shredded radish,
   recipe: {Daikon: 52, Chili powder: 1.5, Sugar: 2.5, Vinegar: 3}, cookedWeight: 55, servedWith: [White rice]}
 Spicy cucumber salad: {kind: item, commonness: 2, serving: 60, units: {side dish: 60}, aliases: [오이무침, oi muchim], appearance: cucumber slices in red chili dressing,
@@ -229,7 +229,7 @@ Soy-braised potatoes: {kind: item, commonness: 2, serving: 80, units: {side dish
 Soy-braised black beans: {kind: item, commonness: 1, serving: 30, units: {side dish: 30}, aliases: [콩자반, kongjaban, 콩조림], appearance: shiny wrinkled black beans,
   recipe: {Soybeans: 27, Soy sauce: 4, Golden syrup: 6}, cookedWeight: 30, servedWith: [White rice]}
 Soy-braised lotus root: {kind: item, commonness: 1, serving: 50, units: {side dish: 50}, aliases: [연근조림, yeongeun jorim], appearance: glossy brown slices with holes,
-  recipe: {Lotus root: 44, Soy sauce: 5, Golden syrup: 8, Vegetable oil: 1}, cookedWeight: 50, servedWith: [White rice]}
+  recipe: {Lotus root: 52, Soy sauce: 6, Golden syrup: 14, Vegetable oil: 2}, cookedWeight: 50, servedWith: [White rice]}
 Pickled perilla leaves: {kind: item, commonness: 2, serving: 20, units: {side dish: 20}, aliases: [깻잎장아찌, kkaennip jangajji, 깻잎], appearance: a stack of dark leaves in soy sauce,
   recipe: {Basil: 12, Soy sauce: 6, Sugar: 1.5, Chili powder: 0.5}, cookedWeight: 20, servedWith: [White rice]}
 Acorn jelly salad: {kind: dish, commonness: 2, serving: 150, units: {plate: 150}, aliases: [도토리묵, dotorimuk, 도토리묵무침], appearance: smooth brown jelly slabs with soy dressing,
@@ -238,7 +238,7 @@ Roasted seaweed: {kind: item, commonness: 4, serving: 5, units: {pack: 5, sheet:
   recipe: {Dried seaweed: 3.3, Sesame oil: 1.6, Salt: 0.1}, cookedWeight: 5, servedWith: [White rice]}
 Fried seaweed rolls: {kind: dish, commonness: 1, serving: 90, units: {piece: 30}, aliases: [김말이, gimmari], appearance: battered seaweed rolls filled with glass noodles,
   recipe: {Dry glass noodles: 17, Dried seaweed: 2, Flour: 15, Vegetable oil: 11, Carrot: 5}, cookedWeight: 90, servedWith: [Tteokbokki]}
-Korean corn dog: {kind: dish, commonness: 2, serving: 130, units: {corn dog: 130}, aliases: [감자핫도그, gamja hot dog], appearance: crumb-coated sugared corn dog on a stick,
+Korean corn dog: {kind: dish, commonness: 2, serving: 130, units: {corn dog: 130}, aliases: [감자핫도그, gamja hot dog, 핫도그], appearance: crumb-coated sugared corn dog on a stick,
   recipe: {Frankfurter: 35, Mozzarella: 18, Flour: 34, Breadcrumbs: 8, Vegetable oil: 11, Sugar: 6}, cookedWeight: 130}
 Korean street toast: {kind: dish, commonness: 1, serving: 190, units: {sandwich: 190}, aliases: [길거리토스트, gilgeori toast], appearance: griddled sandwich with cabbage omelette and ketchup,
   recipe: {White bread: 62, Raw egg: 50, Cabbage: 35, Ham: 20, Ketchup: 12, Butter: 10, Sugar: 4}, cookedWeight: 190}
@@ -266,3 +266,7 @@ Soju: {kind: drink, commonness: 4, serving: 355, units: {bottle: 355, shot: 49},
   recipe: {Vodka: 145, Water: 209, Sugar: 1}, cookedWeight: 355}
 Makgeolli: {kind: drink, commonness: 2, serving: 250, units: {bowl: 250, bottle: 750}, aliases: [막걸리, korean rice wine], appearance: milky white drink in a shallow bowl,
   recipe: {Sake: 88, Rice flour: 2, Flour: 1}, cookedWeight: 250}
+Beef rice soup: {kind: dish, commonness: 2, serving: 700, units: {bowl: 700}, aliases: [국밥, gukbap, 소고기국밥], appearance: rice in red beef broth with radish in a black pot,
+  recipe: {Short-grain rice: 190, Raw beef: 60, Daikon: 55, Bean sprouts: 40, Chili powder: 4, Sesame oil: 2, Beef stock: 350}, cookedWeight: 700, servedWith: [Cubed radish kimchi]}
+Soy-braised burdock: {kind: item, commonness: 1, serving: 40, units: {side dish: 40}, aliases: [우엉조림, ueong jorim], appearance: glossy dark brown matchsticks,
+  recipe: {Burdock root: 38, Soy sauce: 6, Golden syrup: 8, Vegetable oil: 1.5}, cookedWeight: 40, servedWith: [White rice]}

@@ -41,13 +41,13 @@ Tostada: {kind: dish, commonness: 2, serving: 140, units: {tostada: 140}, appear
 Taquitos: {kind: dish, commonness: 2, serving: 150, units: {piece: 50}, aliases: [flautas], appearance: thin crisp rolled fried tortillas,
   recipe: {Corn tortilla: 72, Shredded chicken: 70, Cheddar cheese: 12, Vegetable oil: 12}, cookedWeight: 150, servedWith: [Guacamole]}
 Tamales: {kind: dish, commonness: 2, serving: 220, units: {tamale: 110}, aliases: [tamal], appearance: steamed corn dough in husks,
-  recipe: {Masa harina: 58, Lard: 19, Carnitas: 45, Salsa: 25, Chicken stock: 70}, cookedWeight: 220}
+  recipe: {Masa harina: 54, Lard: 13, Carnitas: 42, Salsa: 30, Chicken stock: 85}, cookedWeight: 220}
 Sopes: {kind: dish, commonness: 1, serving: 130, units: {piece: 130}, aliases: [gorditas], appearance: thick corn cakes topped with beans and crumbled cheese,
   recipe: {Masa harina: 32, Refried beans: 32, Carnitas: 22, Queso fresco: 11, Lettuce: 10, Vegetable oil: 6}, cookedWeight: 130}
 Chilaquiles: {kind: dish, commonness: 2, serving: 290, units: {plate: 290}, appearance: tortilla chips soaked in salsa with cream and cheese,
   recipe: {Tortilla chips: 72, Salsa verde: 125, Fried egg: 46, Queso fresco: 24, Sour cream: 23}, cookedWeight: 290, servedWith: [Refried beans]}
-Huevos rancheros: {kind: dish, commonness: 2, serving: 300, units: {plate: 300}, appearance: fried eggs on tortillas with red salsa and beans,
-  recipe: {Fried egg: 92, Corn tortilla: 52, Salsa: 72, Pinto beans: 66, Queso fresco: 14, Vegetable oil: 4}, cookedWeight: 300}
+Huevos rancheros: {kind: dish, commonness: 2, serving: 330, units: {plate: 330}, appearance: fried eggs on tortillas with red salsa and beans,
+  recipe: {Fried egg: 92, Corn tortilla: 52, Salsa: 115, Pinto beans: 60, Queso fresco: 10, Vegetable oil: 3}, cookedWeight: 330}
 Chiles rellenos: {kind: dish, commonness: 1, serving: 200, units: {piece: 200}, appearance: battered stuffed green chili in red sauce,
   recipe: {Green pepper: 75, Mozzarella: 45, Raw egg: 32, Flour: 6, Vegetable oil: 14, Salsa: 45}, cookedWeight: 200, servedWith: [Mexican rice]}
 Chicken mole: {kind: dish, commonness: 1, serving: 260, units: {portion: 260}, aliases: [mole poblano], appearance: chicken under very dark sauce with sesame seeds,
@@ -57,11 +57,11 @@ Carnitas: {kind: dish, commonness: 2, serving: 130, units: {cup: 135}, aliases: 
 Carne asada: {kind: dish, commonness: 2, serving: 180, units: {portion: 180}, aliases: [churrasco, picanha, asado], appearance: charred sliced grilled beef,
   recipe: {Flank steak: 90, Steak: 86, Vegetable oil: 4}, cookedWeight: 180, servedWith: [White rice, Black beans]}
 Pozole: {kind: dish, commonness: 2, serving: 450, units: {bowl: 450}, aliases: [posole], appearance: 'red broth with hominy, pork and radish',
-  recipe: {Raw pork shoulder: 85, Corn: 95, Chicken stock: 230, Cabbage: 26, Radish: 12, Paprika: 5}, cookedWeight: 450, servedWith: [Lime]}
+  recipe: {Raw pork shoulder: 85, Hominy: 110, Chicken stock: 215, Cabbage: 26, Radish: 12, Paprika: 5}, cookedWeight: 450, servedWith: [Lime]}
 Tortilla soup: {kind: dish, commonness: 2, serving: 360, units: {bowl: 360}, appearance: red broth with tortilla strips and avocado,
-  recipe: {Chicken stock: 200, Shredded chicken: 48, Canned tomatoes: 62, Tortilla chips: 18, Avocado: 22, Onion: 14}, cookedWeight: 360}
+  recipe: {Chicken stock: 180, Shredded chicken: 48, Canned tomatoes: 62, Tortilla chips: 22, Avocado: 22, Queso fresco: 12, Onion: 14, Vegetable oil: 2}, cookedWeight: 360}
 Menudo: {kind: dish, commonness: 1, serving: 420, units: {bowl: 420}, aliases: [mondongo, tripe soup], appearance: red broth with pieces of tripe,
-  recipe: {Tripe: 125, Corn: 50, Beef stock: 230, Onion: 12, Paprika: 4}, cookedWeight: 420}
+  recipe: {Tripe: 125, Hominy: 60, Beef stock: 220, Onion: 12, Paprika: 4}, cookedWeight: 420}
 Taco salad: {kind: dish, commonness: 2, serving: 370, units: {bowl: 370}, appearance: 'lettuce, beef and cheese in a fried tortilla bowl',
   recipe: {Lettuce: 105, Ground beef: 80, Tortilla chips: 36, Kidney beans: 42, Cheddar cheese: 26, Salsa: 55, Sour cream: 26}, cookedWeight: 370}
 Mexican rice: {kind: dish, commonness: 3, serving: 160, units: {cup: 170}, aliases: [spanish rice, arroz rojo], appearance: orange-red fluffy rice,

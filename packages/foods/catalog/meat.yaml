@@ -67,7 +67,7 @@ Bacon: {kind: item, commonness: 5, serving: 24, units: {slice: 8, rasher: 8}, al
 Back bacon: {kind: item, commonness: 3, serving: 50, units: {rasher: 25, slice: 25}, aliases: [canadian bacon], appearance: wide pink rashers of lean bacon,
   usda: 'Canadian bacon, cooked', contains: [meat, pork], servedWith: [Fried egg]}
 Ham: {kind: item, commonness: 4, serving: 56, units: {slice: 28}, aliases: [sliced ham, deli ham, 햄], appearance: thin pink slices,
-  usda: 'Ham, sliced, regular (approximately 11% fat)', contains: [meat, pork]}
+  usda: 'Ham, prepackaged or deli, luncheon meat', contains: [meat, pork]}
 Baked ham: {kind: item, commonness: 2, serving: 120, units: {slice: 60}, aliases: [gammon, ham steak], appearance: thick pink slices with a glazed edge,
   usda: 'Pork, cured, ham, boneless, regular (approximately 11% fat), roasted', contains: [meat, pork]}
 Prosciutto: {kind: item, commonness: 2, serving: 30, units: {slice: 15}, aliases: [parma ham, serrano ham, jamon], appearance: paper-thin folds of dark pink ham,
@@ -99,7 +99,7 @@ Black pudding: {kind: item, commonness: 1, serving: 60, units: {slice: 30}, alia
 Spam: {kind: item, commonness: 2, serving: 56, units: {slice: 28}, aliases: [luncheon meat, 스팸], appearance: browned pink rectangular slices,
   usda: Spam, contains: [meat, pork]}
 Pâté: {kind: item, commonness: 1, serving: 30, units: {tbsp: 13}, aliases: [liver pate], appearance: smooth pink-brown spread or slice,
-  usda: 'Liver, paste or pate', contains: [meat, pork, dairy]}
+  usda: 'Pate, liver, not specified, canned', contains: [meat, pork, dairy]}
 Lamb chops: {kind: item, commonness: 3, serving: 140, units: {chop: 70}, aliases: [lamb cutlets, rack of lamb], appearance: seared small chops on long bones,
   usda: 'Lamb, chop', contains: [meat], servedWith: [Roast potatoes]}
 Roast lamb: {kind: item, commonness: 2, serving: 120, units: {slice: 35}, aliases: [lamb, leg of lamb, mutton], appearance: carved pink-brown lamb slices,

@@ -27,7 +27,7 @@ Labneh: {kind: item, commonness: 1, serving: 50, units: {tbsp: 15}, appearance: 
 Muhammara: {kind: item, commonness: 1, serving: 50, units: {tbsp: 15}, appearance: coarse red pepper and walnut dip,
   recipe: {Roasted peppers: 28, Walnuts: 12, Breadcrumbs: 5, Olive oil: 5}, cookedWeight: 50, servedWith: [Pita]}
 Stuffed grape leaves: {kind: dish, commonness: 2, serving: 120, units: {piece: 30}, aliases: [dolma, dolmades, stuffed vine leaves], appearance: small dark green glossy rolls,
-  recipe: {White rice: 68, Spinach: 26, Onion: 14, Olive oil: 10, Lemon juice: 4}, cookedWeight: 120}
+  recipe: {White rice: 68, Grape leaves: 26, Onion: 14, Olive oil: 10, Lemon juice: 4}, cookedWeight: 120}
 Shakshuka: {kind: dish, commonness: 2, serving: 300, units: {portion: 300}, aliases: [menemen, eggs in tomato sauce], appearance: eggs poached in red sauce in a skillet,
   recipe: {Raw egg: 100, Canned tomatoes: 160, Bell pepper: 45, Onion: 32, Olive oil: 10}, cookedWeight: 300, servedWith: [Pita]}
 Ful medames: {kind: dish, commonness: 2, serving: 240, units: {bowl: 240}, aliases: [foul mudammas], appearance: mashed brown fava beans with oil and tomato,

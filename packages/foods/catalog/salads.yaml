@@ -1,4 +1,4 @@
-Garden salad: {kind: dish, commonness: 5, serving: 130, units: {bowl: 130, cup: 70, plate: 200}, aliases: [salad, side salad, green salad, mixed salad, house salad, 샐러드], appearance: 'lettuce with tomato, cucumber and carrot',
+Garden salad: {kind: dish, commonness: 5, serving: 130, units: {bowl: 130, cup: 70, plate: 200}, aliases: [salad, side salad, mixed salad, house salad, 샐러드], appearance: 'lettuce with tomato, cucumber and carrot',
   recipe: {Mixed greens: 55, Tomato: 30, Cucumber: 25, Carrot: 10, Vinaigrette: 10}, cookedWeight: 130}
 Caesar salad: {kind: dish, commonness: 4, serving: 190, units: {bowl: 190, cup: 80}, appearance: 'romaine with croutons, parmesan and creamy dressing',
   recipe: {Romaine lettuce: 130, Caesar dressing: 30, Croutons: 18, Parmesan: 12}, cookedWeight: 190}
@@ -12,7 +12,7 @@ Cobb salad: {kind: dish, commonness: 2, serving: 380, units: {bowl: 380}, aliase
   recipe: {Romaine lettuce: 105, Chicken breast: 75, Boiled egg: 50, Avocado: 45, Tomato: 45, Bacon: 15, Blue cheese: 20, Vinaigrette: 25}, cookedWeight: 380}
 Grilled chicken salad: {kind: dish, commonness: 4, serving: 320, units: {bowl: 320}, aliases: [salad with chicken], appearance: mixed leaves topped with sliced grilled chicken,
   recipe: {Mixed greens: 80, Chicken breast: 110, Cherry tomatoes: 55, Cucumber: 50, Vinaigrette: 25}, cookedWeight: 320}
-Chicken salad: {kind: dish, commonness: 3, serving: 120, units: {cup: 220}, aliases: [chicken mayo, coronation chicken], appearance: chopped chicken and celery in mayonnaise,
+Chicken salad: {kind: dish, commonness: 3, serving: 120, units: {cup: 220}, aliases: [chicken mayo], appearance: chopped chicken and celery in mayonnaise,
   recipe: {Shredded chicken: 76, Mayonnaise: 24, Celery: 20}, cookedWeight: 120}
 Tuna salad: {kind: dish, commonness: 3, serving: 120, units: {cup: 220}, aliases: [tuna mayo], appearance: flaked tuna mixed with mayonnaise,
   recipe: {Canned tuna: 80, Mayonnaise: 22, Celery: 12, Onion: 6}, cookedWeight: 120}

@@ -33,7 +33,7 @@ Kippers: {kind: item, commonness: 1, serving: 65, units: {fillet: 65}, appearanc
 Swordfish: {kind: item, commonness: 1, serving: 140, units: {steak: 140}, appearance: thick pale fish steak with grill marks,
   usda: 'Fish, swordfish, cooked, dry heat', contains: [fish]}
 Grilled whole fish: {kind: item, commonness: 3, serving: 200, units: {fish: 200}, aliases: [grilled fish, whole fish, snapper], appearance: 'a whole fish with charred skin, head and tail',
-  usda: 'Fish, snapper', contains: [fish], servedWith: [White rice, Lemon]}
+  recipe: {Sea bass: 196, Vegetable oil: 4}, cookedWeight: 200, servedWith: [White rice, Lemon]}
 Fried fish: {kind: item, commonness: 3, serving: 170, units: {fillet: 170, piece: 60}, aliases: [battered fish, breaded fish, battered cod], appearance: fish fillet in crisp golden batter,
   recipe: {Raw white fish: 150, Flour: 24, Vegetable oil: 21}, cookedWeight: 170, servedWith: [French fries, Tartar sauce, Mushy peas]}
 Fried catfish: {kind: item, commonness: 2, serving: 130, units: {fillet: 130}, aliases: [catfish], appearance: curled fillets in a cornmeal crust,

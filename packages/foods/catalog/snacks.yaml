@@ -68,3 +68,9 @@ Energy balls: {kind: item, commonness: 2, serving: 50, units: {ball: 25}, aliase
   recipe: {Dates: 22, Rolled oats: 11, Peanut butter: 12, Almonds: 5}, cookedWeight: 50}
 Rice crispy treat: {kind: item, commonness: 1, serving: 30, units: {bar: 30}, appearance: square of puffed rice and marshmallow,
   recipe: {Breakfast cereal: 11, Marshmallows: 16, Butter: 3}, cookedWeight: 30}
+Jelly beans: {kind: item, commonness: 1, serving: 30, units: {handful: 30, piece: 1.1}, aliases: [skittles], appearance: small glossy multicoloured beans,
+  usda: 'Candies, jellybeans', contains: []}
+Fruit snacks: {kind: item, commonness: 2, serving: 23, units: {pouch: 23}, aliases: [fruit leather], appearance: null,
+  usda: 'Candy, fruit snacks', contains: [meat, pork]}
+Chewing gum: {kind: item, commonness: 1, serving: 2, units: {piece: 2}, aliases: [gum], appearance: null,
+  usda: 'Chewing gum, sugar free', contains: []}

@@ -13,7 +13,7 @@ Lentil soup: {kind: dish, commonness: 3, serving: 350, units: {bowl: 350, cup: 2
 Split pea soup: {kind: dish, commonness: 2, serving: 350, units: {bowl: 350, cup: 250}, aliases: [pea soup, pea and ham soup], appearance: thick green soup with bits of ham,
   recipe: {Split peas: 150, Ham: 25, Carrot: 25, Onion: 20, Vegetable oil: 3}, cookedWeight: 350}
 Pumpkin soup: {kind: dish, commonness: 3, serving: 300, units: {bowl: 300, cup: 245}, aliases: [butternut squash soup, squash soup], appearance: smooth bright orange soup with a cream swirl,
-  recipe: {Butternut squash: 170, Onion: 25, Heavy cream: 15, Butter: 4}, cookedWeight: 300, servedWith: [Bread roll]}
+  recipe: {Butternut squash: 180, Onion: 25, Heavy cream: 20, Butter: 5, Chicken stock: 70}, cookedWeight: 300, servedWith: [Bread roll]}
 Carrot soup: {kind: dish, commonness: 2, serving: 300, units: {bowl: 300, cup: 245}, aliases: [carrot and coriander soup], appearance: smooth deep orange soup with herbs,
   recipe: {Carrot: 135, Raw potato: 25, Onion: 25, Olive oil: 6}, cookedWeight: 300}
 Mushroom soup: {kind: dish, commonness: 3, serving: 300, units: {bowl: 300, cup: 248}, aliases: [cream of mushroom soup], appearance: creamy grey-beige soup with mushroom slices,

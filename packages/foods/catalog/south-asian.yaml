@@ -35,7 +35,7 @@ Chana masala: {kind: dish, commonness: 4, serving: 240, units: {bowl: 240, cup: 
 Rajma: {kind: dish, commonness: 3, serving: 240, units: {bowl: 240}, aliases: [kidney bean curry], appearance: kidney beans in red gravy,
   recipe: {Kidney beans: 125, Curry base: 75}, cookedWeight: 240, servedWith: [White rice]}
 Palak paneer: {kind: dish, commonness: 3, serving: 230, units: {bowl: 230}, aliases: [saag paneer], appearance: white cheese cubes in smooth green spinach sauce,
-  recipe: {Spinach: 140, Paneer: 65, Curry base: 45, Heavy cream: 12}, cookedWeight: 230, servedWith: [Naan, Roti]}
+  recipe: {Spinach: 150, Paneer: 55, Curry base: 40, Heavy cream: 8}, cookedWeight: 230, servedWith: [Naan, Roti]}
 Paneer butter masala: {kind: dish, commonness: 3, serving: 240, units: {bowl: 240}, aliases: [paneer curry, paneer tikka masala, shahi paneer], appearance: white cheese cubes in creamy orange sauce,
   recipe: {Paneer: 90, Curry base: 85, Heavy cream: 24, Butter: 8, Cashews: 7}, cookedWeight: 240, servedWith: [Naan]}
 Kadai paneer: {kind: dish, commonness: 2, serving: 230, units: {bowl: 230}, appearance: paneer with peppers in thick red masala,
@@ -59,7 +59,7 @@ Baingan bharta: {kind: dish, commonness: 2, serving: 200, units: {bowl: 200}, al
 Kadhi: {kind: dish, commonness: 1, serving: 240, units: {bowl: 240}, appearance: yellow yogurt gravy with fritters,
   recipe: {Plain yogurt: 100, Chickpea flour: 13, Pakora: 35, Ghee: 4, Curry powder: 2}, cookedWeight: 240, servedWith: [White rice]}
 Sambar: {kind: dish, commonness: 3, serving: 200, units: {bowl: 200}, aliases: [sambhar], appearance: thin orange-brown lentil stew with vegetables,
-  recipe: {Dry red lentils: 22, Carrot: 20, Raw eggplant: 20, Curry base: 25, Tamarind: 4}, cookedWeight: 200, servedWith: [Idli, Dosa, White rice]}
+  recipe: {Dry red lentils: 18, Carrot: 20, Raw eggplant: 20, Curry base: 20, Tamarind: 4}, cookedWeight: 200, servedWith: [Idli, Dosa, White rice]}
 Rasam: {kind: dish, commonness: 1, serving: 180, units: {bowl: 180}, appearance: thin red peppery broth,
   recipe: {Tomato: 55, Dry red lentils: 6, Tamarind: 5, Vegetable oil: 3, Curry powder: 2}, cookedWeight: 180, servedWith: [White rice]}
 Tandoori chicken: {kind: dish, commonness: 3, serving: 200, units: {piece: 100}, appearance: bright red charred chicken legs,
@@ -77,7 +77,7 @@ Chicken biryani: {kind: dish, commonness: 4, serving: 380, units: {plate: 380, c
 Lamb biryani: {kind: dish, commonness: 3, serving: 380, units: {plate: 380, cup: 190}, aliases: [mutton biryani], appearance: spiced long-grain rice with dark meat and fried onions,
   recipe: {Basmati rice: 235, Raw lamb: 105, Curry base: 38, Plain yogurt: 18, Ghee: 8}, cookedWeight: 380, servedWith: [Raita]}
 Vegetable biryani: {kind: dish, commonness: 3, serving: 340, units: {plate: 340, cup: 180}, aliases: [vegetable pulao], appearance: spiced yellow rice with peas and carrots,
-  recipe: {Basmati rice: 220, Mixed vegetables: 75, Curry base: 36, Ghee: 9}, cookedWeight: 340, servedWith: [Raita]}
+  recipe: {Basmati rice: 205, Mixed vegetables: 92, Curry base: 36, Ghee: 7}, cookedWeight: 340, servedWith: [Raita]}
 Jeera rice: {kind: dish, commonness: 2, serving: 180, units: {cup: 160}, aliases: [cumin rice], appearance: white long-grain rice with cumin seeds,
   recipe: {Basmati rice: 173, Ghee: 6, Curry powder: 1}, cookedWeight: 180, servedWith: [Dal]}
 Lemon rice: {kind: dish, commonness: 1, serving: 220, units: {plate: 220}, appearance: bright yellow rice with peanuts and curry leaves,
@@ -113,7 +113,7 @@ Uttapam: {kind: dish, commonness: 1, serving: 150, units: {piece: 150}, appearan
 Appam: {kind: dish, commonness: 1, serving: 100, units: {piece: 50}, aliases: [hoppers], appearance: lacy white bowl-shaped pancake,
   recipe: {Uncooked rice: 34, Coconut milk: 22, Sugar: 2}, cookedWeight: 100}
 Upma: {kind: dish, commonness: 2, serving: 200, units: {bowl: 200}, appearance: soft pale semolina with mustard seeds,
-  recipe: {Semolina: 46, Onion: 20, Mixed vegetables: 20, Vegetable oil: 9}, cookedWeight: 200, servedWith: [Coconut chutney]}
+  recipe: {Semolina: 40, Onion: 20, Mixed vegetables: 20, Vegetable oil: 7}, cookedWeight: 200, servedWith: [Coconut chutney]}
 Poha: {kind: dish, commonness: 2, serving: 180, units: {plate: 180}, appearance: fluffy yellow flattened rice with peanuts,
   recipe: {Uncooked rice: 48, Onion: 25, Raw potato: 25, Peanuts: 8, Vegetable oil: 7}, cookedWeight: 180}
 Dhokla: {kind: dish, commonness: 2, serving: 120, units: {piece: 30}, aliases: [khaman], appearance: spongy yellow squares with mustard seeds,

@@ -32,7 +32,7 @@ Lettuce: {kind: item, commonness: 4, serving: 40, units: {cup: 55, leaf: 10}, al
   usda: 'Lettuce, iceberg (includes crisphead types), raw', contains: []}
 Romaine lettuce: {kind: item, commonness: 3, serving: 47, units: {cup: 47, leaf: 10}, aliases: [romaine, cos lettuce], appearance: 'long ribbed green leaves, chopped',
   usda: 'Lettuce, cos or romaine, raw', contains: []}
-Mixed greens: {kind: item, commonness: 5, serving: 50, units: {cup: 35, bowl: 80, handful: 20}, aliases: [salad greens, salad leaves, spring mix, mixed leaves, mesclun], appearance: loose green and purple salad leaves,
+Mixed greens: {kind: item, commonness: 5, serving: 50, units: {cup: 35, bowl: 80, handful: 20}, aliases: [salad greens, salad leaves, spring mix, mixed leaves, mesclun, green salad], appearance: loose green and purple salad leaves,
   usda: 'Mixed salad greens, raw', contains: []}
 Spinach: {kind: item, commonness: 4, serving: 30, units: {cup: 30, handful: 20}, aliases: [raw spinach, baby spinach], appearance: flat dark green raw leaves,
   usda: 'Spinach, raw', contains: []}
@@ -149,7 +149,7 @@ Mixed vegetables: {kind: item, commonness: 4, serving: 90, units: {cup: 182}, al
 Roasted vegetables: {kind: item, commonness: 4, serving: 150, units: {cup: 160}, aliases: [grilled vegetables, roast veg], appearance: 'browned chunks of peppers, zucchini, carrot and onion',
   recipe: {Zucchini: 60, Bell pepper: 50, Onion: 35, Carrot: 45, Olive oil: 7}, cookedWeight: 150}
 Stir-fried vegetables: {kind: dish, commonness: 4, serving: 180, units: {cup: 150}, aliases: [vegetable stir-fry, sauteed vegetables, veggie stir fry], appearance: 'glossy mixed broccoli, peppers, cabbage and carrots',
-  recipe: {Raw broccoli: 50, Cabbage: 50, Bell pepper: 35, Carrot: 30, Snap peas: 25, Vegetable oil: 8, Soy sauce: 8}, cookedWeight: 180, servedWith: [White rice]}
+  recipe: {Raw broccoli: 50, Cabbage: 50, Bell pepper: 35, Carrot: 30, Snap peas: 25, Vegetable oil: 6, Soy sauce: 8}, cookedWeight: 180, servedWith: [White rice]}
 Crudités: {kind: item, commonness: 2, serving: 120, units: {cup: 120}, aliases: [veggie sticks, raw vegetables, vegetable platter], appearance: 'raw carrot, celery, cucumber and pepper sticks',
   recipe: {Carrot: 40, Celery: 25, Cucumber: 30, Bell pepper: 25}, cookedWeight: 120, servedWith: [Hummus]}
 Boiled potatoes: {kind: item, commonness: 5, serving: 170, units: {medium: 136, small: 60, cup: 156}, aliases: [potato, potatoes, new potatoes, baby potatoes, 감자], appearance: 'smooth pale yellow potatoes, whole or in chunks',
