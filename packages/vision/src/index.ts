@@ -1,1 +1,2 @@
+export { createEmbeddedModel } from './runtime/embedded-model.ts';
 export * from './types.ts';
