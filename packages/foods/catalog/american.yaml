@@ -26,7 +26,7 @@ Barbecue chicken: {kind: dish, commonness: 3, serving: 180, units: {piece: 110},
   recipe: {Chicken drumstick: 90, Chicken breast: 65, Barbecue sauce: 25}, cookedWeight: 180, servedWith: [Corn on the cob]}
 Pulled pork: {kind: dish, commonness: 3, serving: 140, units: {cup: 240}, appearance: shredded pork in barbecue sauce,
   recipe: {Raw pork shoulder: 150, Barbecue sauce: 28}, cookedWeight: 140, servedWith: [Coleslaw]}
-Chicken pot pie: {kind: dish, commonness: 2, serving: 280, units: {pie: 280, slice: 220}, aliases: [chicken pie, pot pie], appearance: golden pastry over creamy chicken and vegetables,
+Chicken pot pie: {kind: dish, commonness: 2, serving: 280, units: {pie: 280, slice: 220}, aliases: [chicken pie, pot pie, chicken and mushroom pie, chicken and leek pie], appearance: golden pastry over creamy chicken and vegetables,
   recipe: {Shortcrust pastry: 70, Shredded chicken: 70, White sauce: 60, Mixed vegetables: 45, Chicken stock: 35}, cookedWeight: 280}
 Chicken and dumplings: {kind: dish, commonness: 1, serving: 350, units: {bowl: 350}, appearance: soft white dumplings in creamy chicken broth,
   recipe: {Shredded chicken: 80, Flour: 45, Milk: 35, Butter: 10, Carrot: 25, Chicken stock: 160}, cookedWeight: 350}

@@ -42,7 +42,7 @@ Nonfat Greek yogurt: {kind: item, commonness: 3, serving: 170, units: {pot: 170,
   usda: 'Yogurt, Greek, plain, nonfat', contains: [dairy]}
 Low-fat yogurt: {kind: item, commonness: 3, serving: 150, units: {pot: 150, cup: 245}, aliases: [low-fat yoghurt], appearance: null,
   usda: 'Yogurt, plain, low fat, 12 grams protein per 8 ounce', contains: [dairy]}
-Fruit yogurt: {kind: item, commonness: 4, serving: 150, units: {pot: 150, cup: 245}, aliases: [strawberry yogurt, fruit yoghurt, flavored yogurt], appearance: pink creamy yogurt in a pot,
+Fruit yogurt: {kind: item, commonness: 4, serving: 150, units: {pot: 150, cup: 245}, aliases: [strawberry yogurt, fruit yoghurt, flavored yogurt, blueberry yogurt, peach yogurt, raspberry yogurt, vanilla yogurt], appearance: pink creamy yogurt in a pot,
   usda: 'Yogurt, low fat milk, fruit', contains: [dairy]}
 Skyr: {kind: item, commonness: 2, serving: 150, units: {pot: 150, cup: 245}, appearance: null,
   usda: Skyr, contains: [dairy]}
@@ -58,13 +58,13 @@ Parmesan: {kind: item, commonness: 3, serving: 10, units: {tbsp: 5}, aliases: [p
   usda: 'Cheese, parmesan, hard', contains: [dairy]}
 Feta: {kind: item, commonness: 3, serving: 30, units: {cube: 10, cup: 150}, aliases: [feta cheese], appearance: crumbly white cubes,
   usda: 'Cheese, feta', contains: [dairy]}
-Swiss cheese: {kind: item, commonness: 3, serving: 28, units: {slice: 28}, aliases: [emmental, gruyere], appearance: pale yellow slices with holes,
+Swiss cheese: {kind: item, commonness: 3, serving: 28, units: {slice: 28}, aliases: [emmental], appearance: pale yellow slices with holes,
   usda: 'Cheese, swiss', contains: [dairy]}
-Gouda: {kind: item, commonness: 2, serving: 28, units: {slice: 28}, aliases: [edam], appearance: smooth yellow cheese with a wax rind,
+Gouda: {kind: item, commonness: 2, serving: 28, units: {slice: 28}, appearance: smooth yellow cheese with a wax rind,
   usda: 'Cheese, gouda', contains: [dairy]}
 Provolone: {kind: item, commonness: 2, serving: 28, units: {slice: 28}, appearance: null,
   usda: 'Cheese, provolone', contains: [dairy]}
-Brie: {kind: item, commonness: 3, serving: 30, units: {wedge: 30}, aliases: [camembert], appearance: soft creamy wedge with a white rind,
+Brie: {kind: item, commonness: 3, serving: 30, units: {wedge: 30}, appearance: soft creamy wedge with a white rind,
   usda: 'Cheese, brie', contains: [dairy], servedWith: [Crackers]}
 Blue cheese: {kind: item, commonness: 2, serving: 28, units: {cup: 135}, aliases: [stilton, gorgonzola, roquefort], appearance: white cheese with blue-green veins,
   usda: 'Cheese, blue', contains: [dairy]}
@@ -106,3 +106,11 @@ Clotted cream: {kind: item, commonness: 1, serving: 30, units: {tbsp: 15}, appea
   usda: Clotted cream, contains: [dairy]}
 Whipped cream: {kind: item, commonness: 3, serving: 15, units: {tbsp: 3, cup: 60}, aliases: [squirty cream], appearance: a fluffy white swirl,
   usda: 'Cream, whipped, cream topping, pressurized', contains: [dairy]}
+Gruyère: {kind: item, commonness: 1, serving: 28, units: {slice: 28, cup: 108}, aliases: [comte], appearance: null,
+  usda: 'Cheese, gruyere', contains: [dairy]}
+Camembert: {kind: item, commonness: 2, serving: 30, units: {wedge: 30}, appearance: null,
+  usda: 'Cheese, camembert', contains: [dairy]}
+Edam: {kind: item, commonness: 1, serving: 28, units: {slice: 28}, appearance: null,
+  usda: 'Cheese, edam', contains: [dairy]}
+Milk powder: {kind: item, commonness: 1, serving: 8, units: {tbsp: 8, cup: 128}, aliases: [powdered milk, dried milk], appearance: null,
+  usda: 'Milk, dry, whole, with added vitamin D', contains: [dairy]}

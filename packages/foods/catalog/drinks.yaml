@@ -6,7 +6,7 @@ Black coffee: {kind: drink, commonness: 5, serving: 240, units: {cup: 240, mug: 
   usda: 'Coffee, brewed', contains: []}
 Coffee with milk: {kind: drink, commonness: 5, serving: 240, units: {cup: 240, mug: 300}, aliases: [white coffee, cafe au lait, coffee with cream], appearance: a mug of light brown coffee,
   recipe: {Black coffee: 205, Milk: 35}, cookedWeight: 240}
-Espresso: {kind: drink, commonness: 4, serving: 30, units: {shot: 30, double: 60}, aliases: [double espresso], appearance: a tiny cup of coffee with golden crema,
+Espresso: {kind: drink, commonness: 4, serving: 30, units: {shot: 30, double: 60}, appearance: a tiny cup of coffee with golden crema,
   usda: 'Coffee, espresso', contains: []}
 Latte: {kind: drink, commonness: 5, serving: 350, units: {medium: 350, small: 240, large: 470, cup: 240}, aliases: [caffe latte, cafe latte, 라떼, 카페라떼], appearance: milky coffee with latte art,
   recipe: {Espresso: 60, Semi-skimmed milk: 290}, cookedWeight: 350}
@@ -78,11 +78,11 @@ Banana smoothie: {kind: drink, commonness: 2, serving: 350, units: {glass: 350},
   recipe: {Banana: 118, Milk: 222, Honey: 10}, cookedWeight: 350}
 Green smoothie: {kind: drink, commonness: 3, serving: 350, units: {glass: 350}, aliases: [green juice], appearance: thick bright green drink,
   recipe: {Spinach: 40, Banana: 90, Mango: 60, Apple juice: 100}, cookedWeight: 350}
-Protein shake: {kind: drink, commonness: 4, serving: 330, units: {shaker: 330, glass: 330}, aliases: [protein smoothie, whey shake], appearance: creamy drink in a shaker bottle,
+Protein shake: {kind: drink, commonness: 4, serving: 330, units: {shaker: 330, glass: 330, scoop: 330}, aliases: [protein smoothie, whey shake], appearance: creamy drink in a shaker bottle,
   recipe: {Protein powder: 30, Semi-skimmed milk: 200, Water: 100}, cookedWeight: 330}
 Cola: {kind: drink, commonness: 4, serving: 368, units: {can: 368, glass: 260, bottle: 520}, aliases: [coke, coca-cola, pepsi, soda, soft drink, pop, 콜라], appearance: dark brown fizzy drink with ice,
   usda: 'Soft drink, cola', contains: []}
-Diet cola: {kind: drink, commonness: 4, serving: 355, units: {can: 355, glass: 250, bottle: 500}, aliases: [diet coke, coke zero, diet soda, pepsi max, 제로콜라], appearance: null,
+Diet cola: {kind: drink, commonness: 4, serving: 355, units: {can: 355, glass: 250, bottle: 500}, aliases: [diet coke, coke zero, pepsi max, 제로콜라], appearance: null,
   usda: 'Soft drink, cola, diet', contains: []}
 Lemon-lime soda: {kind: drink, commonness: 3, serving: 368, units: {can: 368, glass: 260, bottle: 520}, aliases: [sprite, '7up', 사이다], appearance: null,
   usda: 'Beverages, carbonated, SPRITE, lemon-lime, without caffeine', contains: []}
@@ -160,3 +160,9 @@ Hard seltzer: {kind: drink, commonness: 2, serving: 355, units: {can: 355}, appe
   usda: Hard seltzer, contains: []}
 Cream liqueur: {kind: drink, commonness: 1, serving: 50, units: {glass: 50}, aliases: [irish cream, baileys], appearance: beige creamy drink over ice in a short glass,
   usda: 'Liqueur, cream', contains: [dairy]}
+Double espresso: {kind: drink, commonness: 3, serving: 60, units: {cup: 60}, aliases: [doppio], appearance: null,
+  usda: 'Coffee, espresso', contains: []}
+Diet soda: {kind: drink, commonness: 3, serving: 355, units: {can: 355, glass: 250, bottle: 500}, aliases: [sprite zero, diet lemonade, diet 7up, fanta zero], appearance: null,
+  usda: 'Soft drink, NFS, diet', contains: []}
+Sugar-free energy drink: {kind: drink, commonness: 2, serving: 250, units: {can: 250}, aliases: [sugar free red bull, monster zero], appearance: null,
+  usda: 'Energy drink, sugar free', contains: []}

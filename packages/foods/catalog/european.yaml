@@ -90,3 +90,5 @@ Cheese soufflé: {kind: dish, commonness: 1, serving: 130, units: {ramekin: 130}
   recipe: {White sauce: 60, Raw egg: 55, Swiss cheese: 24}, cookedWeight: 130, servedWith: [Garden salad]}
 Tuna tartare: {kind: dish, commonness: 1, serving: 150, units: {portion: 150}, aliases: [salmon tartare], appearance: a round stack of diced raw fish and avocado,
   recipe: {Raw tuna: 100, Avocado: 38, Soy sauce: 7, Sesame oil: 5}, cookedWeight: 150}
+Steak frites: {kind: dish, commonness: 2, serving: 350, units: {plate: 350}, aliases: [steak and chips], appearance: null,
+  recipe: {Steak: 200, French fries: 150}, cookedWeight: 350, servedWith: [Garden salad]}

@@ -4,7 +4,7 @@ Hamburger: {kind: dish, commonness: 5, serving: 200, units: {burger: 200, small:
   recipe: {Burger bun: 65, Beef patty: 88, Tomato: 20, Lettuce: 10, Ketchup: 12, Onion: 5}, cookedWeight: 200, servedWith: [French fries, Cola]}
 Cheeseburger: {kind: dish, commonness: 5, serving: 220, units: {burger: 220, small: 120}, aliases: [치즈버거], appearance: beef patty with melted cheese in a bun,
   recipe: {Hamburger: 199, American cheese: 21}, cookedWeight: 220, servedWith: [French fries, Cola]}
-Double cheeseburger: {kind: dish, commonness: 3, serving: 240, units: {burger: 240}, aliases: [big mac, double burger], appearance: tall burger with two patties and cheese,
+Double cheeseburger: {kind: dish, commonness: 3, serving: 240, units: {burger: 240}, aliases: [double burger], appearance: tall burger with two patties and cheese,
   recipe: {Burger bun: 72, Beef patty: 100, American cheese: 28, Thousand Island dressing: 18, Lettuce: 14, Pickles: 8}, cookedWeight: 240, servedWith: [French fries, Cola]}
 Bacon cheeseburger: {kind: dish, commonness: 3, serving: 245, units: {burger: 245}, aliases: [bacon burger], appearance: cheeseburger with strips of bacon,
   recipe: {Cheeseburger: 220, Bacon: 17, Mayonnaise: 8}, cookedWeight: 245, servedWith: [French fries]}
@@ -70,3 +70,5 @@ Onion rings: {kind: item, commonness: 3, serving: 110, units: {ring: 16}, appear
   usda: Fried onion rings, contains: [dairy, egg, gluten]}
 Mozzarella sticks: {kind: item, commonness: 2, serving: 120, units: {stick: 30}, appearance: breaded sticks of melted cheese,
   usda: 'Mozzarella sticks, breaded, baked, or fried', contains: [dairy, egg, gluten], servedWith: [Tomato sauce]}
+Big Mac: {kind: dish, commonness: 3, serving: 219, units: {burger: 219}, appearance: null,
+  usda: "McDONALD'S, BIG MAC", contains: [meat, dairy, egg, gluten], servedWith: [French fries, Cola]}

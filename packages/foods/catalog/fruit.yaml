@@ -18,13 +18,13 @@ Blackberries: {kind: item, commonness: 3, serving: 72, units: {cup: 144, handful
   usda: 'Blackberries, raw', contains: []}
 Mixed berries: {kind: item, commonness: 3, serving: 100, units: {cup: 145, handful: 60}, aliases: [berries], appearance: 'strawberries, blueberries and raspberries together',
   recipe: {Strawberries: 40, Blueberries: 30, Raspberries: 20, Blackberries: 10}, cookedWeight: 100}
-Watermelon: {kind: item, commonness: 4, serving: 280, units: {slice: 280, cup: 152, piece: 25}, aliases: [수박], appearance: red juicy wedges or cubes with green rind,
+Watermelon: {kind: item, commonness: 4, serving: 280, units: {slice: 280, cup: 152, piece: 25, whole: 4500}, aliases: [수박], appearance: red juicy wedges or cubes with green rind,
   usda: 'Watermelon, raw', contains: []}
-Cantaloupe: {kind: item, commonness: 4, serving: 160, units: {cup: 160, wedge: 69, piece: 18}, aliases: [melon, rockmelon], appearance: orange melon in cubes or wedges,
+Cantaloupe: {kind: item, commonness: 4, serving: 160, units: {cup: 160, wedge: 69, piece: 18, whole: 552}, aliases: [melon, rockmelon], appearance: orange melon in cubes or wedges,
   usda: 'Melons, cantaloupe, raw', contains: []}
-Honeydew melon: {kind: item, commonness: 3, serving: 170, units: {cup: 170, wedge: 125, piece: 18}, aliases: [honeydew], appearance: pale green melon in cubes or wedges,
+Honeydew melon: {kind: item, commonness: 3, serving: 170, units: {cup: 170, wedge: 125, piece: 18, whole: 1000}, aliases: [honeydew], appearance: pale green melon in cubes or wedges,
   usda: 'Melons, honeydew, raw', contains: []}
-Pineapple: {kind: item, commonness: 4, serving: 165, units: {cup: 165, slice: 84, piece: 15}, aliases: [pineapple chunks], appearance: fibrous yellow chunks or rings,
+Pineapple: {kind: item, commonness: 4, serving: 165, units: {cup: 165, slice: 84, piece: 15, whole: 905}, aliases: [pineapple chunks], appearance: fibrous yellow chunks or rings,
   usda: 'Pineapple, raw, all varieties', contains: []}
 Mango: {kind: item, commonness: 4, serving: 165, units: {cup: 165, whole: 250, slice: 25}, appearance: smooth orange-yellow slices or cubes,
   usda: 'Mangos, raw', contains: []}

@@ -10,7 +10,7 @@ Sticky rice: {kind: item, commonness: 2, serving: 150, units: {cup: 174}, aliase
   recipe: {Uncooked glutinous rice: 68}, cookedWeight: 150}
 Wild rice: {kind: item, commonness: 2, serving: 164, units: {cup: 164}, appearance: long black and brown grains,
   usda: 'Wild rice, cooked', contains: []}
-Rice pilaf: {kind: item, commonness: 3, serving: 180, units: {cup: 180}, aliases: [pilaf, pilau rice, pulao, pilav], appearance: fluffy golden seasoned rice,
+Rice pilaf: {kind: item, commonness: 3, serving: 180, units: {cup: 180}, aliases: [pilaf, pilau rice, pulao, pilav, rice pilau], appearance: fluffy golden seasoned rice,
   recipe: {White rice: 160, Onion: 15, Butter: 6}, cookedWeight: 180}
 Coconut rice: {kind: item, commonness: 2, serving: 180, units: {cup: 180}, appearance: glossy white rice,
   recipe: {Uncooked rice: 58, Coconut milk: 40}, cookedWeight: 180}

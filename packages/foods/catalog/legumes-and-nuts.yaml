@@ -78,3 +78,5 @@ Peanut butter: {kind: item, commonness: 4, serving: 32, units: {tbsp: 16, tsp: 5
   usda: 'Peanut butter, smooth style, with salt', contains: [], servedWith: [Toast, Banana]}
 Almond butter: {kind: item, commonness: 2, serving: 32, units: {tbsp: 16}, aliases: [nut butter], appearance: null,
   usda: 'Nuts, almond butter, plain, without salt added', contains: []}
+Vegetarian sausage: {kind: item, commonness: 2, serving: 100, units: {sausage: 50}, aliases: [vegan sausage, veggie sausage], appearance: null,
+  usda: 'Sausage, meatless', contains: [gluten]}

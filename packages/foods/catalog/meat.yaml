@@ -22,13 +22,13 @@ Roast duck: {kind: item, commonness: 2, serving: 130, units: {slice: 20}, aliase
   usda: 'Duck, domesticated, meat and skin, cooked, roasted', contains: [meat]}
 Steak: {kind: item, commonness: 4, serving: 200, units: {steak: 200, slice: 25}, aliases: [beef, beef steak, sirloin steak, grilled steak, rump steak, 스테이크, 소고기], appearance: 'seared brown slab of beef, pink when sliced',
   usda: 'Beef, steak, sirloin, lean and fat eaten', contains: [meat], servedWith: [French fries, Mashed potatoes, Garden salad]}
-Ribeye steak: {kind: item, commonness: 3, serving: 250, units: {steak: 250}, aliases: [ribeye, prime rib, t-bone steak], appearance: thick marbled seared steak,
+Ribeye steak: {kind: item, commonness: 3, serving: 250, units: {steak: 250}, aliases: [ribeye, prime rib], appearance: thick marbled seared steak,
   usda: 'Beef, steak, ribeye, lean and fat eaten', contains: [meat], servedWith: [French fries, Asparagus]}
 Filet mignon: {kind: item, commonness: 2, serving: 160, units: {steak: 160}, aliases: [fillet steak, beef tenderloin], appearance: small thick round seared steak,
   usda: 'Beef, steak, tenderloin', contains: [meat], servedWith: [Mashed potatoes, Asparagus]}
 Flank steak: {kind: item, commonness: 2, serving: 140, units: {slice: 20}, aliases: [skirt steak], appearance: thin slices of grilled beef with a coarse grain,
   usda: 'Beef, steak, flank', contains: [meat]}
-Roast beef: {kind: item, commonness: 3, serving: 110, units: {slice: 35}, appearance: thin pink-centred slices of beef,
+Roast beef: {kind: item, commonness: 3, serving: 110, units: {slice: 35}, aliases: [meat], appearance: thin pink-centred slices of beef,
   usda: 'Beef, roast', contains: [meat], servedWith: [Roast potatoes, Gravy]}
 Beef brisket: {kind: item, commonness: 2, serving: 140, units: {slice: 45}, aliases: [brisket], appearance: sliced smoked beef with a dark crust,
   usda: 'Beef, brisket', contains: [meat]}
@@ -66,7 +66,7 @@ Bacon: {kind: item, commonness: 5, serving: 24, units: {slice: 8, rasher: 8}, al
   usda: 'Pork bacon, smoked or cured, cooked', contains: [meat, pork], servedWith: [Fried egg, Toast]}
 Back bacon: {kind: item, commonness: 3, serving: 50, units: {rasher: 25, slice: 25}, aliases: [canadian bacon], appearance: wide pink rashers of lean bacon,
   usda: 'Canadian bacon, cooked', contains: [meat, pork], servedWith: [Fried egg]}
-Ham: {kind: item, commonness: 4, serving: 56, units: {slice: 28}, aliases: [sliced ham, deli ham, 햄], appearance: thin pink slices,
+Ham: {kind: item, commonness: 4, serving: 56, units: {slice: 28}, aliases: [sliced ham, deli ham, 햄, lunch meat, deli meat], appearance: thin pink slices,
   usda: 'Ham, prepackaged or deli, luncheon meat', contains: [meat, pork]}
 Baked ham: {kind: item, commonness: 2, serving: 120, units: {slice: 60}, aliases: [gammon, ham steak], appearance: thick pink slices with a glazed edge,
   usda: 'Pork, cured, ham, boneless, regular (approximately 11% fat), roasted', contains: [meat, pork]}
@@ -78,7 +78,7 @@ Pepperoni: {kind: item, commonness: 2, serving: 28, units: {slice: 2}, appearanc
   usda: 'Pepperoni, NFS', contains: [meat, pork]}
 Chorizo: {kind: item, commonness: 2, serving: 50, units: {slice: 5, link: 60}, appearance: deep red oily sausage slices,
   usda: Chorizo, contains: [meat, pork]}
-Mortadella: {kind: item, commonness: 1, serving: 45, units: {slice: 15}, aliases: [bologna, baloney], appearance: large smooth pink slices,
+Mortadella: {kind: item, commonness: 1, serving: 45, units: {slice: 15}, appearance: large smooth pink slices,
   usda: Mortadella, contains: [meat, pork]}
 Sausage: {kind: item, commonness: 4, serving: 114, units: {sausage: 57}, aliases: [pork sausage, bangers, 소시지], appearance: browned plump links,
   usda: Pork sausage, contains: [meat, pork, gluten], servedWith: [Fried egg, Mashed potatoes]}
@@ -112,3 +112,11 @@ Venison: {kind: item, commonness: 1, serving: 130, units: {steak: 130}, appearan
   usda: 'Venison, steak', contains: [meat]}
 Rabbit: {kind: item, commonness: 1, serving: 120, units: {piece: 60}, appearance: null,
   usda: Rabbit, contains: [meat]}
+Bologna: {kind: item, commonness: 2, serving: 56, units: {slice: 28}, aliases: [baloney], appearance: null,
+  usda: Bologna, contains: [meat, pork]}
+T-bone steak: {kind: item, commonness: 2, serving: 300, units: {steak: 300}, aliases: [porterhouse steak], appearance: large seared steak with a T-shaped bone,
+  usda: 'Beef, steak, T-bone, lean and fat eaten', contains: [meat], servedWith: [French fries]}
+Half chicken: {kind: item, commonness: 2, serving: 350, units: {portion: 350}, aliases: [half a chicken], appearance: null,
+  recipe: {Roast chicken: 350}, cookedWeight: 350}
+Quarter chicken: {kind: item, commonness: 2, serving: 175, units: {portion: 175}, aliases: [quarter of a chicken], appearance: null,
+  recipe: {Roast chicken: 175}, cookedWeight: 175}

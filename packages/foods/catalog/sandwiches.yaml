@@ -18,7 +18,7 @@ Cheese sandwich: {kind: dish, commonness: 3, serving: 120, units: {sandwich: 120
   recipe: {White bread: 66, Cheddar cheese: 45, Butter: 9}, cookedWeight: 120}
 Grilled cheese sandwich: {kind: dish, commonness: 4, serving: 120, units: {sandwich: 120, half: 60}, aliases: [grilled cheese, cheese toastie, toastie], appearance: golden toasted sandwich oozing melted cheese,
   recipe: {White bread: 66, Cheddar cheese: 48, Butter: 11}, cookedWeight: 120, servedWith: [Tomato soup]}
-BLT sandwich: {kind: dish, commonness: 3, serving: 160, units: {sandwich: 160, half: 80}, aliases: [blt], appearance: 'toast with bacon, lettuce and tomato',
+BLT sandwich: {kind: dish, commonness: 3, serving: 160, units: {sandwich: 160, half: 80}, aliases: [blt, bacon lettuce and tomato sandwich], appearance: 'toast with bacon, lettuce and tomato',
   recipe: {Toast: 58, Bacon: 30, Tomato: 42, Lettuce: 15, Mayonnaise: 15}, cookedWeight: 160, servedWith: [French fries]}
 Club sandwich: {kind: dish, commonness: 3, serving: 280, units: {sandwich: 280, quarter: 70}, appearance: triple-decker toasted triangles held with picks,
   recipe: {Toast: 81, Deli turkey: 85, Bacon: 24, Tomato: 45, Lettuce: 22, Mayonnaise: 23}, cookedWeight: 280, servedWith: [French fries]}
@@ -58,3 +58,5 @@ Veggie wrap: {kind: dish, commonness: 2, serving: 230, units: {wrap: 230, half: 
   recipe: {Flour tortilla: 70, Hummus: 45, Bell pepper: 35, Carrot: 25, Avocado: 35, Spinach: 20}, cookedWeight: 230}
 Open sandwich: {kind: dish, commonness: 2, serving: 110, units: {piece: 110}, aliases: [smorrebrod, tartine], appearance: a slice of dark bread with arranged toppings,
   recipe: {Rye bread: 40, Smoked salmon: 30, Boiled egg: 20, Cucumber: 14, Butter: 6}, cookedWeight: 110}
+Turkey and cheese sandwich: {kind: dish, commonness: 3, serving: 213, units: {sandwich: 213, half: 107}, appearance: null,
+  recipe: {Turkey sandwich: 190, Swiss cheese: 23}, cookedWeight: 213}

@@ -8,9 +8,9 @@ Tuna in oil: {kind: item, commonness: 2, serving: 85, units: {can: 120}, appeara
   usda: 'Fish, tuna, light, canned in oil, drained solids', contains: [fish]}
 Tuna steak: {kind: item, commonness: 2, serving: 140, units: {steak: 140, slice: 20}, aliases: [seared tuna, ahi tuna], appearance: seared slices with a deep red centre,
   usda: 'Fish, tuna, yellowfin, fresh, cooked, dry heat', contains: [fish]}
-White fish: {kind: item, commonness: 4, serving: 140, units: {fillet: 140}, aliases: [fish, baked fish, fish fillet], appearance: 'flaky white fillet, lightly browned',
+White fish: {kind: item, commonness: 4, serving: 140, units: {fillet: 140}, aliases: [fish, baked fish, fish fillet, hake], appearance: 'flaky white fillet, lightly browned',
   usda: 'Fish, cod, baked or broiled', contains: [fish], servedWith: [White rice, Lemon]}
-Cod: {kind: item, commonness: 3, serving: 150, units: {fillet: 150}, aliases: [haddock, pollock, hake], appearance: thick white fillet with large flakes,
+Cod: {kind: item, commonness: 3, serving: 150, units: {fillet: 150}, appearance: thick white fillet with large flakes,
   usda: 'Fish, cod, Atlantic, cooked, dry heat', contains: [fish]}
 Tilapia: {kind: item, commonness: 3, serving: 115, units: {fillet: 115}, appearance: thin seasoned white fillet,
   usda: 'Fish, tilapia, cooked, dry heat', contains: [fish]}
@@ -74,3 +74,7 @@ Eel: {kind: item, commonness: 1, serving: 120, units: {fillet: 120}, appearance:
   usda: 'Fish, eel, mixed species, cooked, dry heat', contains: [fish]}
 Fish roe: {kind: item, commonness: 1, serving: 16, units: {tbsp: 16}, aliases: [caviar, ikura, tobiko], appearance: tiny glossy orange or black beads,
   usda: 'Fish, roe, mixed species, raw', contains: [fish]}
+Haddock: {kind: item, commonness: 2, serving: 150, units: {fillet: 150}, appearance: null,
+  usda: 'Fish, haddock, cooked, dry heat', contains: [fish]}
+Pollock: {kind: item, commonness: 1, serving: 150, units: {fillet: 150}, appearance: null,
+  usda: 'Fish, pollock, Atlantic, cooked, dry heat', contains: [fish]}

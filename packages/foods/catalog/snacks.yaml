@@ -1,6 +1,6 @@
 Tortilla chips: {kind: item, commonness: 4, serving: 28, units: {handful: 28, chip: 2.5, bag: 50}, aliases: [corn chips, doritos], appearance: yellow triangular chips,
   usda: 'Tortilla chips, plain', contains: [], servedWith: [Salsa, Guacamole]}
-Potato chips: {kind: item, commonness: 4, serving: 30, units: {bag: 30, handful: 20, chip: 1.8}, aliases: [crisps, chips, potato crisps], appearance: thin curled golden crisps,
+Potato chips: {kind: item, commonness: 4, serving: 30, units: {bag: 30, handful: 20, chip: 1.8}, aliases: [crisps, chips, potato crisps, salt and vinegar crisps, salt and vinegar chips, cheese and onion crisps, sour cream and onion chips], appearance: thin curled golden crisps,
   usda: 'Potato chips, plain', contains: []}
 Crackers: {kind: item, commonness: 4, serving: 20, units: {cracker: 4}, aliases: [cracker, ritz crackers], appearance: small crisp golden squares or rounds,
   usda: 'Crackers, NFS', contains: [gluten], servedWith: [Cheddar cheese]}
@@ -14,9 +14,9 @@ White chocolate: {kind: item, commonness: 2, serving: 25, units: {square: 6, bar
   usda: White chocolate candy, contains: [dairy]}
 Chocolate truffles: {kind: item, commonness: 2, serving: 24, units: {piece: 12}, aliases: [chocolates, pralines], appearance: small round filled chocolates,
   recipe: {Dark chocolate: 16, Heavy cream: 7, Butter: 1}, cookedWeight: 24}
-Candy bar: {kind: item, commonness: 3, serving: 52, units: {bar: 52, mini: 17}, aliases: [snickers, mars bar], appearance: chocolate bar with caramel and nuts inside,
+Candy bar: {kind: item, commonness: 3, serving: 52, units: {bar: 52, mini: 17}, appearance: chocolate bar with caramel and nuts inside,
   usda: 'Candies, MARS SNACKFOOD US, SNICKERS Bar', contains: [dairy, egg]}
-Chocolate wafer bar: {kind: item, commonness: 2, serving: 42, units: {bar: 42, finger: 10.5}, aliases: [kit kat, twix], appearance: chocolate-coated wafer fingers,
+Chocolate wafer bar: {kind: item, commonness: 2, serving: 42, units: {bar: 42, finger: 10.5}, aliases: [kit kat], appearance: chocolate-coated wafer fingers,
   usda: 'Candies, KIT KAT Wafer Bar', contains: [dairy, gluten]}
 Candy-coated chocolates: {kind: item, commonness: 2, serving: 48, units: {bag: 48, handful: 25}, aliases: ['m&ms', smarties], appearance: small bright button-shaped sweets,
   usda: 'Chocolate candy, candy shell', contains: [dairy]}
@@ -74,3 +74,9 @@ Fruit snacks: {kind: item, commonness: 2, serving: 23, units: {pouch: 23}, alias
   usda: 'Candy, fruit snacks', contains: [meat, pork]}
 Chewing gum: {kind: item, commonness: 1, serving: 2, units: {piece: 2}, aliases: [gum], appearance: null,
   usda: 'Chewing gum, sugar free', contains: []}
+Snickers: {kind: item, commonness: 2, serving: 52, units: {bar: 52, mini: 17}, aliases: [snickers bar], appearance: null,
+  usda: 'Candies, MARS SNACKFOOD US, SNICKERS Bar', contains: [dairy, egg]}
+Mars bar: {kind: item, commonness: 2, serving: 51, units: {bar: 51, mini: 17}, aliases: [milky way], appearance: null,
+  usda: 'Candies, MARS SNACKFOOD US, MILKY WAY Bar', contains: [dairy, egg, gluten]}
+Twix: {kind: item, commonness: 2, serving: 50, units: {bar: 50, finger: 25}, appearance: null,
+  usda: 'Candies, MARS SNACKFOOD US, TWIX Caramel Cookie Bars', contains: [dairy, gluten]}

@@ -120,7 +120,7 @@ Butternut squash: {kind: item, commonness: 3, serving: 100, units: {cup: 205}, a
   usda: 'Squash, winter, butternut, cooked, baked, without salt', contains: []}
 Pumpkin: {kind: item, commonness: 2, serving: 100, units: {cup: 205, wedge: 50}, aliases: [kabocha, 단호박], appearance: orange wedges with dark green skin,
   usda: 'Squash, winter, all varieties, cooked, baked, without salt', contains: []}
-Mushrooms: {kind: item, commonness: 4, serving: 70, units: {cup: 156}, aliases: [sauteed mushrooms, cooked mushrooms, fried mushrooms, 버섯], appearance: glossy brown cooked mushroom slices,
+Mushrooms: {kind: item, commonness: 4, serving: 70, units: {cup: 156, mushroom: 14}, aliases: [sauteed mushrooms, cooked mushrooms, fried mushrooms, 버섯], appearance: glossy brown cooked mushroom slices,
   usda: 'Mushrooms, fresh, cooked with oil', contains: []}
 Raw mushrooms: {kind: item, commonness: 2, serving: 70, units: {cup: 70, mushroom: 18}, aliases: [button mushrooms], appearance: white raw mushroom caps or slices,
   usda: 'Mushrooms, white, raw', contains: []}
