@@ -26,7 +26,7 @@ const NEUTRAL_DESCRIPTORS = createWordSet(`
 /** Query words that describe a variant which is close enough to the plain food when the table lacks it. */
 const VARIANT_DESCRIPTORS = createWordSet(`
   cooked boiled steamed grilled baked roast roasted toasted poached sauteed seared pan microwaved frozen
-  spicy salted unsalted seasoned lean skinless boneless wild soft hard mashed smashed iced decaf
+  spicy salted unsalted seasoned lean skinless boneless wild soft hard mashed smashed iced decaf rare easy bone skin
 `);
 
 export const USDA_COST = 30;

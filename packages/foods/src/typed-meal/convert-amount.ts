@@ -24,6 +24,7 @@ const DEFAULT_MILLILITERS = new Map(
     bottle: 500,
     shot: 44,
     ladle: 120,
+    katori: 150,
     splash: 15,
     sip: 15,
     drizzle: 7,
@@ -51,12 +52,16 @@ const DEFAULT_GRAMS = new Map(
     rasher: 15,
     strip: 20,
     scoop: 60,
+    egg: 55,
   }),
 );
 
-/** Units that hold a helping of a food, as opposed to being one piece of it. */
-const CONTAINER_UNITS = createWordSet(
-  'serving bowl plate handful glass mug can bottle packet bag pot tub carton jar box bunch',
+/** `a pizza` is the whole of it, but `a cake` is a slice. */
+const MAX_SERVINGS_PER_PIECE = 5;
+
+/** Units that are a helping of a food, as opposed to one piece of it. */
+const HELPING_UNITS = createWordSet(
+  'serving bowl plate handful glass mug can bottle packet bag pot tub carton jar box bunch pinch dash sprinkle',
 );
 
 /** Units that stand in for one another, best first. */
@@ -88,48 +93,51 @@ function findRowUnit(row: PortionedRow, names: readonly string[]): PortionUnit |
   )[0];
 }
 
-/** Tells whether `word` is one of the row's own household units. */
-export function hasRowUnit(row: PortionedRow, word: string): boolean {
-  return findRowUnit(row, [word]) !== undefined;
+/** Returns the name of the row's own household unit that `word` spells. */
+export function findRowUnitName(row: PortionedRow, word: string): string | undefined {
+  const unit = findRowUnit(row, [word]);
+  return unit && getUnitName(unit);
 }
 
 function getGramsPerMilliliter(row: PortionedRow): number {
   return row.units.find(({ name }) => name === 'ml')?.grams ?? 1;
 }
 
+function isPieceUnit(name: string): boolean {
+  return !isMeasureUnit(name) && !HELPING_UNITS.has(name) && !DEFAULT_MILLILITERS.has(name);
+}
+
 /** Returns the most usual unit that is one piece of the food. */
 function findPieceUnit(row: PortionedRow): PortionUnit | undefined {
-  return row.units.find(
-    (unit) => !isMeasureUnit(getUnitName(unit)) && !CONTAINER_UNITS.has(getUnitName(unit)),
-  );
+  return row.units.find((unit) => isPieceUnit(getUnitName(unit)));
 }
 
-/** Returns what a bare count counts: an egg, a whole pizza, a slice of toast. */
-function findCountUnit(row: PortionedRow): PortionUnit | undefined {
-  return (
-    findRowUnit(row, [...splitSearchWords(row.food_name).reverse(), 'medium', 'whole']) ?? findPieceUnit(row)
-  );
+/** Returns the weight of what a bare count counts: an egg, a whole pizza, a slice of toast. */
+function getCountGrams(row: PortionedRow, meansWhole: boolean): number {
+  const nameWords = splitSearchWords(row.food_name).reverse();
+  const unit = findRowUnit(row, [...nameWords, 'medium', 'whole']);
+  const isCounted = unit && (meansWhole || unit.grams <= row.serving_weight_grams * MAX_SERVINGS_PER_PIECE);
+  return (isCounted ? unit : findPieceUnit(row))?.grams ?? row.serving_weight_grams;
 }
 
-function getUnitGrams(unit: string | null, row: PortionedRow): number {
-  if (unit === null) return findCountUnit(row)?.grams ?? row.serving_weight_grams;
+function getUnitGrams({ unit, quantity }: TypedAmount, row: PortionedRow): number {
+  if (unit === null) return getCountGrams(row, quantity < 1);
   const rowUnit = findRowUnit(row, [unit, ...(SIMILAR_UNITS.get(unit) ?? [])]);
   if (rowUnit) return rowUnit.grams;
   const milliliters = MILLILITERS_PER_VOLUME_UNIT.get(unit) ?? DEFAULT_MILLILITERS.get(unit);
   if (milliliters) return milliliters * getGramsPerMilliliter(row);
-  if (unit === 'whole') return getUnitGrams(null, row);
-  const pieceUnit = CONTAINER_UNITS.has(unit) ? undefined : findPieceUnit(row);
+  if (unit === 'whole') return getCountGrams(row, true);
+  const pieceUnit = isPieceUnit(unit) ? findPieceUnit(row) : undefined;
   return DEFAULT_GRAMS.get(unit) ?? pieceUnit?.grams ?? row.serving_weight_grams;
 }
 
-function getSizedUnitGrams({ unit, size, isShare }: TypedAmount, row: PortionedRow): number {
-  if (isShare) return Math.max(getUnitGrams(null, row), row.serving_weight_grams);
-  if (size === null) return getUnitGrams(unit, row);
+function getSizedUnitGrams(amount: TypedAmount, row: PortionedRow): number {
+  const { unit, size, isShare } = amount;
+  if (isShare) return Math.max(getCountGrams(row, false), row.serving_weight_grams);
+  const unitGrams = getUnitGrams(amount, row);
+  if (size === null) return unitGrams;
   const sizedNames = unit === null || unit === 'serving' ? [size, `${size} serving`] : [`${size} ${unit}`];
-  return (
-    row.units.find(({ name }) => sizedNames.includes(name))?.grams ??
-    getUnitGrams(unit, row) * SIZE_FACTORS[size]
-  );
+  return row.units.find(({ name }) => sizedNames.includes(name))?.grams ?? unitGrams * SIZE_FACTORS[size];
 }
 
 /** Returns the grams of an amount typed as a weight, and null for any other amount. */

@@ -22,11 +22,16 @@ export const FILLER_WORDS = createWordSet(`
   is was are were be been am had have has having ate eat eaten eating drank drunk got grabbed ordered finished did
   add added log please just only also too actually really maybe probably think like so well ok okay
   about approx approximately around roughly nearly almost some any more extra bit lot lots side top size sized
-  level full each total served topped followed along after before later
+  level full each total shared done served topped followed along after before later
   breakfast brunch lunch dinner supper snack snacks snacked dessert meal
   today yesterday tonight morning afternoon evening last night
   오늘 어제 아침 점심 저녁 간식 야식 나 저 약 정도 조금 이거 이건
   먹음 먹었다 먹었어 먹었어요 먹었습니다 먹었음 먹고 마심 마셨다 마셨어 마셨어요
+`);
+
+/** Qualifiers that change the nutrients too much for the plain food to stand in. */
+export const ESSENTIAL_QUALIFIERS = createWordSet(`
+  raw dry dried uncooked powder powdered vegan vegetarian plant meatless diet zero free keto
 `);
 
 const DISH_NOUN_KEYS = new Set(
@@ -45,14 +50,14 @@ export function isDishNoun(name: string): boolean {
 }
 
 const COUNTING_WORDS = [
-  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen',
-  '영 한 두 세 네 다섯 여섯 일곱 여덟 아홉 열',
-  '영 하나 둘 셋 넷',
+  'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen',
+  '한 두 세 네 다섯 여섯 일곱 여덟 아홉 열',
+  '하나 둘 셋 넷',
 ];
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety';
 
 export const NUMBER_WORDS = new Map([
-  ...COUNTING_WORDS.flatMap((words) => words.split(' ').map((word, index) => [word, index] as const)),
+  ...COUNTING_WORDS.flatMap((words) => words.split(' ').map((word, index) => [word, index + 1] as const)),
   ...TENS_WORDS.split(' ').map((word, index) => [word, (index + 2) * 10] as const),
 ]);
 

@@ -9,8 +9,8 @@ import {
   NUMBER_WORDS,
   PUNCTUATION,
 } from './keywords.ts';
-import { joinTokens, type Token } from './tokenize.ts';
-import { findSize, findUnit, isMeasureUnit } from './units.ts';
+import { getKeyword, joinTokens, type Token } from './tokenize.ts';
+import { findSize, findUnit, GRAMS_PER_MASS_UNIT, isMeasureUnit } from './units.ts';
 
 const MAX_NAME_TOKEN_COUNT = 16;
 
@@ -28,29 +28,53 @@ function isKeyword({ type, text }: Token): boolean {
   );
 }
 
+function isCatalogName(text: string, index: FoodIndex): boolean {
+  return index.findByName(text)?.source === 'catalog';
+}
+
 /** `milk, chocolate` and `beans and rice` are lists although USDA rows have those names; `Rice, white` is not. */
 function isList(span: Token[], row: FoodRow, index: FoodIndex): boolean {
   const separators = span.filter(({ text }) => PUNCTUATION.has(text) || text === '+' || text === '/');
   if (!separators.every(({ text }) => row.food_name.includes(text))) return true;
-  const segments = joinTokens(span).split(/,| and | with /);
+  const text = joinTokens(span);
   return (
-    row.source === 'usda' && segments.every((segment) => index.findByName(segment)?.source === 'catalog')
+    row.source === 'usda' &&
+    [...text.matchAll(/,| and | with /g)].some(
+      (match) =>
+        isCatalogName(text.slice(0, match.index), index) &&
+        isCatalogName(text.slice(match.index + match[0].length), index),
+    )
   );
 }
 
-function isName(span: Token[], previousToken: Token | undefined, index: FoodIndex): boolean {
-  const [firstToken, secondToken] = span;
-  const lastToken = span.at(-1);
-  if (!firstToken || !secondToken || firstToken.type === 'symbol' || ARTICLES.has(firstToken.text))
-    return false;
-  if (lastToken?.type === 'symbol' || !span.some(isKeyword)) return false;
+/** The last word starts another name in `toast with butter beans` and `bowl of cereal with milk`. */
+function overlapsNextName(tokens: Token[], start: number, end: number, index: FoodIndex): boolean {
+  const nextNameEnd = end + (tokens[start + 1]?.text === 'of' ? 2 : 1);
+  const hasConnector = tokens.slice(start, end).some(({ text }) => text === 'of' || CONJUNCTIONS.has(text));
+  return (
+    hasConnector &&
+    tokens[nextNameEnd - 1]?.type === 'word' &&
+    isCatalogName(joinTokens(tokens.slice(end - 1, nextNameEnd)), index)
+  );
+}
+
+/** The amount belongs to the first word alone in `2 cups noodles`, `2 eggs and bacon` and `40g cereal with milk`. */
+function isSplitByAmount(previousToken: Token | undefined, span: Token[]): boolean {
+  const [firstText = '', secondText = ''] = span.map(({ text }) => text);
+  if (!previousToken) return false;
+  if (GRAMS_PER_MASS_UNIT.has(findUnit(previousToken.text) ?? ''))
+    return span.some(({ text }) => text === 'with');
+  if (previousToken.type !== 'number' && !NUMBER_WORDS.has(previousToken.text)) return false;
+  return isMeasureUnit(findUnit(firstText)) || (isPlural(firstText) && secondText === 'and');
+}
+
+function isName(tokens: Token[], start: number, end: number, index: FoodIndex): boolean {
+  const span = tokens.slice(start, end);
+  if (span[0]?.type === 'symbol' || span.at(-1)?.type === 'symbol') return false;
+  if (ARTICLES.has(getKeyword(span[0])) || !span.some(isKeyword)) return false;
   const row = index.findByName(joinTokens(span));
-  if (!row || isList(span, row, index)) return false;
-  const count = previousToken?.value ?? NUMBER_WORDS.get(previousToken?.text ?? '');
-  if (count === undefined) return true;
-  // The number belongs to the first word in `2 cups noodles` and in `2 eggs and bacon`.
-  const isCounted = isPlural(firstToken.text) && CONJUNCTIONS.has(secondToken.text);
-  return !isCounted && !isMeasureUnit(findUnit(firstToken.text));
+  if (!row || isList(span, row, index) || overlapsNextName(tokens, start, end, index)) return false;
+  return !isSplitByAmount(tokens[start - (tokens[start - 1]?.text === 'of' ? 2 : 1)], span);
 }
 
 /** Joins each name that holds a keyword (`mac and cheese`, `7up`, `pound cake`) into one token. */
@@ -60,7 +84,7 @@ export function markNames(tokens: Token[], index: FoodIndex): Token[] {
   tokens.forEach((token, start) => {
     if (start < nextIndex) return;
     const span = tokens.slice(start, start + MAX_NAME_TOKEN_COUNT);
-    while (span.length > 1 && !isName(span, tokens[start - 1], index)) span.pop();
+    while (span.length > 1 && !isName(tokens, start, start + span.length, index)) span.pop();
     const end = span.at(-1)?.end ?? token.end;
     markedTokens.push(
       span.length > 1 ? { type: 'name', text: joinTokens(span), start: token.start, end } : token,

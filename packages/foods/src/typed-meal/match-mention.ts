@@ -1,9 +1,9 @@
 import type { FoodRow } from '../food-row.ts';
 import type { FoodIndex } from '../search/food-index.ts';
 import { getMissingWordCost, REQUIRED_WORD_COST } from '../search/word-costs.ts';
-import { hasRowUnit } from './convert-amount.ts';
+import { findRowUnitName } from './convert-amount.ts';
 import { precedesWords, type Mention } from './group-mentions.ts';
-import { isDishNoun } from './keywords.ts';
+import { ESSENTIAL_QUALIFIERS, isDishNoun } from './keywords.ts';
 import { isPlural } from './mark-names.ts';
 import type { AmountSegment } from './split-phrases.ts';
 import { joinTokens, type Token } from './tokenize.ts';
@@ -14,10 +14,22 @@ export interface MatchedMention<Row> extends Mention {
 }
 
 const MAX_NAME_WORD_COUNT = 5;
+/** The number in `3 egg omelette` counts eggs. */
+const EGG_DISH = /^egg .*omelet(te)?$/;
 
 /** Tells whether a word only describes a food, as `grilled` and `homemade` do. */
 export function isDescriptor({ text }: Token): boolean {
   return getMissingWordCost(text) < REQUIRED_WORD_COST;
+}
+
+export function createUnitSegment(unit: string, token: Token): AmountSegment {
+  return {
+    type: 'amount',
+    value: { quantity: 1, unit, size: null },
+    tokens: [token],
+    isFactor: false,
+    attachment: null,
+  };
 }
 
 /** Matches `3 garlic cloves` and `2 fingers kitkat`, whose first or last word is a unit of the food. */
@@ -29,17 +41,9 @@ function matchWithUnit<Row extends FoodRow>(
     const words = mention.words.filter((word) => word !== token);
     const row = token && index.findBestMatch(joinTokens(words));
     if (!row) continue;
-    const unit = findUnit(token.text) ?? (hasRowUnit(row, token.text) ? token.text.replace(/s$/, '') : null);
-    if (unit === null || GRAMS_PER_MASS_UNIT.has(unit)) continue;
-    const value = { quantity: 1, unit, size: null };
-    const unitSegment: AmountSegment = {
-      type: 'amount',
-      value,
-      tokens: [token],
-      isFactor: false,
-      attachment: null,
-    };
-    return { words, amounts: [...mention.amounts, unitSegment], row };
+    const unit = findUnit(token.text) ?? findRowUnitName(row, token.text);
+    if (!unit || GRAMS_PER_MASS_UNIT.has(unit)) continue;
+    return { words, amounts: [...mention.amounts, createUnitSegment(unit, token)], row };
   }
   return null;
 }
@@ -58,7 +62,15 @@ function isQualifier(
   isFirst: boolean,
 ): boolean {
   if (previous.row === null) return next.row === null || isFirst || previous.words.every(isDescriptor);
-  return next.row !== null && !isPlural(joinTokens(previous.words)) && isDishNoun(joinTokens(next.words));
+  return !isPlural(joinTokens(previous.words)) && isDishNoun(joinTokens(next.words));
+}
+
+/** `pie` alone means `Apple pie`, which cannot stand in for `mushroom pie`. */
+function hasOwnFlavour(row: FoodRow, index: FoodIndex): boolean {
+  return row.food_name
+    .split(' ')
+    .slice(0, -1)
+    .some((word) => index.findByName(word));
 }
 
 /** Splits `eggs toast coffee` at the longest names. Words between names form unmatched mentions. */
@@ -72,7 +84,7 @@ function splitAtNames<Row extends FoodRow>(words: Token[], index: FoodIndex<Row>
     const previous = mentions.at(-1);
     if (previous && isQualifier(previous, { words: span, amounts: [], row }, mentions.length === 1)) {
       previous.words.push(...span);
-      previous.row = row;
+      previous.row = previous.row && row && hasOwnFlavour(row, index) ? null : row;
     } else {
       mentions.push({ words: span, amounts: [], row });
     }
@@ -86,10 +98,19 @@ export function matchMention<Row extends FoodRow>(
   index: FoodIndex<Row>,
 ): MatchedMention<Row>[] {
   const row = findRow(mention.words, index);
+  const [firstWord] = mention.words;
+  if (
+    firstWord &&
+    mention.amounts.some(({ value }) => value.quantity > 1) &&
+    EGG_DISH.test(joinTokens(mention.words))
+  ) {
+    const amounts = [...mention.amounts, createUnitSegment('egg', firstWord)];
+    return [{ ...mention, amounts, row: findRow(mention.words.slice(1), index) ?? row }];
+  }
   if (mention.words.length < 2 || (row && row.source !== 'usda')) return [{ ...mention, row }];
   const mentionWithUnit = matchWithUnit(mention, index);
   if (mentionWithUnit) return [mentionWithUnit];
-  if (row) return [{ ...mention, row }];
+  if (row || mention.words.some(({ text }) => ESSENTIAL_QUALIFIERS.has(text))) return [{ ...mention, row }];
 
   const mentions = splitAtNames(mention.words, index);
   const [first, last] = [mentions[0], mentions.at(-1)];

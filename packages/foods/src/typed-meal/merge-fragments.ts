@@ -1,7 +1,8 @@
 import type { FoodRow } from '../food-row.ts';
 import type { FoodIndex } from '../search/food-index.ts';
 import { splitSearchWords } from '../search/search-words.ts';
-import { isDescriptor, type MatchedMention } from './match-mention.ts';
+import { findRowUnitName } from './convert-amount.ts';
+import { createUnitSegment, isDescriptor, type MatchedMention } from './match-mention.ts';
 import { joinTokens } from './tokenize.ts';
 
 export interface MealMention<Row> extends MatchedMention<Row> {
@@ -16,7 +17,8 @@ function findJointRow<Row extends FoodRow>(
   second: MealMention<Row>,
   index: FoodIndex<Row>,
 ): Row | undefined {
-  if (![',', 'and', 'n'].includes(second.separator)) return undefined;
+  const isCoordinated = [',', 'and', 'n'].includes(second.separator);
+  if (!isCoordinated && first.row && second.row) return undefined;
   const isMatched = first.row?.source === 'catalog' && second.row?.source === 'catalog';
   const amountCount = Math.sign(first.amounts.length) + Math.sign(second.amounts.length);
   if (amountCount === 2 || (isMatched && (amountCount > 0 || second.separator === ','))) return undefined;
@@ -30,6 +32,16 @@ function findJointRow<Row extends FoodRow>(
     row.source === 'catalog'
     ? row
     : undefined;
+}
+
+/** Reads the second half of `kitkat, 2 fingers` as an amount in the food's own unit. */
+function convertWordToUnit(target: MealMention<FoodRow>, mention: MealMention<FoodRow>): void {
+  const [word, ...otherWords] = mention.words;
+  const isAmount = mention.amounts.length > 0 && target.amounts.length === 0 && otherWords.length === 0;
+  const unit = word && target.row && findRowUnitName(target.row, word.text);
+  if (!isAmount || !unit || !['', ','].includes(mention.separator)) return;
+  mention.amounts.push(createUnitSegment(unit, word));
+  mention.words = [];
 }
 
 function mergeAmounts(target: MealMention<FoodRow>, fragment: MealMention<FoodRow>): void {
@@ -52,6 +64,7 @@ export function mergeFragments<Row extends FoodRow>(
   const mergedMentions: MealMention<Row>[] = [];
   let target: MealMention<Row> | undefined;
   for (const mention of mentions) {
+    if (target) convertWordToUnit(target, mention);
     const isFragment = mention.words.every(isDescriptor);
     if (isFragment)
       for (const { value } of mention.amounts)

@@ -61,14 +61,20 @@ describe.each([
       'a small apple': 'Apple 150',
       'large fries': 'Fries 135',
       'half a pizza': 'Pizza 400',
+      'a cake, half a cake': 'Cake 100; Cake 600',
+      'a milk': 'Whole milk 100',
       '2 pizza slices': 'Pizza 200',
       '3 garlic cloves': 'Garlic 9',
       '2 bulbs of garlic': 'Garlic 80',
+      'garlic, 2 bulbs': 'Garlic 80',
+      'peas and 2 rolls': 'Peas; Spring roll 200',
       '2 eggs (110g)': 'Egg 110',
       '2 cans of 7up (330ml)': 'Lemon-lime soda 660',
       '2 eggs 110g each': 'Egg 220',
       '2 110g eggs': 'Egg 220',
       'hummus 300 kcal': 'Hummus 150',
+      '1 T olive oil, 1 t olive oil': 'Olive oil 13.5; Olive oil 4.5',
+      '3 egg omelette': 'Omelette 165',
     },
   ],
   [
@@ -95,6 +101,10 @@ describe.each([
       'pound cake, 2 spring rolls': 'Pound cake; Spring roll 200',
       '2 eggs and bacon': 'Egg 100; Bacon',
       '2 cups noodles': 'Noodles 320',
+      '40g rice with milk': 'White rice 40; Whole milk',
+      'rice with milk chocolate': 'White rice; Milk chocolate',
+      'four cheese pizza': 'Pizza',
+      'rice 75g uncooked': 'Rice, white, uncooked 75',
       'Rice, white, uncooked 80g': 'Rice, white, uncooked 80',
     },
   ],
@@ -128,6 +138,8 @@ describe.each([
       'hello, chair, table, green': '?hello; ?chair; ?table; ?green',
       '2 bannanas, mlik': 'Banana 240; Whole milk',
       'Tesco hummus': 'Hummus',
+      'vegan bacon, 80g dry noodles': '?vegan bacon; ?dry noodles 80',
+      'chicken pie': '?chicken pie',
       'toast 🍞, 🍰': 'Toast; ?🍰',
       'Dessert: a pear as a snack': 'Pear 100',
       'toast and dessert': 'Toast; ?dessert',
@@ -151,6 +163,10 @@ it('uses the typical serving when no amount is typed', () => {
   expect(parseTypedMeal('toast', index)).toMatchObject([
     { grams: 60, hasAmount: false, isOutOfRange: false },
   ]);
+});
+
+it('uses a splash of milk in a hot drink', () => {
+  expect(parseTypedMeal('coffee with milk', index)[1]).toMatchObject({ grams: 30, hasAmount: false });
 });
 
 it('returns an amount without a food for the caller to apply', () => {

@@ -47,17 +47,37 @@ function getPortionRow(row: FoodRow, { words }: Mention, index: FoodIndex): Food
   return (lacksPortions && isDishNoun(noun) ? index.findByName(noun) : undefined) ?? row;
 }
 
+/** Milk without an amount is a glass by itself, and a splash in `tea with milk`. */
+function getDefaultGrams(row: FoodRow, separator: string, previousRow: FoodRow | null | undefined): number {
+  const isInDrink =
+    ['with', 'w'].includes(separator) &&
+    /\b(coffee|tea|americano|espresso)$/i.test(previousRow?.food_name ?? '');
+  const isSplash = isInDrink && /\bmilk$/i.test(row.food_name);
+  return isSplash
+    ? convertAmountToGrams({ quantity: 1, unit: 'splash', size: null }, row)
+    : row.serving_weight_grams;
+}
+
+function calculateMentionGrams(
+  mention: MealMention<FoodRow>,
+  previousRow: FoodRow | null | undefined,
+  index: FoodIndex,
+): number | null {
+  const amount = getMentionAmount(mention);
+  if (!mention.row) return amount && getTypedWeight(amount);
+  const portionRow = getPortionRow(mention.row, mention, index);
+  return amount
+    ? convertAmountToGrams(amount, portionRow)
+    : getDefaultGrams(portionRow, mention.separator, previousRow);
+}
+
 function createPart<Row extends FoodRow>(
   mention: MealMention<Row>,
+  grams: number | null,
   text: string,
-  index: FoodIndex<Row>,
 ): TypedMealPart<Row> {
   const { row, words, amounts, isNegated } = mention;
   const amount = getMentionAmount(mention);
-  const portionRow = row && getPortionRow(row, mention, index);
-  const typedGrams =
-    amount && (portionRow ? convertAmountToGrams(amount, portionRow) : getTypedWeight(amount));
-  const grams = typedGrams ?? portionRow?.serving_weight_grams ?? null;
   return {
     text: sliceTypedText(text, [...words, ...amounts.flatMap(({ tokens }) => tokens)]),
     query: sliceTypedText(text, words),
@@ -85,5 +105,7 @@ export function parseTypedMeal<Row extends FoodRow>(
   const mentions = splitPhrases(text, index, decimalSeparator).flatMap((phrase) =>
     listMentions(phrase, index),
   );
-  return mergeFragments(mentions, index).map((mention) => createPart(mention, text, index));
+  return mergeFragments(mentions, index).map((mention, partIndex, mergedMentions) =>
+    createPart(mention, calculateMentionGrams(mention, mergedMentions[partIndex - 1]?.row, index), text),
+  );
 }

@@ -24,6 +24,8 @@ export interface AmountReading extends Reading<TypedAmount> {
   isFactor: boolean;
 }
 
+/** `2 rolls` is a food, and `2 rolls of sushi` is an amount. */
+const FOOD_OR_UNIT = /^(roll|wedge)s?$/;
 const TIMES_SIGNS = new Set(['x', '×', '*']);
 const RANGE_WORDS = new Set([...DASHES, 'to', 'or']);
 const PARTITIVE_WORDS = new Set(['of', 'the', '-', ...ARTICLES]);
@@ -89,7 +91,8 @@ function readSize(tokens: Token[], start: number): Reading<PortionSize> | null {
 function readUnit(tokens: Token[], start: number): Reading<string> | null {
   const index = skipKeywords(tokens, start, ['fl', 'fluid', 'level', 'full']);
   const unit = findUnit(getKeyword(tokens[index]));
-  if (!unit) return null;
+  if (!unit || (FOOD_OR_UNIT.test(getKeyword(tokens[index])) && getKeyword(tokens[index + 1]) !== 'of'))
+    return null;
   if (unit === 'whole') return readUnit(tokens, index + 1) ?? { value: unit, end: index + 1 };
   return { value: unit === 'oz' && index > start ? 'fl oz' : unit, end: index + 1 };
 }

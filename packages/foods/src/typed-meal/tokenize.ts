@@ -2,7 +2,7 @@ import { parseDecimal } from '@meal-logging/domain';
 import { LETTER_RANGES, normalizeSearchText } from '../normalize-search-text.ts';
 
 export interface Token {
-  /** A `name` is a whole food name, whose words are never read as amounts, separators or filler. */
+  /** A `name` belongs to a food's name, and is never read as an amount, a separator or filler. */
   type: 'number' | 'word' | 'symbol' | 'name';
   /** Normalised for words and names. */
   text: string;
@@ -20,8 +20,9 @@ const IGNORED_PATTERNS = [
   /\b\d+[ -]?(inch(es)?\b|cm\b|["”](?= ?[a-z]))/gi,
 ];
 
-/** `2%` and `80/20` are parts of names. */
-const PERCENTAGE = /(\d+(?:[.,]\d+)? ?%|[5-9]\d\/\d+)/u;
+/** Numbers that are part of a name: `2% milk`, `80/20 beef`, `V8`, `four cheese pizza`. */
+const NAME_NUMBER =
+  /(\d+(?:[.,]\d+)? ?%|[5-9]\d\/\d+|\b[abv]\d+\b|\b(?:[3-9]|three|four|five|seven)(?=[ -](?:guys|(?:cheese|bean|grain|spice|layer) \w*[^s\W]\b)))/u;
 const FRACTION = /(\d+ ?[/⁄] ?\d{1,2}(?!\d)|[¼-¾⅐-⅞])/u;
 const DECIMAL = /(\d 000|\d+(?:[.,]\d+)*|\B\.\d+)/u;
 const WITH_ABBREVIATION = /(w\/(?:o(?:ut)?\b)?)/u;
@@ -29,11 +30,14 @@ const WORD = new RegExp(`([${LETTER_RANGES}]+(?:['’][a-z]+)?)`);
 const SYMBOL = /[,;:.!?\n+&/|()[\]*×•·、。~–—-]/u;
 const FOOD_EMOJI = /[☕🌭-🌯🌽🍄-🍿🥂-🥄🥐-🥯🧀-🧋🫐-🫜]/u;
 const TOKEN_PATTERN = new RegExp(
-  [PERCENTAGE, FRACTION, DECIMAL, WITH_ABBREVIATION, WORD, SYMBOL, FOOD_EMOJI]
+  [NAME_NUMBER, FRACTION, DECIMAL, WITH_ABBREVIATION, WORD, SYMBOL, FOOD_EMOJI]
     .map(({ source }) => source)
     .join('|'),
   'giu',
 );
+
+/** Recipes tell a tablespoon from a teaspoon by letter case. */
+const RECIPE_UNITS = new Map(Object.entries({ T: 'tbsp', t: 'tsp', C: 'cup', c: 'cup' }));
 
 function parseFraction(text: string): number {
   const [numerator, denominator] = text.normalize('NFKC').split(/[/⁄]/);
@@ -50,11 +54,19 @@ function maskText(text: string): string {
 
 export function tokenize(text: string, decimalSeparator: string): Token[] {
   return [...maskText(text).matchAll(TOKEN_PATTERN)].map((match): Token => {
-    const [matchedText, percentage, fraction, decimal, withAbbreviation, word] = match;
+    const [matchedText, nameNumber, fraction, decimal, withAbbreviation, word] = match;
     const span = { start: match.index, end: match.index + matchedText.length };
-    if (percentage) return { ...span, type: 'word', text: normalizeSearchText(percentage.replace(' ', '')) };
+    if (nameNumber) return { ...span, type: 'name', text: normalizeSearchText(nameNumber.replace(' ', '')) };
     if (withAbbreviation)
       return { ...span, type: 'word', text: withAbbreviation.length > 2 ? 'without' : 'with' };
+    const recipeUnit = RECIPE_UNITS.get(matchedText);
+    if (
+      recipeUnit &&
+      /[\d¼-¾] ?$/.test(text.slice(0, span.start)) &&
+      /^\.? (?!bone)/i.test(text.slice(span.end))
+    ) {
+      return { ...span, type: 'word', text: recipeUnit };
+    }
     if (word || matchedText === '&') return { ...span, type: 'word', text: normalizeSearchText(matchedText) };
     if (!fraction && !decimal) return { ...span, type: 'symbol', text: matchedText };
     const value = fraction ? parseFraction(fraction) : parseDecimal(matchedText, decimalSeparator);

@@ -61,7 +61,7 @@ const UNIT_SPELLINGS = `
 const OTHER_UNITS = `
   mug shot scoop ladle pinch dash splash drizzle sprinkle dollop knob pat bite mouthful sip square cube clove
   rasher strip stick stalk spear sprig leaf wedge chunk sheet link fillet bar pot tub carton jar box bunch
-  head ear loaf block ball floret
+  head ear loaf block ball floret katori
 `;
 
 const UNITS_BY_STEM = new Map(
@@ -73,10 +73,24 @@ const UNITS_BY_STEM = new Map(
 
 const SIZE_SPELLINGS: [PortionSize, string[]][] = [
   ['small', ['small', 'sm', 'mini', 'little', 'tiny', 'thin', '작은']],
-  ['medium', ['medium', 'med', 'average']],
+  ['medium', ['medium', 'med', 'grande', 'average']],
   [
     'large',
-    ['large', 'lg', 'lrg', 'big', 'huge', 'jumbo', 'xl', 'thick', 'heaped', 'heaping', 'generous', '큰'],
+    [
+      'large',
+      'lg',
+      'lrg',
+      'big',
+      'huge',
+      'jumbo',
+      'venti',
+      'xl',
+      'thick',
+      'heaped',
+      'heaping',
+      'generous',
+      '큰',
+    ],
   ],
 ];
 
