@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from './dependencies.ts';
 import { createHttpServer } from './http/http-server.ts';
 import { registerWebApp } from './http/web-app.ts';
+import { registerAnalysisModule } from './modules/analysis/analysis-module.ts';
 import { registerAuthModule } from './modules/auth/auth-module.ts';
 import { registerHealthModule } from './modules/health/health-module.ts';
 import { registerQuotaModule } from './modules/quota/quota-module.ts';
@@ -13,6 +14,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
 
   // The auth module is first because it provides `app.authenticate`.
   registerAuthModule(app, dependencies);
+  registerAnalysisModule(app, dependencies);
   registerHealthModule(app, dependencies);
   registerQuotaModule(app, dependencies);
 

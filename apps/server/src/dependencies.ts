@@ -3,8 +3,13 @@ import type { Config } from './config.ts';
 import { createDatabase, type Database } from './database/database.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
+import {
+  createAnalysisDependencies,
+  type AnalysisDependencies,
+  type AnalysisOverrides,
+} from './modules/analysis/analysis-dependencies.ts';
 
-export interface AppDependencies {
+export interface AppDependencies extends AnalysisDependencies {
   config: Config;
   database: Database;
   logger: Logger;
@@ -15,7 +20,8 @@ export interface AppDependencies {
   webDirectory: string | null;
 }
 
-export type DependencyOverrides = Partial<Omit<AppDependencies, 'config' | 'database'>>;
+export type DependencyOverrides = AnalysisOverrides &
+  Partial<Omit<AppDependencies, keyof AnalysisDependencies | 'database'>>;
 
 /** Builds the real adapter for each dependency that `overrides` lacks. */
 export async function createDependencies(
@@ -29,6 +35,7 @@ export async function createDependencies(
     webDirectory = null,
   } = overrides;
   return {
+    ...(await createAnalysisDependencies(config, logger, overrides)),
     config,
     database: createDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger),
     logger,
@@ -38,6 +45,6 @@ export async function createDependencies(
   };
 }
 
-export async function closeDependencies({ database }: AppDependencies): Promise<void> {
-  await database.$client.end();
+export async function closeDependencies({ analysisEngine, database }: AppDependencies): Promise<void> {
+  await Promise.all([analysisEngine.close?.(), database.$client.end()]);
 }

@@ -1,4 +1,3 @@
-import closeWithGrace from 'close-with-grace';
 import { buildApp } from './app.ts';
 import type { Config } from './config.ts';
 import { migrateDatabase } from './database/migrate.ts';
@@ -44,14 +43,27 @@ export async function startServer(
   };
 }
 
-/** On a termination signal or an uncaught error, lets the longest analysis finish and then exits. */
+/**
+ * On a termination signal or an uncaught error, lets the longest analysis finish and then exits. A repeated signal
+ * is ignored, because the terminal and npm each deliver Ctrl-C.
+ */
 export function enableGracefulShutdown(server: RunningServer): void {
   const { config, logger } = server.dependencies;
-  closeWithGrace(
-    { delay: config.ANALYSIS_TIMEOUT_MS + SHUTDOWN_MARGIN_MS, logger },
-    async ({ err, signal }) => {
-      logger[err ? 'error' : 'info']({ err, signal }, 'shutting down');
-      await server.close();
-    },
-  );
+  let isShuttingDown = false;
+
+  async function shutDown(reason: string): Promise<void> {
+    if (isShuttingDown) return;
+    isShuttingDown = true;
+    logger.info({ reason }, 'shutting down');
+    setTimeout(() => process.exit(1), config.ANALYSIS_TIMEOUT_MS + SHUTDOWN_MARGIN_MS);
+    await server.close();
+    process.exit();
+  }
+
+  process.on('SIGINT', shutDown).on('SIGTERM', shutDown);
+  process.on('uncaughtException', (error, origin) => {
+    logger.error({ err: error }, origin);
+    process.exitCode = 1;
+    void shutDown(origin);
+  });
 }

@@ -10,6 +10,7 @@ import { createRunnerOptions } from '../src/jobs/job-runner.ts';
 import { createLogger } from '../src/logger.ts';
 import { FakeClock } from './fakes/fake-clock.ts';
 import { FakeMailer } from './fakes/fake-mailer.ts';
+import { startFakeModelServer } from './fakes/fake-model-server.ts';
 import { createTestDatabase } from './test-database.ts';
 
 interface TestAppOptions extends DependencyOverrides {
@@ -23,10 +24,12 @@ export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 export async function createTestApp({ environment = {}, ...overrides }: TestAppOptions = {}) {
   const testDatabase = environment.DATABASE_URL ? null : await createTestDatabase();
   const photoDirectory = await mkdtemp(join(tmpdir(), 'meal-logging-photos-'));
+  const modelServer = await startFakeModelServer();
   const config = parseDevConfig({
     DATABASE_URL: testDatabase?.url,
     DATABASE_POOL_SIZE: '5',
     PHOTO_DIRECTORY: photoDirectory,
+    ...modelServer.environment,
     ...environment,
   });
   const clock = new FakeClock();
@@ -44,6 +47,7 @@ export async function createTestApp({ environment = {}, ...overrides }: TestAppO
     dependencies,
     clock,
     mailer,
+    modelServer,
     logLines,
 
     /** Runs a background job, and the jobs that it enqueues, on graphile-worker. Failures go to `logLines`. */
@@ -57,7 +61,11 @@ export async function createTestApp({ environment = {}, ...overrides }: TestAppO
     async close() {
       await app.close();
       await closeDependencies(dependencies);
-      await Promise.all([testDatabase?.drop(), rm(photoDirectory, { recursive: true, force: true })]);
+      await Promise.all([
+        modelServer.close(),
+        testDatabase?.drop(),
+        rm(photoDirectory, { recursive: true, force: true }),
+      ]);
     },
   };
 }

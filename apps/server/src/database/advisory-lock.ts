@@ -21,8 +21,10 @@ export async function runWithAdvisoryLock<Result>(
     );
   }
   try {
-    await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
-    return await runQueries(client);
+    // Without a listener, a lost connection would be an uncaught exception.
+    const connectionFailure = new Promise<never>((_resolve, reject) => client.on('error', reject));
+    const lock = client.query('select pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
+    return await Promise.race([connectionFailure, lock.then(() => runQueries(client))]);
   } finally {
     await client.end();
   }

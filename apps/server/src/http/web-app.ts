@@ -21,7 +21,7 @@ export async function registerWebApp(app: FastifyInstance, webDirectory: string 
   app.setNotFoundHandler((request, reply) => {
     const isNavigation =
       ['GET', 'HEAD'].includes(request.method) && request.headers.accept?.includes('text/html');
-    if (webDirectory && isNavigation) return reply.sendFile('index.html');
-    throw new ApiError('not_found', `no ${request.method} route matches this path`);
+    if (webDirectory && isNavigation) void reply.sendFile('index.html');
+    else throw new ApiError('not_found', `no ${request.method} route matches this path`);
   });
 }

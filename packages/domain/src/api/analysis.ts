@@ -7,6 +7,8 @@ import { MAX_FOOD_COUNT, MAX_PHOTO_COUNT } from '../meals/meal.ts';
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 16_000_000;
+export const MAX_ALTERNATIVE_COUNT = 3;
+export const MAX_SUGGESTION_COUNT = 4;
 export const DEFAULT_ANALYSIS_TIMEOUT_MS = 20_000;
 
 export type ModelStatus = 'ready' | 'loading' | 'unavailable';
@@ -23,7 +25,7 @@ const analyzedFoodSchema = foodEstimateSchema.shape({
   y: nullableFractionSchema,
   confidence: nullableFractionSchema,
   /** Each at its own typical serving. */
-  alternatives: array(foodEstimateSchema).max(3).default([]),
+  alternatives: array(foodEstimateSchema).max(MAX_ALTERNATIVE_COUNT).default([]),
   embeddingId: uuidSchema.nullable().default(null),
   isLearned: boolean().default(false),
 });
@@ -32,6 +34,6 @@ export type AnalyzedFood = InferType<typeof analyzedFoodSchema>;
 export const analysisResponseSchema = object({
   /** Largest kcal first. */
   foods: array(analyzedFoodSchema).min(1).max(MAX_FOOD_COUNT).required(),
-  suggestions: array(analyzedFoodSchema).max(4).default([]),
+  suggestions: array(analyzedFoodSchema).max(MAX_SUGGESTION_COUNT).default([]),
 });
 export type AnalysisResponse = InferType<typeof analysisResponseSchema>;

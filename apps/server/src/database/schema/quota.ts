@@ -3,7 +3,7 @@ import { date, integer, json, pgTable, text, uniqueIndex, uuid } from 'drizzle-o
 import { createInstantColumn } from '../columns.ts';
 import { users } from './auth.ts';
 
-/** The charged units of a user's latest quota day. Locking the row serialises that user's reservations. */
+/** The charged units of a user's latest quota day. */
 export const usageCounters = pgTable('usage_counters', {
   userId: uuid()
     .primaryKey()

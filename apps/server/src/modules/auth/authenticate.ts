@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../api-error.ts';
+import { createBatchLoader } from '../../database/batch-loader.ts';
 import { sessions, users } from '../../database/schema/auth.ts';
 import type { AuthDependencies } from './auth-dependencies.ts';
 import { hashToken } from './sessions.ts';
@@ -32,14 +33,22 @@ export function getBearerToken(request: FastifyRequest): string {
 export function createAuthenticationHook({ database, now }: AuthDependencies): AuthenticationHook {
   const { id, email, timezone, premiumExpiresAt } = users;
   const sessionQuery = database
-    .select({ user: { id, email, timezone, premiumExpiresAt }, expiresAt: sessions.expiresAt })
+    .select({
+      user: { id, email, timezone, premiumExpiresAt },
+      tokenHash: sessions.tokenHash,
+      expiresAt: sessions.expiresAt,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .where(eq(sessions.tokenHash, sql`any(${sql.placeholder('tokenHashes')})`))
+    .prepare('find_sessions');
+  const sessionLoader = createBatchLoader(
+    (tokenHashes) => sessionQuery.execute({ tokenHashes }),
+    (session) => session.tokenHash,
+  );
 
   return async (request) => {
-    const [session] = await sessionQuery.execute({ tokenHash: hashToken(getBearerToken(request)) });
+    const session = await sessionLoader.load(hashToken(getBearerToken(request)));
     if (!session || session.expiresAt <= now()) {
       throw new ApiError('unauthorized', 'the token is unknown, expired or revoked');
     }

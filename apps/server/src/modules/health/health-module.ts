@@ -2,9 +2,12 @@ import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies.ts';
 
-export function registerHealthModule(app: FastifyInstance, { database }: AppDependencies): void {
-  app.get('/health', { logLevel: 'warn' }, async () => {
+export function registerHealthModule(
+  app: FastifyInstance,
+  { analysisEngine, database }: AppDependencies,
+): void {
+  app.get('/health', async () => {
     await database.execute(sql`select 1`);
-    return { modelStatus: 'unavailable' };
+    return { modelStatus: await analysisEngine.getStatus() };
   });
 }

@@ -1,6 +1,7 @@
 import type { Entitlement, UsageResponse } from '@meal-logging/domain';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { createBatchLoader } from '../../database/batch-loader.ts';
 import { meteredRequests, usageCounters } from '../../database/schema/quota.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { getEntitlement } from './entitlement.ts';
@@ -10,11 +11,15 @@ export function registerQuotaModule(app: FastifyInstance, { config, database, no
   const counterQuery = database
     .select()
     .from(usageCounters)
-    .where(eq(usageCounters.userId, sql.placeholder('userId')))
-    .prepare('find_usage_counter');
+    .where(eq(usageCounters.userId, sql`any(${sql.placeholder('userIds')})`))
+    .prepare('find_usage_counters');
+  const counterLoader = createBatchLoader(
+    (userIds) => counterQuery.execute({ userIds }),
+    (counter) => counter.userId,
+  );
 
   app.get('/usage', { onRequest: app.authenticate }, async ({ user }): Promise<UsageResponse> => {
-    const [storedCounter] = await counterQuery.execute({ userId: user.id });
+    const storedCounter = await counterLoader.load(user.id);
     const { date, analyses, recommendations, resetAt } = getCurrentCounter(storedCounter, user, now());
     return {
       date,

@@ -1,0 +1,122 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { replaceDatabaseName } from '../dev/database-admin.ts';
+import { startSmtpInbox } from '../dev/fakes/smtp-inbox.ts';
+import { fetchAnalysis, getUsage, injectAnalysis } from '../test/analysis-client.ts';
+import { countStatusCodes } from '../test/api-assertions.ts';
+import { createAuthClient } from '../test/auth-client.ts';
+import { createTestApp } from '../test/test-app.ts';
+import { createTestDatabase } from '../test/test-database.ts';
+import { createTestEmail, createTestUser } from '../test/test-user.ts';
+import { LEASE_DURATION_MS } from './modules/quota/reservations.ts';
+
+function spawnServer(environment) {
+  const entryPath = fileURLToPath(new URL('./main.ts', import.meta.url));
+  const childProcess = spawn(process.execPath, ['--import', 'tsx', entryPath], { env: environment });
+  const server = { childProcess, output: '', exitCode: once(childProcess, 'close').then(([code]) => code) };
+  for (const stream of [childProcess.stdout, childProcess.stderr])
+    stream.on('data', (chunk) => (server.output += chunk));
+  return server;
+}
+
+async function waitForUrl(server) {
+  await expect.poll(() => server.output, { timeout: 50_000 }).toContain('listening');
+  return server.output.match(/listening at (http:[^"]+)/)[1];
+}
+
+const inbox = await startSmtpInbox();
+// The two processes start together on an empty database, so both try to migrate it.
+const testDatabase = await createTestDatabase({ isMigrated: false });
+const testApp = await createTestApp({
+  environment: { DATABASE_URL: testDatabase.url, SMTP_URL: inbox.url, PORT: '0' },
+});
+const { clock, config, modelServer } = testApp;
+const servers = [spawnServer(config), spawnServer(config)];
+clock.setTime(new Date());
+
+afterAll(async () => {
+  for (const { childProcess } of servers) childProcess.kill('SIGKILL');
+  await Promise.all([testApp.close(), inbox.close()]);
+  await testDatabase.drop();
+});
+
+/** Starts a server process of its own, with one analysis waiting for the model. */
+async function startPendingAnalysis() {
+  const server = spawnServer(config);
+  onTestFinished(() => void server.childProcess.kill('SIGKILL'));
+  const url = await waitForUrl(server);
+  const user = await createTestUser(testApp);
+  const { receivedRequest, sendResponse } = modelServer.deferResponse();
+  const response = fetchAnalysis(url, user, { idempotencyKey: 'draft-1' });
+  await receivedRequest;
+  return { server, user, response, sendResponse };
+}
+
+it('accepts exactly 3 of 20 parallel analyses across two processes', async () => {
+  const urls = await Promise.all(servers.map(waitForUrl));
+  // The processes use the real clock, so the user's midnight must not be near.
+  const user = await createTestUser(testApp, {
+    timezone: new Date().getUTCHours() === 23 ? 'Asia/Seoul' : 'UTC',
+  });
+  const responses = await Promise.all(
+    Array.from({ length: 20 }, (_, index) => fetchAnalysis(urls[index % 2], user)),
+  );
+
+  expect(countStatusCodes(responses.map(({ status }) => ({ statusCode: status })))).toEqual({
+    200: 3,
+    429: 17,
+  });
+  expect((await getUsage(testApp, user)).analyses).toBe(3);
+});
+
+it('sends a code by SMTP that another replica verifies', async () => {
+  const email = createTestEmail();
+  const response = await fetch(`${await waitForUrl(servers[0])}/auth/request-code`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ email, timezone: 'UTC' }),
+  });
+  const challenge = { ...(await response.json()), code: inbox.getLatestCode(email) };
+  expect((await createAuthClient(testApp).post('verify-code', challenge)).json().user.email).toBe(email);
+});
+
+it('finishes a request in progress after SIGTERM, then exits with code 0', async () => {
+  const { server, response, sendResponse } = await startPendingAnalysis();
+  server.childProcess.kill('SIGTERM');
+  await expect.poll(() => server.output).toContain('shutting down');
+  // A terminal and a parent process, such as npm, each deliver Ctrl-C.
+  server.childProcess.kill('SIGINT');
+  sendResponse();
+
+  expect((await (await response).json()).foods).toHaveLength(2);
+  expect(await server.exitCode).toBe(0);
+});
+
+it('charges nothing for an analysis whose process is killed', async () => {
+  const { server, user, response } = await startPendingAnalysis();
+  server.childProcess.kill('SIGKILL');
+  await expect(response).rejects.toThrow();
+  expect((await getUsage(testApp, user)).analyses).toBe(0);
+
+  clock.setTime(new Date(Date.now() + LEASE_DURATION_MS));
+  for (const idempotencyKey of ['draft-1', 'draft-2', 'draft-3']) {
+    expect((await injectAnalysis(testApp, user, { idempotencyKey })).statusCode).toBe(200);
+  }
+});
+
+it.each([
+  [{ APP_SECRET: '' }, /^Invalid configuration.*\n {2}APP_SECRET is a required field\n$/],
+  [
+    { DATABASE_URL: replaceDatabaseName(testDatabase.url, 'meal_logging_absent') },
+    /^Cannot connect to PostgreSQL.*\n$/,
+  ],
+])(
+  'exits with one message and no stack trace for an unusable setting (%#)',
+  async (environment, expectedOutput) => {
+    const server = spawnServer({ ...config, ...environment });
+    expect(await server.exitCode).toBe(1);
+    expect(server.output).toMatch(expectedOutput);
+  },
+);
