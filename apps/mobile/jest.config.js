@@ -1,23 +1,24 @@
-const ESM_PACKAGES = [
-  '(jest-)?react-native',
-  '@react-native',
+const UNCOMPILED_PACKAGES = [
+  '@?react-native',
   '@?expo',
+  'standard-navigation',
   'lucide-react-native',
   'mobx',
   'nanoevents',
-  'standard-navigation',
 ];
 
 function createProject(platform) {
-  const { transform, resolver: _resolver, watchPlugins: _watchPlugins, ...preset } = require(
-    `jest-expo/${platform}/jest-preset`,
-  );
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+  const babelTransform = [transformer, { ...options, presets: ['babel-preset-expo'] }];
   return {
     ...preset,
-    resolver: _resolver,
-    testMatch: ['<rootDir>/{src,test,dev}/**/*.test.tsx'],
-    transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
-    transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')}))`],
+    testMatch: ['**/*.test.tsx'],
+    transform: { ...preset.transform, '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
   };
 }

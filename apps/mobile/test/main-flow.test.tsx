@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
+import { PICKED_PHOTO } from './fakes/fake-photo-picker';
+import { fillField, pressButton, renderApp, seedAccount } from './render-app';
+import { createTestServices } from './test-services';
+
+let services;
+
+beforeEach(async () => {
+  jest.useRealTimers();
+  services = await createTestServices();
+});
+
+it('signs up, sets goals, and saves a corrected analysis', async () => {
+  renderApp(services);
+  await pressButton('Create account');
+  await fillField('Email', 'new@example.com');
+  await fillField('Password', 'plum-tractor-violin');
+  await pressButton('Create account');
+  await screen.findByLabelText('Code');
+  await fillField('Code', services.authService.latestCode);
+  await pressButton('Confirm');
+
+  await pressButton('Skip');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Male' }));
+  await fillField('Birth year', String(new Date().getFullYear() - 30));
+  await fillField('Height', '180');
+  await fillField('Weight', '80');
+  await pressButton('Save');
+  expect(await screen.findByLabelText('0 of 2,759 kcal')).toBeOnTheScreen();
+
+  await pressButton('Add a meal');
+  await pressButton('Camera');
+  await pressButton('Analyze');
+  expect(await screen.findByText('Not sure')).toBeOnTheScreen();
+  await pressButton('Omelet');
+  expect(screen.getByLabelText('Marker 1: Omelet')).toBeOnTheScreen();
+  expect(screen.queryByText('Not sure')).toBeNull();
+  await pressButton('Butter');
+  await pressButton('Save');
+  // 100 g of omelet, toast and butter.
+  expect(await screen.findByLabelText('320 of 2,759 kcal')).toBeOnTheScreen();
+});
+
+it.each([
+  ['camera', 'Camera', 'Gallery', /^Camera access is off/],
+  ['gallery', 'Gallery', 'Camera', /^Photo access is off/],
+])(
+  'with the %s denied, Capture offers the other source and a link to the settings',
+  async (source, hiddenName, shownName, message) => {
+    services.photoPicker.deniedSources = [source];
+    await seedAccount(services);
+    renderApp(services);
+    await pressButton('Add a meal');
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: hiddenName })).toBeNull();
+    expect(screen.getByRole('button', { name: shownName })).toBeOnTheScreen();
+    await pressButton('Open settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+  },
+);
+
+it('asks for confirmation when Back is pressed on Review', async () => {
+  const { drafts } = await seedAccount(services);
+  renderApp(services);
+  await pressButton('Add a meal');
+  await fillField('Search foods', 'banana');
+  await pressButton(/^Banana/);
+  await screen.findByLabelText('Portion');
+  act(() => router.back());
+  expect(await screen.findByText('Discard this meal?')).toBeOnTheScreen();
+  await pressButton('Discard');
+  expect(await screen.findByLabelText('0 of 2,000 kcal')).toBeOnTheScreen();
+  expect(await drafts.list()).toEqual([]);
+});
+
+it('opens Capture with a photo that was picked while the activity was destroyed', async () => {
+  services.photoPicker.pendingPhotos = [PICKED_PHOTO];
+  await seedAccount(services);
+  renderApp(services);
+  expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+});

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import type { FoodRow } from '@meal-logging/foods';
+import { FakeAuthService } from '../dev/fakes/fake-auth-service';
+import { FakeMealAnalyzer } from '../dev/fakes/fake-meal-analyzer';
+import { ApiClient } from '../src/services/api/api-client';
+import type { Services } from '../src/services/services';
+import { FakeNetworkMonitor } from './fakes/fake-network-monitor';
+import { FakePhotoFiles } from './fakes/fake-photo-files';
+import { FakePhotoPicker } from './fakes/fake-photo-picker';
+import { createFakeTokenStorage } from './fakes/fake-token-storage';
+import { openSqlJsDriver } from './fakes/sql-js-driver';
+
+const BANANA_ROW: FoodRow = {
+  food_name: 'Banana',
+  serving_weight_grams: 120,
+  nf_calories: 105,
+  nf_total_carbohydrate: 27,
+  nf_protein: 1,
+  nf_total_fat: 0,
+  source: 'catalog',
+  aliases: [],
+  units: [{ name: 'medium', grams: 120 }],
+  commonness: 5,
+};
+
+export type TestServices = Awaited<ReturnType<typeof createTestServices>>;
+
+/** Requests that go directly through `apiClient` fail as they do when the server is down. */
+export async function createTestServices() {
+  const driver = await openSqlJsDriver();
+  return {
+    apiClient: new ApiClient('', () => Promise.reject(new TypeError('No server runs in component tests'))),
+    authService: new FakeAuthService(randomUUID),
+    mealAnalyzer: new FakeMealAnalyzer(),
+    networkMonitor: new FakeNetworkMonitor(),
+    photoPicker: new FakePhotoPicker(),
+    compressPhoto: async ({ width, height }) => ({ width, height, jpegBytes: new Uint8Array(8) }),
+    photoFiles: new FakePhotoFiles(),
+    tokenStorage: createFakeTokenStorage(),
+    openSqlDriver: async () => driver,
+    loadFoodRows: async () => [BANANA_ROW],
+    createId: randomUUID,
+  } satisfies Services;
+}
