@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { LoadingState } from '../../ui/status-views';
@@ -31,17 +31,16 @@ function AccountStack(): ReactNode {
 
 export const AccountLayout = observer(function AccountLayout(): ReactNode {
   const [account] = useSessionStore().accounts;
+  if (!account) return <Redirect href="/welcome" />;
   return (
-    account && (
-      <AccountProvider key={account.userId} account={account}>
-        <ToastProvider>
-          <SelectedDateProvider>
-            <DraftStoreProvider>
-              <AccountStack />
-            </DraftStoreProvider>
-          </SelectedDateProvider>
-        </ToastProvider>
-      </AccountProvider>
-    )
+    <AccountProvider key={account.userId} account={account}>
+      <ToastProvider>
+        <SelectedDateProvider>
+          <DraftStoreProvider>
+            <AccountStack />
+          </DraftStoreProvider>
+        </SelectedDateProvider>
+      </ToastProvider>
+    </AccountProvider>
   );
 });

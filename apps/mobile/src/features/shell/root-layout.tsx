@@ -5,7 +5,6 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import AppWindow from 'lucide-react-native/icons/app-window';
-import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import useSWRImmutable from 'swr/immutable';
@@ -18,20 +17,6 @@ import { SessionStoreProvider } from '../session/session-context';
 import { SessionStore } from '../session/session-store';
 import { RecoveryScreen } from './recovery-screen';
 import { useStackOptions } from './use-stack-options';
-
-const RootStack = observer(function RootStack({ sessionStore }: { sessionStore: SessionStore }): ReactNode {
-  const isSignedIn = sessionStore.accounts.length > 0;
-  return (
-    <SessionStoreProvider value={sessionStore}>
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(account)" />
-        </Stack.Protected>
-        <Stack.Screen name="welcome" />
-      </Stack>
-    </SessionStoreProvider>
-  );
-});
 
 function StartupScreen({ isBlocked }: { isBlocked: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -53,6 +38,7 @@ function StartupScreen({ isBlocked }: { isBlocked: boolean }): ReactNode {
 
 export function RootLayout(): ReactNode {
   const services = useServices();
+  const screenOptions = useStackOptions();
   const [areFontsLoaded, fontError] = useFonts({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold });
   const [isBlocked, setIsBlocked] = useState(false);
   // The cache outlives this component, so recovering from a render error does not open the database twice.
@@ -68,7 +54,9 @@ export function RootLayout(): ReactNode {
     <LocalizationProvider>
       <StatusBar style="auto" />
       {sessionStore && (areFontsLoaded || fontError) ? (
-        <RootStack sessionStore={sessionStore} />
+        <SessionStoreProvider value={sessionStore}>
+          <Stack screenOptions={screenOptions} />
+        </SessionStoreProvider>
       ) : error ? (
         <RecoveryScreen onRetry={() => void mutate()} />
       ) : (
