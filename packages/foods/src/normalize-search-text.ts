@@ -19,7 +19,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 
 /** Returns lower-case words without accents or punctuation, separated by single spaces. `%` is kept. */
 export function normalizeSearchText(text: string): string {
-  const plainText = text.replace(APOSTROPHES, '').replace(/&/g, ' and ');
+  const plainText = text.replace(/&|['’]n['’]/g, ' and ').replace(APOSTROPHES, '');
   // Hermes calls the platform for `normalize`, which is too slow to run on every row of the table.
   if (!NON_ASCII.test(plainText)) return plainText.toLowerCase().replace(ASCII_SEPARATORS, ' ').trim();
   return plainText

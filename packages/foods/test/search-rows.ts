@@ -27,7 +27,8 @@ const USDA_NAMES = `
 const OTHER_CATALOG_NAMES = `
   Apple pie; Pineapple; Eggplant; Milk chocolate; Chocolate milk; Fried rice; Crêpe; Борщ; Cheeseburger; Whelk
   Ice cream; Fish and chips; Half and half; Pound cake; Cheese; Coffee; Bacon; Scrambled eggs; Jello; Chai
-  Spring roll; Hummus; Green tea; Eggs and bacon; Cup noodles; Broccoli; Pear; Peas; Omelette`;
+  Spring roll; Hummus; Green tea; Eggs and bacon; Cup noodles; Broccoli; Pear; Peas; Omelette
+  Chicken fried rice`;
 
 function splitNames(names: string): string[] {
   return names.trim().split(/[;\n]\s*/);

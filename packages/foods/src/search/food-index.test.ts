@@ -26,6 +26,8 @@ describe('search', () => {
         bannana: 'Banana',
         vanana: 'Banana',
         brocolli: 'Broccoli',
+        pinaple: 'Pineapple',
+        omelatta: 'Omelette',
         scarm: 'Scrambled eggs',
       },
     ],

@@ -2,7 +2,7 @@ import type { FoodRow } from '../food-row.ts';
 import { MATCH_COSTS } from './match-terms.ts';
 import { listQueryVariants } from './query-variants.ts';
 import { rankRows, type RankedRow, type RankOptions } from './rank-rows.ts';
-import { getWordStem, splitSearchWords } from './search-words.ts';
+import { getWordStem, hasHangul, splitSearchWords } from './search-words.ts';
 import { buildTermIndex, getNameKey, type TermIndex } from './term-index.ts';
 import { USDA_COST } from './word-costs.ts';
 
@@ -28,10 +28,23 @@ const VARIANT_COST = 1;
 /** No name is longer, so the rest of a pasted text cannot match. */
 const MAX_QUERY_LENGTH = 100;
 const MAX_QUERY_WORD_COUNT = 12;
+/** A short word is corrected only to an everyday food: `piza` is pizza, but `stay` is not satay. */
+const MIN_RARE_FOOD_TYPO_LENGTH = 7;
+const MIN_SHORT_TYPO_COMMONNESS = 4;
 
 function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
   const hasStem = (stem: string): boolean => tiers.some(({ vocabulary }) => vocabulary.termsByStem.has(stem));
-  const hasUnknownWord = (words: string[]): boolean => !words.map(getWordStem).every(hasStem);
+
+  /** A word in just one USDA row counts as unknown, since those rows have typos of their own. */
+  function hasUnknownWord(words: string[]): boolean {
+    return !words.every((word) =>
+      tiers.some(({ vocabulary, baseCost }) =>
+        vocabulary.termsByStem
+          .get(getWordStem(word))
+          ?.some(({ rowIndices }) => baseCost < USDA_COST || rowIndices.length > 1),
+      ),
+    );
+  }
 
   function findBestRows(words: string[], limit: number, options: RankOptions): RankedRow<Row>[] {
     const variants = listQueryVariants(words, hasStem);
@@ -58,7 +71,7 @@ function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
     const options = { isIncomplete: true, allowsTypos: false, allowsMissingWords: false };
     let bestRows = findBestRows(words, limit, options);
     const bestCost = bestRows[0]?.cost ?? Infinity;
-    if (bestCost >= (hasUnknownWord(words) ? USDA_COST : MATCH_COSTS.likelyTypo)) {
+    if (bestCost >= (hasUnknownWord(words) ? USDA_COST : MATCH_COSTS.infix)) {
       bestRows = findBestRows(words, limit, { ...options, allowsTypos: true });
     }
     if (bestRows.length === 0 && words.length > 1) {
@@ -71,7 +84,11 @@ function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
     const words = splitSearchWords(description);
     if (words.length > MAX_QUERY_WORD_COUNT || description.length > MAX_QUERY_LENGTH) return undefined;
     const options = { isIncomplete: false, allowsTypos: hasUnknownWord(words), allowsMissingWords: false };
-    return findBestRows(words, 1, options)[0]?.row;
+    const row = findBestRows(words, 1, options)[0]?.row;
+    const isShortTypo =
+      options.allowsTypos && description.length < MIN_RARE_FOOD_TYPO_LENGTH && !hasHangul(description);
+    if (!row || !isShortTypo || row.commonness >= MIN_SHORT_TYPO_COMMONNESS) return row;
+    return findBestRows(words, 1, { ...options, allowsTypos: false })[0]?.row;
   }
 
   function findByName(name: string): Row | undefined {

@@ -8,7 +8,7 @@ export const MATCH_COSTS = {
   exact: 0,
   prefix: 2,
   suffix: 5,
-  likelyTypo: 60,
+  likelyTypo: 35,
   infix: 64,
   typo: 66,
   prefixTypo: 68,

@@ -1,4 +1,5 @@
 import { getWordStem, hasHangul } from './search-words.ts';
+import { STOP_WORDS } from './word-costs.ts';
 
 /**
  * Returns `words`, then its spellings with one space removed (`cheese burger`) or added (`icecream`).
@@ -17,7 +18,7 @@ export function listQueryVariants(words: string[], hasStem: (stem: string) => bo
     if (isKnownWord(word)) return;
     for (let offset = word.length - minLength; offset >= minLength; offset -= 1) {
       const halves = [word.slice(0, offset), word.slice(offset)];
-      if (!halves.every(isKnownWord)) continue;
+      if (!halves.every((half) => isKnownWord(half) && !STOP_WORDS.has(half))) continue;
       variants.push([...precedingWords, ...halves, ...words.slice(index + 1)]);
       return;
     }

@@ -1,4 +1,8 @@
+import { distance } from 'fastest-levenshtein';
+import { hasHangul } from './search-words.ts';
+
 const MIN_TYPO_LENGTH = 3;
+const MIN_TWO_EDIT_LENGTH = 8;
 const MIN_PREFIX_TYPO_LENGTH = 4;
 /** From this length, few real words are one edit apart. */
 const LONG_WORD_LENGTH = 6;
@@ -36,25 +40,29 @@ function sortLetters(word: string): string {
   return [...word].sort().join('');
 }
 
-/** Allows one edit, and in a long word also a plural or wrongly doubled letters (`brocolli`, `capucino`). */
+/** Allows one edit apart from a plural and, in a long word, wrongly doubled letters (`brocolli`). */
+function isSingleSlip(word: string, target: string): boolean {
+  const simplifyWord = (text: string): string =>
+    (word.length > LONG_WORD_LENGTH ? collapseDoubleLetters(text) : text).replace(/s$/, '');
+  return (
+    isWithinOneEdit(word, target) ||
+    (word.length >= LONG_WORD_LENGTH && isWithinOneEdit(simplifyWord(word), simplifyWord(target)))
+  );
+}
+
+/** Also allows a second edit in a long word that starts correctly (`cantelope`). */
 export function isTypo(word: string, target: string): boolean {
   if (word.length < MIN_TYPO_LENGTH || Math.abs(word.length - target.length) > 2) return false;
   if (!hasSimilarStart(word, target)) return false;
-  if (isWithinOneEdit(word, target)) return true;
-  return (
-    word.length > LONG_WORD_LENGTH &&
-    isWithinOneEdit(
-      collapseDoubleLetters(word).replace(/s$/, ''),
-      collapseDoubleLetters(target).replace(/s$/, ''),
-    )
-  );
+  const allowsTwoEdits =
+    word.length >= MIN_TWO_EDIT_LENGTH && !hasHangul(word) && target.startsWith(word.slice(0, 3));
+  return isSingleSlip(word, target) || (allowsTwoEdits && distance(word, target) <= 2);
 }
 
 /** Narrows `isTypo` to slips that rarely turn one real word into another, as `hello` to `jello` does. */
 export function isLikelyTypo(word: string, target: string): boolean {
   if (collapseDoubleLetters(word) === collapseDoubleLetters(target)) return true;
-  if (word[0] !== target[0]) return word.length > LONG_WORD_LENGTH;
-  if (word.length === MIN_TYPO_LENGTH) return false;
+  if (word[0] !== target[0] || word.length === MIN_TYPO_LENGTH || !isSingleSlip(word, target)) return false;
   return (
     word.length >= LONG_WORD_LENGTH ||
     word.length < target.length ||

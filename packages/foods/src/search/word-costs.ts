@@ -1,6 +1,6 @@
 import { createWordSet } from './search-words.ts';
 
-const STOP_WORDS = createWordSet('a an and n of the with w in on or de la al con e');
+export const STOP_WORDS = createWordSet('a an and n of the with w in on or de la al con e');
 
 /** Words of a name that still describe the plain food as eaten. */
 const PLAIN_WORDS = createWordSet(`

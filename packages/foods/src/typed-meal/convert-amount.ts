@@ -127,7 +127,7 @@ function getUnitGrams({ unit, quantity }: TypedAmount, row: PortionedRow): numbe
   const milliliters = MILLILITERS_PER_VOLUME_UNIT.get(unit) ?? DEFAULT_MILLILITERS.get(unit);
   if (milliliters) return milliliters * getGramsPerMilliliter(row);
   if (unit === 'whole') return getCountGrams(row, true);
-  const pieceUnit = isPieceUnit(unit) ? findPieceUnit(row) : undefined;
+  const pieceUnit = findUnit(unit) && isPieceUnit(unit) ? findPieceUnit(row) : undefined;
   return DEFAULT_GRAMS.get(unit) ?? pieceUnit?.grams ?? row.serving_weight_grams;
 }
 
@@ -140,10 +140,14 @@ function getSizedUnitGrams(amount: TypedAmount, row: PortionedRow): number {
   return row.units.find(({ name }) => sizedNames.includes(name))?.grams ?? unitGrams * SIZE_FACTORS[size];
 }
 
+function roundGrams(grams: number): number {
+  return Math.round(grams * 10) / 10;
+}
+
 /** Returns the grams of an amount typed as a weight, and null for any other amount. */
 export function getTypedWeight({ quantity, unit }: TypedAmount): number | null {
   const unitGrams = GRAMS_PER_MASS_UNIT.get(unit ?? '');
-  return unitGrams === undefined ? null : quantity * unitGrams;
+  return unitGrams === undefined ? null : roundGrams(quantity * unitGrams);
 }
 
 function calculateGrams(amount: TypedAmount, row: PortionedRow): number {
@@ -161,5 +165,5 @@ function calculateGrams(amount: TypedAmount, row: PortionedRow): number {
 
 /** Uses the food's own household units first. The result is rounded to 0.1 g and never clamped. */
 export function convertAmountToGrams(amount: TypedAmount, row: PortionedRow): number {
-  return Math.round(calculateGrams(amount, row) * 10) / 10;
+  return roundGrams(calculateGrams(amount, row));
 }

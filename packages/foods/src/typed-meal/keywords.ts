@@ -13,6 +13,8 @@ export const NEGATIONS = createWordSet(`
   no not without minus sans except excluding instead rather isnt wasnt arent werent didnt dont hold skip skipped
   neither
 `);
+/** After one of these, the food was still eaten: `not much rice`, `didn't finish the rice`. */
+export const HEDGES = createWordSet('much many sure finish all');
 /** Korean negations follow the food. */
 export const POSTFIX_NEGATIONS = createWordSet('빼고 없이 말고 아니고 아니라 아님 아니야 아니에요 없음 제외');
 
@@ -22,7 +24,7 @@ export const FILLER_WORDS = createWordSet(`
   is was are were be been am had have has having ate eat eaten eating drank drunk got grabbed ordered finished did
   add added log please just only also too actually really maybe probably think like so well ok okay
   about approx approximately around roughly nearly almost some any more extra bit lot lots side top size sized
-  level full each total shared done served topped followed along after before later
+  level full each total shared done much many less sure finish everything all served topped followed along after before later
   breakfast brunch lunch dinner supper snack snacks snacked dessert meal
   today yesterday tonight morning afternoon evening last night
   오늘 어제 아침 점심 저녁 간식 야식 나 저 약 정도 조금 이거 이건

@@ -14,6 +14,7 @@ export interface MatchedMention<Row> extends Mention {
 }
 
 const MAX_NAME_WORD_COUNT = 5;
+const IMPLIED_NOUNS = ['bread', 'steak', 'cheese'];
 /** The number in `3 egg omelette` counts eggs. */
 const EGG_DISH = /^egg .*omelet(te)?$/;
 
@@ -53,6 +54,15 @@ function findRow<Row extends FoodRow>(words: Token[], index: FoodIndex<Row>): Ro
   return (
     (words.every(isDescriptor) ? index.findByName(description) : index.findBestMatch(description)) ?? null
   );
+}
+
+/** After an amount people leave out the noun: `6 oz sirloin`, `2 slices of rye`. */
+function findRowWithImpliedNoun<Row extends FoodRow>(
+  { words, amounts }: Mention,
+  index: FoodIndex<Row>,
+): Row | null {
+  if (amounts.length === 0 || words.every(isDescriptor)) return null;
+  return IMPLIED_NOUNS.flatMap((noun) => index.findByName(`${joinTokens(words)} ${noun}`) ?? [])[0] ?? null;
 }
 
 /** Tells whether `previous` only qualifies `next`: a brand in `Tesco hummus`, a flavour in `mango yogurt`. */
@@ -97,7 +107,7 @@ export function matchMention<Row extends FoodRow>(
   mention: Mention,
   index: FoodIndex<Row>,
 ): MatchedMention<Row>[] {
-  const row = findRow(mention.words, index);
+  const row = findRow(mention.words, index) ?? findRowWithImpliedNoun(mention, index);
   const [firstWord] = mention.words;
   if (
     firstWord &&

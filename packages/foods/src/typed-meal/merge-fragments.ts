@@ -11,12 +11,15 @@ export interface MealMention<Row> extends MatchedMention<Row> {
   separator: string;
 }
 
-/** Returns the one food that two neighbouring mentions name together: `coffee, black`, `mac and chese`. */
+/** Returns the one food that two neighbouring mentions name together: `coffee, black`, `chicken 2 thighs`. */
 function findJointRow<Row extends FoodRow>(
   first: MealMention<Row>,
   second: MealMention<Row>,
   index: FoodIndex<Row>,
 ): Row | undefined {
+  const repeatsFirst = second.separator === '' && first.amounts.length === 0 && second.amounts.length > 0;
+  if (repeatsFirst && index.findByName(joinTokens([...first.words, ...second.words])) === second.row)
+    return second.row;
   const isCoordinated = [',', 'and', 'n'].includes(second.separator);
   if (!isCoordinated && first.row && second.row) return undefined;
   const isMatched = first.row?.source === 'catalog' && second.row?.source === 'catalog';
@@ -28,10 +31,10 @@ function findJointRow<Row extends FoodRow>(
   if (!first.row || !second.row) return row;
   // Two foods in their own right are one only when a name has exactly their words.
   const wordCount = splitSearchWords(description).length;
-  return [row.food_name, ...row.aliases].some((name) => splitSearchWords(name).length === wordCount) &&
-    row.source === 'catalog'
-    ? row
-    : undefined;
+  const isFullName = [row.food_name, ...row.aliases]
+    .map(splitSearchWords)
+    .some((words) => words.length === wordCount && (second.separator === ',' || words.includes('and')));
+  return isFullName && row.source === 'catalog' ? row : undefined;
 }
 
 /** Reads the second half of `kitkat, 2 fingers` as an amount in the food's own unit. */

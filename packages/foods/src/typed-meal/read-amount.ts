@@ -1,4 +1,4 @@
-import { ARTICLES, DASHES, FILLER_WORDS, MULTIPLIER_WORDS, NUMBER_WORDS } from './keywords.ts';
+import { ARTICLES, DASHES, FILLER_WORDS, MULTIPLIER_WORDS, NEGATIONS, NUMBER_WORDS } from './keywords.ts';
 import { getKeyword, type Token } from './tokenize.ts';
 import { findSize, findUnit, type PortionSize } from './units.ts';
 
@@ -90,11 +90,23 @@ function readSize(tokens: Token[], start: number): Reading<PortionSize> | null {
 
 function readUnit(tokens: Token[], start: number): Reading<string> | null {
   const index = skipKeywords(tokens, start, ['fl', 'fluid', 'level', 'full']);
+  const spoonUnit =
+    /^spoon/.test(getKeyword(tokens[index + 1])) && tokens[index] && findUnit(`${tokens[index].text}spoon`);
+  if (spoonUnit) return { value: spoonUnit, end: index + 2 };
   const unit = findUnit(getKeyword(tokens[index]));
-  if (!unit || (FOOD_OR_UNIT.test(getKeyword(tokens[index])) && getKeyword(tokens[index + 1]) !== 'of'))
-    return null;
+  if (!unit || FOOD_OR_UNIT.test(getKeyword(tokens[index]))) return null;
   if (unit === 'whole') return readUnit(tokens, index + 1) ?? { value: unit, end: index + 1 };
   return { value: unit === 'oz' && index > start ? 'fl oz' : unit, end: index + 1 };
+}
+
+/** Any word between a quantity and `of` is a unit: `2 punnets of strawberries`. */
+function readUnlistedUnit(tokens: Token[], start: number): Reading<string> | null {
+  const token = tokens[start];
+  const isUnit =
+    token?.type === 'word' && !FILLER_WORDS.has(token.text) && getKeyword(tokens[start + 1]) === 'of';
+  return isUnit && !NEGATIONS.has(token.text)
+    ? { value: token.text.replace(/s$/, ''), end: start + 1 }
+    : null;
 }
 
 /** Reads the fraction that follows a unit in `a cup and a half` and `한 개 반`. */
@@ -118,7 +130,8 @@ export function readAmount(tokens: Token[], start: number): AmountReading | null
     ? skipKeywords(tokens, end, quantity.value < 1 ? PARTITIVE_WORDS : ['of', '-'])
     : end;
   const size = readSize(tokens, sizeStart);
-  const unit = readUnit(tokens, size?.end ?? sizeStart);
+  const unitStart = size?.end ?? sizeStart;
+  const unit = readUnit(tokens, unitStart) ?? (quantity && readUnlistedUnit(tokens, unitStart));
   if (!quantity && !size && !unit) return null;
 
   const half = unit && readTrailingHalf(tokens, unit.end);

@@ -5,6 +5,7 @@ import {
   DASHES,
   DISJUNCTIONS,
   FILLER_WORDS,
+  HEDGES,
   NEGATIONS,
   POSTFIX_NEGATIONS,
   PUNCTUATION,
@@ -64,6 +65,9 @@ function isPartOfName(tokens: Token[], start: number, reading: AmountReading, ph
 function isSeparator(tokens: Token[], index: number): boolean {
   const [previousToken, token, nextToken] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   const keyword = getKeyword(token);
+  // `100g/3.5oz` is one amount in two units.
+  if (keyword === '/' && findUnit(getKeyword(previousToken)) && tokens[index + 2]?.text === 'oz')
+    return false;
   if (
     [CONJUNCTIONS, DISJUNCTIONS, PUNCTUATION, NEGATIONS, POSTFIX_NEGATIONS].some((words) =>
       words.has(keyword),
@@ -87,11 +91,11 @@ function isUnnamedFood(tokens: Token[], index: number, phrase: Phrase): boolean 
   );
 }
 
-function startPhrase(separator: string, previous: Phrase): Phrase {
+function startPhrase(separator: string, nextKeyword: string, previous: Phrase): Phrase {
   const continuesPrevious =
     DISJUNCTIONS.has(separator) || (CONJUNCTIONS.has(separator) && previous.segments.length === 0);
   const isNegated = NEGATIONS.has(separator) || (previous.negation === 'prefix' && continuesPrevious);
-  return { segments: [], negation: isNegated ? 'prefix' : null, separator };
+  return { segments: [], negation: isNegated && !HEDGES.has(nextKeyword) ? 'prefix' : null, separator };
 }
 
 export function splitPhrases(text: string, index: FoodIndex, decimalSeparator: string): Phrase[] {
@@ -111,7 +115,7 @@ export function splitPhrases(text: string, index: FoodIndex, decimalSeparator: s
       nextIndex = end;
     } else if (isSeparator(tokens, start) || (keyword === ')' && phrase.negation)) {
       if (POSTFIX_NEGATIONS.has(keyword)) phrase.negation = 'postfix';
-      phrase = startPhrase(keyword, phrase);
+      phrase = startPhrase(keyword, getKeyword(tokens[start + 1]), phrase);
       phrases.push(phrase);
     } else if (
       (token.type !== 'symbol' && !FILLER_WORDS.has(keyword) && !ARTICLES.has(keyword)) ||

@@ -20,36 +20,51 @@ const IGNORED_PATTERNS = [
   /\b\d+[ -]?(inch(es)?\b|cm\b|["”](?= ?[a-z]))/gi,
 ];
 
-/** Numbers that are part of a name: `2% milk`, `80/20 beef`, `V8`, `four cheese pizza`. */
-const NAME_NUMBER =
-  /(\d+(?:[.,]\d+)? ?%|[5-9]\d\/\d+|\b[abv]\d+\b|\b(?:[3-9]|three|four|five|seven)(?=[ -](?:guys|(?:cheese|bean|grain|spice|layer) \w*[^s\W]\b)))/u;
-const FRACTION = /(\d+ ?[/⁄] ?\d{1,2}(?!\d)|[¼-¾⅐-⅞])/u;
+const INLINE_LIST_NUMBER = / \d{1,2}[.)] /g;
+
+/** Numbers that describe a food: `2% milk`, `80/20 beef`, `V8`, `four cheese pizza`, `a bar, 20g protein`. */
+const DESCRIPTIVE_NUMBERS = [
+  /\d+(?:[.,]\d+)? ?%(?! of\b)/u,
+  /[5-9]\d\/\d+/u,
+  /\b[abv]\d+\b/u,
+  /\b(?:[3-9]|three|four|five|seven)(?=[ -](?:guys|(?:cheese|bean|grain|spice|layer) \w*[^s\W]\b))/u,
+  /\d+ ?g (?:of )?(?:protein|carbs?|fat)(?![ -]?[a-z])/u,
+];
+const NAME_NUMBER = new RegExp(`(${joinAlternatives(DESCRIPTIVE_NUMBERS)})`);
+const FRACTION = /(\d+ ?[/⁄] ?\d{1,2}(?!\d)|[¼-¾⅐-⅞]|\d+ ?%)/u;
 const DECIMAL = /(\d 000|\d+(?:[.,]\d+)*|\B\.\d+)/u;
 const WITH_ABBREVIATION = /(w\/(?:o(?:ut)?\b)?)/u;
 const WORD = new RegExp(`([${LETTER_RANGES}]+(?:['’][a-z]+)?)`);
 const SYMBOL = /[,;:.!?\n+&/|()[\]*×•·、。~–—-]/u;
 const FOOD_EMOJI = /[☕🌭-🌯🌽🍄-🍿🥂-🥄🥐-🥯🧀-🧋🫐-🫜]/u;
 const TOKEN_PATTERN = new RegExp(
-  [NAME_NUMBER, FRACTION, DECIMAL, WITH_ABBREVIATION, WORD, SYMBOL, FOOD_EMOJI]
-    .map(({ source }) => source)
-    .join('|'),
+  joinAlternatives([NAME_NUMBER, FRACTION, DECIMAL, WITH_ABBREVIATION, WORD, SYMBOL, FOOD_EMOJI]),
   'giu',
 );
 
 /** Recipes tell a tablespoon from a teaspoon by letter case. */
 const RECIPE_UNITS = new Map(Object.entries({ T: 'tbsp', t: 'tsp', C: 'cup', c: 'cup' }));
 
+function joinAlternatives(patterns: RegExp[]): string {
+  return patterns.map(({ source }) => source).join('|');
+}
+
 function parseFraction(text: string): number {
-  const [numerator, denominator] = text.normalize('NFKC').split(/[/⁄]/);
+  const [numerator, denominator] = text.normalize('NFKC').replace('%', '/100').split(/[/⁄]/);
   return Number(numerator) / Number(denominator);
 }
 
 /** Every replacement keeps the length, so that offsets also hold for the typed text. */
 function maskText(text: string): string {
-  return IGNORED_PATTERNS.reduce(
-    (maskedText, pattern) => maskedText.replace(pattern, (match) => ' '.repeat(match.length)),
-    text.replace(/[\uff01-\uff5e]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC')),
+  let maskedText = text.replace(/[\uff01-\uff5e]/g, (fullWidthCharacter) =>
+    fullWidthCharacter.normalize('NFKC'),
   );
+  const isNumberedList = /^\s*1[.)] /.test(maskedText);
+  if (isNumberedList)
+    maskedText = maskedText.replace(INLINE_LIST_NUMBER, (match) => ';'.padEnd(match.length));
+  for (const pattern of IGNORED_PATTERNS)
+    maskedText = maskedText.replace(pattern, (match) => ' '.repeat(match.length));
+  return maskedText.replace(/['’]n['’]/gi, ' n ');
 }
 
 export function tokenize(text: string, decimalSeparator: string): Token[] {

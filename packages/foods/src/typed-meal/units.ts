@@ -29,7 +29,7 @@ export const MILLILITERS_PER_VOLUME_UNIT = new Map([
 /** Each line is a unit's name and its other spellings. Plurals need no entry. */
 const UNIT_SPELLINGS = `
   mg milligram
-  g gr gm grm gs gram gramme 그램 г гр
+  g gr gm grm gram gramme 그램 г гр
   kg kilo kilogram kilogramme 킬로 кг
   oz ounce
   lb pound
@@ -95,7 +95,8 @@ const SIZE_SPELLINGS: [PortionSize, string[]][] = [
 ];
 
 export function findUnit(word: string): string | undefined {
-  return UNITS_BY_STEM.get(getWordStem(word));
+  // Three-letter plurals such as `lbs` are too short to have a stem.
+  return UNITS_BY_STEM.get(getWordStem(word)) ?? UNITS_BY_STEM.get(word.replace(/s$/, ''));
 }
 
 export function isUnitPrefix(word: string): boolean {
