@@ -6,6 +6,8 @@ import { ErrorBanner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
 import { useGoal } from '../goals/use-goal';
 import { useSelectedDate } from '../meals/selected-date';
+import { PetGreeting } from '../pet/pet-greeting';
+import { StampBoard } from '../pet/stamp-board';
 import { useAccount } from '../session/session-context';
 import { useRecords } from '../session/use-local-query';
 import { useToday } from '../session/use-today';
@@ -34,6 +36,8 @@ export function HomeScreen(): ReactNode {
         target={calculateTargetNutrients(goal)}
         isToday={isToday}
       />
+      <PetGreeting />
+      <StampBoard />
       <UnfinishedDrafts />
       {meals && <MealList meals={meals} isToday={isToday} />}
     </Screen>

@@ -18,11 +18,13 @@ import { Text } from '../../ui/text';
 import { TotalFooter } from '../../ui/total-footer';
 import { Touchable } from '../../ui/touchable';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { MealBackupStatus } from '../backup/meal-backup-status';
 import { openDraft } from '../drafts/draft-route';
 import { useDraftStore } from '../drafts/draft-store-provider';
 import { FoodSummary } from '../meals/food-summary';
 import { MarkedPhotos } from '../meals/marked-photos';
 import { useFoodSelection } from '../meals/use-food-selection';
+import { MealRepeatActions } from '../repeats/meal-repeat-actions';
 import { useAccount } from '../session/session-context';
 import { useRecord } from '../session/use-local-query';
 import { useToday } from '../session/use-today';
@@ -81,6 +83,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
       }
     >
       <MarkedPhotos meal={meal} selection={selection} />
+      <MealBackupStatus meal={meal} />
       <Card isList>
         {meal.foods.map((food, index) => {
           const isSelected = food.id === selection.selectedFoodId;
@@ -94,6 +97,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
           );
         })}
       </Card>
+      <MealRepeatActions meal={meal} />
       {isConfirmingDeletion && (
         <ConfirmDialog
           title={t('meals.detail.deleteTitle')}

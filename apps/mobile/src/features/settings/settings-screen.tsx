@@ -9,8 +9,12 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { AccountSection } from '../account/account-section';
+import { BackupSection } from '../backup/backup-section';
+import { SubscriptionSection } from '../billing/subscription-section';
 import { useGoal } from '../goals/use-goal';
+import { RemindersRow } from '../reminders/reminders-row';
 import { useToday } from '../session/use-today';
+import { TransferRows } from '../transfer/transfer-rows';
 
 const CREDIT_KEYS = ['usda', 'openFoodFacts', 'model'] as const;
 
@@ -27,7 +31,11 @@ export function SettingsScreen(): ReactNode {
           subtitle={t('settings.goalsSummary', { kcal: formatKcal(kcalTarget) })}
           onPress={() => router.navigate('/settings/goals')}
         />
+        <RemindersRow />
+        <TransferRows />
       </Card>
+      <SubscriptionSection />
+      <BackupSection />
       <AccountSection />
       <Card title={t('settings.disclaimer')}>
         <Text variant="caption">{t('common.disclaimer')}</Text>

@@ -1,14 +1,22 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BillingProvider } from '../billing/billing-provider';
 import { usePendingPhotoRecovery } from '../drafts/use-pending-photo-recovery';
+import { PetProvider } from '../pet/pet-provider';
+import { useNotifications } from '../reminders/use-notifications';
 import { useStackOptions } from './use-stack-options';
 
 /** The screens and background work of an account that has goals. */
 export function DiaryLayout(): ReactNode {
   usePendingPhotoRecovery();
+  useNotifications();
   return (
-    <Stack screenOptions={useStackOptions()}>
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <BillingProvider>
+      <PetProvider>
+        <Stack screenOptions={useStackOptions()}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </PetProvider>
+    </BillingProvider>
   );
 }

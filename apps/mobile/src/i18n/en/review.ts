@@ -15,7 +15,8 @@ export const review = {
   didYouMean: 'Use values of',
   alsoHad: 'Also had',
   iAte: 'I ate',
-  fractions: ['All', '¾', '½', '⅓', '¼'],
+  // Nunito has no glyph for one third, but composes it around the fraction slash.
+  fractions: ['All', '¾', '½', '1⁄3', '¼'],
   editDetails: 'Rename or edit',
   name: 'Name',
   weight: 'Weight',

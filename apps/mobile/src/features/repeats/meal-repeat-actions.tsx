@@ -1,0 +1,6 @@
+import type { Meal } from '@meal-logging/domain';
+import type { ReactNode } from 'react';
+
+export function MealRepeatActions(_props: { meal: Meal }): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type MealRecommender = object;
+
+export function createHttpMealRecommender(_apiClient: unknown): MealRecommender {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type PhotoStore = object;
+
+export function createHttpPhotoStore(_apiClient: unknown): PhotoStore {
+  return {};
+}

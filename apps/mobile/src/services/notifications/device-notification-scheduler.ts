@@ -1,0 +1,5 @@
+import type { NotificationScheduler } from './notification-scheduler';
+
+export function createDeviceNotificationScheduler(): NotificationScheduler {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ProductLookup } from './product-lookup';
+
+export function createOpenFoodFactsLookup(_baseUrl?: string): ProductLookup {
+  return {};
+}
