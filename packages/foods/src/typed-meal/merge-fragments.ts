@@ -1,6 +1,7 @@
 import type { FoodRow } from '../food-row.ts';
 import type { FoodIndex } from '../search/food-index.ts';
-import { splitSearchWords } from '../search/search-words.ts';
+import { getWordStem, splitSearchWords } from '../search/search-words.ts';
+import { isTypo } from '../search/typos.ts';
 import { findRowUnitName } from './convert-amount.ts';
 import { createUnitSegment, isDescriptor, type MatchedMention } from './match-mention.ts';
 import { joinTokens } from './tokenize.ts';
@@ -9,6 +10,17 @@ export interface MealMention<Row> extends MatchedMention<Row> {
   isNegated: boolean;
   /** The keyword between this mention and the previous one; '' when there is none. */
   separator: string;
+}
+
+function hasSameWords(description: string, name: string): boolean {
+  const words = splitSearchWords(description);
+  const nameWords = splitSearchWords(name);
+  return (
+    words.length === nameWords.length &&
+    words.every((word) =>
+      nameWords.some((nameWord) => getWordStem(word) === getWordStem(nameWord) || isTypo(word, nameWord)),
+    )
+  );
 }
 
 /** Returns the one food that two neighbouring mentions name together: `coffee, black`, `chicken 2 thighs`. */
@@ -29,11 +41,8 @@ function findJointRow<Row extends FoodRow>(
   const row = index.findBestMatch(description);
   if (!row || [...first.words, ...second.words].some(({ type }) => type === 'symbol')) return undefined;
   if (!first.row || !second.row) return row;
-  // Two foods in their own right are one only when a name has exactly their words.
-  const wordCount = splitSearchWords(description).length;
-  const isFullName = [row.food_name, ...row.aliases]
-    .map(splitSearchWords)
-    .some((words) => words.length === wordCount && (second.separator === ',' || words.includes('and')));
+  // `chicken and fries` finds `Chicken stir-fry`, but two foods are one only when a name has exactly their words.
+  const isFullName = [row.food_name, ...row.aliases].some((name) => hasSameWords(description, name));
   return isFullName && row.source === 'catalog' ? row : undefined;
 }
 
