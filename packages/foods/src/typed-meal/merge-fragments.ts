@@ -56,6 +56,19 @@ function convertWordToUnit(target: MealMention<FoodRow>, mention: MealMention<Fo
   mention.words = [];
 }
 
+/** `1 boiled` in `2 fried eggs, 1 boiled` is more food, and must not vanish into the first part. */
+function countsAnotherKind(target: MealMention<FoodRow>, { words, amounts }: MealMention<FoodRow>): boolean {
+  return (
+    target.amounts.length > 0 && words.length > 0 && amounts.some(({ value }) => !value.unit && !value.size)
+  );
+}
+
+function markShares({ amounts }: MealMention<FoodRow>): void {
+  for (const { value } of amounts) {
+    if (value.unit === null && value.quantity < 1) value.isShare = true;
+  }
+}
+
 function mergeAmounts(target: MealMention<FoodRow>, fragment: MealMention<FoodRow>): void {
   const [targetAmount] = target.amounts;
   for (const amount of fragment.amounts) {
@@ -77,10 +90,8 @@ export function mergeFragments<Row extends FoodRow>(
   let target: MealMention<Row> | undefined;
   for (const mention of mentions) {
     if (target) convertWordToUnit(target, mention);
-    const isFragment = mention.words.every(isDescriptor);
-    if (isFragment)
-      for (const { value } of mention.amounts)
-        if (value.unit === null && value.quantity < 1) value.isShare = true;
+    const isFragment = mention.words.every(isDescriptor) && !(target && countsAnotherKind(target, mention));
+    if (isFragment) markShares(mention);
     const isAdjacent = target === mergedMentions.at(-1) && mention.words.length > 0;
     const jointRow = target && isAdjacent ? findJointRow(target, mention, index) : undefined;
     if (target && !mention.isNegated && (isFragment || jointRow)) {

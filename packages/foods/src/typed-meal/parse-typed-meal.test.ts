@@ -147,6 +147,7 @@ describe.each([
       'eggs flurb toast': 'Egg; ?flurb; Toast',
       'hello, chair, table, green': '?hello; ?chair; ?table; ?green',
       '2 bannanas, mlik': 'Banana 240; Whole milk',
+      '2 eggs, 1 poached': 'Egg 100; ?poached null',
       'Tesco hummus': 'Hummus',
       'vegan bacon, 80g dry noodles': '?vegan bacon; ?dry noodles 80',
       'chicken pie': '?chicken pie',
