@@ -4,8 +4,14 @@ import { createDatabaseIfAbsent } from '../apps/server/dev/database-admin.ts';
 import { parseDevConfig } from '../apps/server/dev/dev-config.ts';
 import { exitOnStartupError } from '../apps/server/src/startup-error.ts';
 
-/** With these, the Expo CLI contacts no Expo service and opens no window. */
-const EXPO_OFFLINE_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+/** With these, the Expo CLI contacts no Expo service, opens no window and generates no tsconfig.json. */
+const EXPO_ENVIRONMENT = {
+  BROWSER: 'none',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 async function runDevProcesses(): Promise<void> {
   const config = parseDevConfig(process.env);
@@ -25,7 +31,7 @@ async function runDevProcesses(): Promise<void> {
         name: 'app',
         command: `expo start --web --port ${webPort}`,
         cwd: fileURLToPath(new URL('../apps/mobile/dev', import.meta.url)),
-        env: { ...EXPO_OFFLINE_ENVIRONMENT, BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl },
+        env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
       },
     ],
     { killOthersOn: ['failure', 'success'], prefixColors: ['green', 'blue'] },

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { DEFAULT_ANALYSIS_TIMEOUT_MS } from '@meal-logging/domain';
 import {
   number,
@@ -26,6 +27,10 @@ function createUrlSchema(...schemes: string[]): StringSchema {
   );
 }
 
+function isAddressRange(text: string): boolean {
+  return isIP(text.trim().replace(/\/\d+$/, '')) !== 0;
+}
+
 const configSchema = object({
   DATABASE_URL: createUrlSchema('postgres', 'postgresql').required(),
   DATABASE_POOL_SIZE: createIntegerSchema(3, 1000).default(10),
@@ -33,9 +38,10 @@ const configSchema = object({
   PORT: createIntegerSchema(0, 65_535).default(3000),
   PUBLIC_URL: createUrlSchema('http', 'https'),
   TRUST_PROXY: string()
-    .matches(
-      /^(true|false|\d+|([\da-f]*[.:][\da-f.:]+(\/\d+)?(, *|$))+)$/,
+    .test(
+      'trustProxy',
       '${path} must be true, false, a proxy count, or comma-separated IP addresses or CIDR ranges',
+      (value = '') => /^(true|false|\d+)$/.test(value) || value.split(',').every(isAddressRange),
     )
     .default('false'),
   LOG_LEVEL: string().oneOf(LOG_LEVELS).default('info'),

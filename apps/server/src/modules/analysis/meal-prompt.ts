@@ -9,9 +9,10 @@ const MAX_EXAMPLE_COUNT = 20;
 /** MAX_FOOD_COUNT foods at about 60 tokens each. */
 const MAX_REPLY_TOKENS = 3000;
 
+/** Names no example food, because small models repeat it as their answer. */
 const INSTRUCTIONS = `You estimate the nutrition of one meal from its photos.
 Reply with one JSON object, {"foods":[...]}, and nothing else. Each food has:
-- name: its short everyday name in English, such as "bibimbap" or "fried egg"
+- name: its short everyday name in English
 - grams: the edible weight of the portion shown
 - kcal, carbsG, proteinG, fatG: totals for that portion, including cooking oil and sauces
 - photoIndex: the number of the photo that shows it best, counted from 0
