@@ -3,6 +3,7 @@ import { enableGracefulShutdown, startServer } from '../src/server.ts';
 import { exitOnStartupError } from '../src/startup-error.ts';
 import { createDatabaseIfAbsent } from './database-admin.ts';
 import { parseDevConfig } from './dev-config.ts';
+import { createDevOverrides } from './dev-overrides.ts';
 import { findCode, startSmtpInbox } from './fakes/smtp-inbox.ts';
 
 function printMessage(message: MailMessage): void {
@@ -15,7 +16,7 @@ async function startDevServer(): Promise<void> {
   const smtpUrl = process.env.SMTP_URL || (await startSmtpInbox(printMessage)).url;
   const config = parseDevConfig({ ...process.env, SMTP_URL: smtpUrl });
   await createDatabaseIfAbsent(config.DATABASE_URL);
-  enableGracefulShutdown(await startServer(config));
+  enableGracefulShutdown(await startServer(config, createDevOverrides()));
 }
 
 await startDevServer().catch(exitOnStartupError);

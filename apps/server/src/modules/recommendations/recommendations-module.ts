@@ -1,0 +1,4 @@
+import type { FastifyInstance } from 'fastify';
+import type { AppDependencies } from '../../dependencies.ts';
+
+export function registerRecommendationsModule(_app: FastifyInstance, _dependencies: AppDependencies): void {}
