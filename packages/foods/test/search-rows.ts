@@ -42,7 +42,11 @@ export const SEARCH_ROWS: FoodRow[] = [
   createRow('Apple', { commonness: 5, units: { medium: 180, small: 150 } }),
   createRow('Egg', { commonness: 5, aliases: ['계란'], units: { egg: 50 } }),
   createRow('Banana', { units: { cup: 150, medium: 120 } }),
-  createRow('Whole milk', { commonness: 5, aliases: ['milk', '우유'], units: { glass: 250, cup: 244, splash: 30, ml: 1.03 } }),
+  createRow('Whole milk', {
+    commonness: 5,
+    aliases: ['milk', '우유'],
+    units: { glass: 250, cup: 244, splash: 30, ml: 1.03 },
+  }),
   createRow('2% milk'),
   createRow('White rice', { commonness: 5, aliases: ['rice', '밥'], units: { cup: 160, bowl: 210 } }),
   createRow('Noodles', { units: { cup: 160 } }),
@@ -56,7 +60,7 @@ export const SEARCH_ROWS: FoodRow[] = [
   createRow('Fries', { units: { fry: 4 } }),
   createRow('Pizza', { units: { slice: 100, whole: 800 } }),
   createRow('Cake', { units: { slice: 100, whole: 1200 } }),
-createRow('Rice pudding', { aliases: ['rice with milk'] }),
-createRow('Garlic', { units: { bulb: 40, clove: 3 } }),
+  createRow('Rice pudding', { aliases: ['rice with milk'] }),
+  createRow('Garlic', { units: { bulb: 40, clove: 3 } }),
   createRow('Olive oil', { units: { tbsp: 13.5, ml: 0.9 } }),
 ];

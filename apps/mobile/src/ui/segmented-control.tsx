@@ -63,5 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.track,
     borderRadius: radius.field,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.trackThumb },
 }));

@@ -14,6 +14,7 @@ const lightColors = {
   attention: '#8A5A00',
   attentionContainer: '#F8EBCF',
   track: '#ECEAE1',
+  trackThumb: '#FFFFFF',
   outline: '#CFCDC2',
   scrim: '#12181499',
 };
@@ -35,6 +36,7 @@ const darkColors: Colors = {
   attention: '#E8BC6A',
   attentionContainer: '#38301C',
   track: '#2B352F',
+  trackThumb: '#121814',
   outline: '#47554C',
   scrim: '#000000B3',
 };
