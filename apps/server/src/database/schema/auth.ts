@@ -37,7 +37,7 @@ export const challenges = pgTable('challenges', {
   expiresAt: createInstantColumn().notNull(),
 });
 
-/** Holds HMACs only, so the limits outlast an account's deletion without retaining its address. */
+/** Holds HMACs only, so it retains no address of someone who has no account. */
 export const authAttempts = pgTable(
   'auth_attempts',
   {

@@ -29,6 +29,10 @@ const ATTEMPT_LIMITS: Record<AttemptKind, AttemptLimit[]> = {
   password_failure: FAILURE_LIMITS,
 };
 
+function calculateEmailHmac(secret: string, email: string): string {
+  return calculateHmac(secret, 'attempt-email', email);
+}
+
 function countMatches(condition: SQL | undefined): SQL<number> {
   return sql`${count()} filter (where ${condition})`.mapWith(Number);
 }
@@ -41,7 +45,7 @@ export function recordAttempt(
   { config, database, now }: AuthDependencies,
   { kind, email, ip }: { kind: AttemptKind; email: string; ip: string },
 ): Promise<string> {
-  const emailHmac = calculateHmac(config.APP_SECRET, 'attempt-email', email);
+  const emailHmac = calculateEmailHmac(config.APP_SECRET, email);
   const ipHmac = calculateHmac(config.APP_SECRET, 'attempt-ip', ip);
   const matchesEmail = eq(authAttempts.emailHmac, emailHmac);
   const matchesIp = eq(authAttempts.ipHmac, ipHmac);
@@ -80,6 +84,14 @@ export function recordAttempt(
 
 export async function deleteAttempt(executor: QueryExecutor, attemptId: string): Promise<void> {
   await executor.delete(authAttempts).where(eq(authAttempts.id, attemptId));
+}
+
+export async function deleteAttemptsForEmail(
+  executor: QueryExecutor,
+  secret: string,
+  email: string,
+): Promise<void> {
+  await executor.delete(authAttempts).where(eq(authAttempts.emailHmac, calculateEmailHmac(secret, email)));
 }
 
 export async function deleteExpiredAttempts({ database, now }: AuthDependencies): Promise<void> {

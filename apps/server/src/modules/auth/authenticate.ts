@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../api-error.ts';
 import { createBatchLoader } from '../../database/batch-loader.ts';
+import { deletedAccountTokens } from '../../database/schema/account.ts';
 import { sessions, users } from '../../database/schema/auth.ts';
 import type { AuthDependencies } from './auth-dependencies.ts';
 import { hashToken } from './sessions.ts';
@@ -48,7 +49,14 @@ export function createAuthenticationHook({ database, now }: AuthDependencies): A
   );
 
   return async (request) => {
-    const session = await sessionLoader.load(hashToken(getBearerToken(request)));
+    const tokenHash = hashToken(getBearerToken(request));
+    const session = await sessionLoader.load(tokenHash);
+    if (
+      !session &&
+      (await database.$count(deletedAccountTokens, eq(deletedAccountTokens.tokenHash, tokenHash)))
+    ) {
+      throw new ApiError('account_deleted', "the token's account was deleted");
+    }
     if (!session || session.expiresAt <= now()) {
       throw new ApiError('unauthorized', 'the token is unknown, expired or revoked');
     }

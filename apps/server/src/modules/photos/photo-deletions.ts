@@ -1,0 +1,85 @@
+import type { Meal } from '@meal-logging/domain';
+import { addHours } from 'date-fns/addHours';
+import { and, eq, lte, or, type SQL } from 'drizzle-orm';
+import type { QueryExecutor } from '../../database/database.ts';
+import { photoDeletions } from '../../database/schema/photos.ts';
+import type { AppDependencies } from '../../dependencies.ts';
+import { enqueueJob } from '../../jobs/enqueue-job.ts';
+import type { MealListener } from '../sync/meal-listeners.ts';
+import { findRecord } from '../sync/read-records.ts';
+import { lockSyncCounter } from '../sync/sync-counter.ts';
+import { removePhotoFile, type PhotoKey } from './photo-files.ts';
+
+export const DELETE_PHOTOS_JOB = 'delete-due-photos';
+const UNREFERENCED_LIFETIME_HOURS = 30 * 24;
+
+export function isPhotoReferenced(meal: Meal | null | undefined, photoId: string): boolean {
+  return meal?.photos.some((photo) => photo.id === photoId) ?? false;
+}
+
+function matchKey({ userId, mealId, photoId }: PhotoKey): SQL | undefined {
+  return and(
+    eq(photoDeletions.userId, userId),
+    eq(photoDeletions.mealId, mealId),
+    eq(photoDeletions.photoId, photoId),
+  );
+}
+
+/** Returns the photos of `meal` that `otherMeal` lacks. */
+function subtractPhotos(userId: string, meal: Meal | null, otherMeal: Meal | null): PhotoKey[] {
+  if (!meal) return [];
+  return meal.photos
+    .filter((photo) => !isPhotoReferenced(otherMeal, photo.id))
+    .map((photo) => ({ userId, mealId: meal.id, photoId: photo.id }));
+}
+
+/** An earlier `deleteAt` stays, so a repeated upload does not extend the life of a removed photo. */
+export async function schedulePhotoExpiry(
+  transaction: QueryExecutor,
+  key: PhotoKey,
+  now: Date,
+): Promise<void> {
+  const deleteAt = addHours(now, UNREFERENCED_LIFETIME_HOURS);
+  await transaction
+    .insert(photoDeletions)
+    .values({ ...key, deleteAt })
+    .onConflictDoNothing();
+}
+
+export async function isDeletionDue({ database, now }: AppDependencies, key: PhotoKey): Promise<boolean> {
+  return (await database.$count(photoDeletions, and(matchKey(key), lte(photoDeletions.deleteAt, now())))) > 0;
+}
+
+/** Files are removed by a job, because a transaction that rolls back cannot restore them. */
+export function createPhotoReferenceListener(now: () => Date): MealListener {
+  return async (transaction, userId, changes) => {
+    const addedKeys = changes.flatMap(({ meal, previousMeal }) => subtractPhotos(userId, meal, previousMeal));
+    if (addedKeys.length > 0) await transaction.delete(photoDeletions).where(or(...addedKeys.map(matchKey)));
+
+    const removedKeys: PhotoKey[] = [];
+    for (const { meal, previousMeal, isConcurrent } of changes) {
+      for (const key of subtractPhotos(userId, previousMeal, meal)) {
+        // A device that had not seen the photo did not remove it, and another device can still write it back.
+        if (meal && isConcurrent) await schedulePhotoExpiry(transaction, key, now());
+        else removedKeys.push(key);
+      }
+    }
+    if (removedKeys.length === 0) return;
+    const deletions = removedKeys.map((key) => ({ ...key, deleteAt: now() }));
+    await transaction.insert(photoDeletions).values(deletions).onConflictDoNothing();
+    await enqueueJob(transaction, DELETE_PHOTOS_JOB, {});
+  };
+}
+
+export async function deleteDuePhotos({ config, database, now }: AppDependencies): Promise<void> {
+  const isDue = lte(photoDeletions.deleteAt, now());
+  for (const key of await database.select().from(photoDeletions).where(isDue)) {
+    await database.transaction(async (transaction) => {
+      await lockSyncCounter(transaction, key.userId);
+      const { rowCount } = await transaction.delete(photoDeletions).where(and(matchKey(key), isDue));
+      const meal = await findRecord(transaction, key.userId, 'meal', key.mealId);
+      if (rowCount && !isPhotoReferenced(meal, key.photoId))
+        await removePhotoFile(config.PHOTO_DIRECTORY, key);
+    });
+  }
+}

@@ -1,0 +1,2 @@
+export * from './sync-contract.ts';
+export * from './sync-page.ts';
