@@ -1,3 +1,7 @@
+CREATE TABLE "deleted_account_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "auth_attempts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -32,6 +36,14 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "photo_deletions" (
+	"user_id" uuid NOT NULL,
+	"meal_id" uuid NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"delete_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "photo_deletions_user_id_meal_id_photo_id_pk" PRIMARY KEY("user_id","meal_id","photo_id")
+);
+--> statement-breakpoint
 CREATE TABLE "metered_requests" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -51,10 +63,43 @@ CREATE TABLE "usage_counters" (
 	"recommendations" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "records" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"id" text NOT NULL,
+	"local_date" text,
+	"data" json,
+	"version" bigint NOT NULL,
+	"written_at" timestamp with time zone NOT NULL,
+	"author_device_ids" uuid[] NOT NULL,
+	"device_sequences" jsonb NOT NULL,
+	CONSTRAINT "records_user_id_type_id_pk" PRIMARY KEY("user_id","type","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_commits" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"mutation_id" uuid NOT NULL,
+	CONSTRAINT "sync_commits_user_id_version_pk" PRIMARY KEY("user_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "sync_counters" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL,
+	"mutation_id" uuid
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_deletions" ADD CONSTRAINT "photo_deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metered_requests" ADD CONSTRAINT "metered_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_commits" ADD CONSTRAINT "sync_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "auth_attempts_email_hmac_created_at_index" ON "auth_attempts" USING btree ("email_hmac","created_at");--> statement-breakpoint
 CREATE INDEX "auth_attempts_ip_hmac_created_at_index" ON "auth_attempts" USING btree ("ip_hmac","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "metered_requests_user_id_kind_idempotency_key_index" ON "metered_requests" USING btree ("user_id","kind","idempotency_key");
+CREATE INDEX "photo_deletions_delete_at_index" ON "photo_deletions" USING btree ("delete_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "metered_requests_user_id_kind_idempotency_key_index" ON "metered_requests" USING btree ("user_id","kind","idempotency_key");--> statement-breakpoint
+CREATE INDEX "records_user_id_version_index" ON "records" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "records_user_id_type_local_date_index" ON "records" USING btree ("user_id","type","local_date");
