@@ -1,0 +1,5 @@
+export * from './accessories.ts';
+export * from './logged-day.ts';
+export * from './missions.ts';
+export * from './situation.ts';
+export * from './stamps.ts';
