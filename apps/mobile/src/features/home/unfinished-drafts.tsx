@@ -18,7 +18,8 @@ export const UnfinishedDrafts = observer(function UnfinishedDrafts(): ReactNode 
   return (
     <Card isList title={t('home.unfinished.title')}>
       {drafts.map((draft) => {
-        const { meal, isEdit, status } = draft.state;
+        const { meal, isEdit } = draft.state;
+        const status = meal.photos.length > 0 ? draft.state.status : 'review';
         return (
           <ListRow
             key={meal.id}
