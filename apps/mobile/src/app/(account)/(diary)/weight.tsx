@@ -1,0 +1,1 @@
+export { WeightLogScreen as default } from '../../../features/weight/weight-log-screen';

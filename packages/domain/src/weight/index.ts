@@ -1,0 +1,2 @@
+export * from './goal-suggestion.ts';
+export * from './weight-trend.ts';
