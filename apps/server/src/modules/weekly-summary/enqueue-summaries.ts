@@ -1,0 +1,79 @@
+import { addLocalDays, type LocalDate } from '@meal-logging/domain';
+import { and, between, eq, exists, isNotNull, isNull, lt, or, sql } from 'drizzle-orm';
+import type { Database } from '../../database/database.ts';
+import { users } from '../../database/schema/auth.ts';
+import { records } from '../../database/schema/sync.ts';
+import { weeklySummaries } from '../../database/schema/weekly-summary.ts';
+import { getDueWeek } from './due-week.ts';
+
+export const SEND_JOB_NAME = 'send-weekly-summary';
+
+export interface SendJobPayload {
+  userId: string;
+  weekStart: LocalDate;
+}
+
+/** A higher number runs later than the default of 0, so Monday's backlog delays no other job. */
+const SEND_JOB_PRIORITY = 10;
+
+/**
+ * One statement claims the week and enqueues its job, so a crash does both or neither. Of two concurrent runs, the
+ * second waits for the first's row lock and then claims nothing.
+ */
+async function enqueueForTimezone(database: Database, timezone: string, now: Date): Promise<void> {
+  const { weekStart, dueAt } = getDueWeek(now, timezone);
+  const isEarlierWeek = lt(weeklySummaries.weekStart, weekStart);
+  const dueRows = database
+    .select({
+      userId: users.id,
+      weekStart: sql`${weekStart}::date`.as('week_start'),
+      sentAt: sql`null::timestamptz`.as('sent_at'),
+    })
+    .from(users)
+    .leftJoin(weeklySummaries, eq(weeklySummaries.userId, users.id))
+    .where(
+      and(
+        eq(users.timezone, timezone),
+        lt(users.createdAt, dueAt),
+        or(isNull(weeklySummaries.userId), isEarlierWeek),
+      ),
+    )
+    // Concurrent runs must lock rows in the same order.
+    .orderBy(users.id);
+  const claims = database.$with('claims').as(
+    database
+      .insert(weeklySummaries)
+      .select(dueRows)
+      .onConflictDoUpdate({
+        target: weeklySummaries.userId,
+        set: { weekStart, sentAt: null },
+        setWhere: isEarlierWeek,
+      })
+      .returning({ userId: weeklySummaries.userId }),
+  );
+  const weekMeals = database
+    .select({ id: records.id })
+    .from(records)
+    .where(
+      and(
+        eq(records.userId, claims.userId),
+        eq(records.type, 'meal'),
+        between(records.localDate, weekStart, addLocalDays(weekStart, 6)),
+        isNotNull(records.data),
+      ),
+    );
+  const payload = sql`json_build_object('userId', ${claims.userId}, 'weekStart', ${weekStart}::text)`;
+  await database
+    .with(claims)
+    .select({
+      jobId: sql`(graphile_worker.add_job(${SEND_JOB_NAME}, ${payload}, priority => ${SEND_JOB_PRIORITY})).id`,
+    })
+    .from(claims)
+    .where(exists(weekMeals));
+}
+
+/** Depends on the stored weeks, not on when it runs, so the first run after downtime catches up. */
+export async function enqueueDueSummaries(database: Database, now: Date): Promise<void> {
+  const rows = await database.selectDistinct({ timezone: users.timezone }).from(users);
+  for (const { timezone } of rows) await enqueueForTimezone(database, timezone, now);
+}
