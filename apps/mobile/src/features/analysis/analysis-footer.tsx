@@ -3,11 +3,12 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { ErrorBanner } from '../../ui/banner';
+import { ActivityIndicator, ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ErrorCode } from '../../services/app-error';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { layout, useColors } from '../../ui/theme';
+import { QuotaNote } from '../billing/quota-note';
 import type { Draft } from '../drafts/draft';
 import { useAnalysis } from './use-analysis';
 
@@ -17,15 +18,31 @@ interface AnalysisFooterProps {
   isDisabled: boolean;
 }
 
+/** The footer is fixed, so a message that grew with large text would cover the photos on a small phone. */
+const MAX_MESSAGE_HEIGHT_RATIO = 0.16;
+
+function FailureMessage({ code }: { code: ErrorCode }): ReactNode {
+  const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_MESSAGE_HEIGHT_RATIO;
+  return (
+    <ScrollView tabIndex={0} persistentScrollbar style={{ maxHeight }}>
+      <Text role="alert" variant="captionBold" color="attention" align="center">
+        {t(`errors.${code}`)}
+      </Text>
+    </ScrollView>
+  );
+}
+
 export const AnalysisFooter = observer(function AnalysisFooter({
   draft,
   isDisabled,
 }: AnalysisFooterProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { startAnalysis, cancelAnalysis } = useAnalysis(draft);
+  const { startAnalysis, cancelAnalysis, enterManually, isCheckingQuota } = useAnalysis(draft);
   const { status, note, analysisErrorCode } = draft.state;
   const canAnalyze = !isDisabled && draft.meal.photos.length > 0 && note.length <= MAX_NOTE_LENGTH;
+  const startButtonProps = { isDisabled: !canAnalyze, isBusy: isCheckingQuota, onPress: startAnalysis };
 
   if (status === 'analyzing') {
     return (
@@ -41,25 +58,23 @@ export const AnalysisFooter = observer(function AnalysisFooter({
   if (status === 'failed') {
     return (
       <>
-        <ErrorBanner code={analysisErrorCode} />
+        <FailureMessage code={analysisErrorCode ?? 'unexpected'} />
         <View style={layout.row}>
           <Button
             label={t('analysis.enterManually')}
             variant="secondary"
-            onPress={() => draft.addFoods([])}
+            onPress={enterManually}
             style={layout.fill}
           />
-          <Button
-            label={t('common.retry')}
-            isDisabled={!canAnalyze}
-            onPress={startAnalysis}
-            style={layout.fill}
-          />
+          <Button label={t('common.retry')} {...startButtonProps} style={layout.fill} />
         </View>
       </>
     );
   }
   return (
-    <Button label={t('analysis.analyze')} icon={Sparkles} isDisabled={!canAnalyze} onPress={startAnalysis} />
+    <>
+      <Button label={t('analysis.analyze')} icon={Sparkles} {...startButtonProps} />
+      <QuotaNote kind="analyses" />
+    </>
   );
 });

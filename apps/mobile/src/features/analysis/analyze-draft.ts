@@ -6,6 +6,7 @@ import {
   type FoodItem,
   type MealPhoto,
 } from '@meal-logging/domain';
+import { retryWhileInProgress } from '../../services/api/retry-while-in-progress';
 import { AppError, getErrorCode, type ErrorCode } from '../../services/app-error';
 import type { Services } from '../../services/services';
 import type { Draft } from '../drafts/draft';
@@ -40,11 +41,14 @@ function convertAnalyzedFood(food: AnalyzedFood, id: string, photos: readonly Me
   return { ...createFoodItem(id, food, 'ai'), ...marker, confidence, alternatives, embeddingId, isLearned };
 }
 
-/** Moves the draft through `analyzing` to `review` or `failed`, or back to `draft` when `signal` aborts. */
+/**
+ * Moves the draft through `analyzing` to `review` or `failed`, or back to `draft` when `signal` aborts or the quota
+ * is exhausted. Resolves to the failure's code, or null after a success.
+ */
 export async function analyzeDraft(
   draft: Draft,
   { services, account, ...request }: AnalysisContext,
-): Promise<void> {
+): Promise<ErrorCode | null> {
   const { id: mealId, photos } = draft.meal;
 
   async function readPhoto({ id: photoId }: MealPhoto): Promise<Blob> {
@@ -58,12 +62,17 @@ export async function analyzeDraft(
       throw new AppError('offline', 'Analysis needs a connection');
     const idempotencyKey = draft.state.idempotencyKey ?? services.createId();
     await draft.update({ status: 'analyzing', idempotencyKey, analysisErrorCode: null });
-    const { foods, suggestions } = await services.mealAnalyzer.analyze(requireToken(account), {
+    const analysisRequest = {
       ...request,
       idempotencyKey,
       note: draft.state.note.trim(),
       photos: await Promise.all(photos.map(readPhoto)),
-    });
+    };
+    const { foods, suggestions } = await retryWhileInProgress(
+      () => services.mealAnalyzer.analyze(requireToken(account), analysisRequest),
+      request.analysisTimeoutMs,
+      request.signal,
+    );
     const convertFood = (food: AnalyzedFood): FoodItem =>
       convertAnalyzedFood(food, services.createId(), photos);
     await draft.update({
@@ -71,11 +80,14 @@ export async function analyzeDraft(
       meal: { ...draft.meal, foods: [...draft.meal.foods, ...foods.map(convertFood)] },
       suggestions: suggestions.map(convertFood),
     });
+    return null;
   } catch (error) {
     const code = getErrorCode(error);
+    const isFailure = code !== 'canceled' && code !== 'quota_exceeded';
     await draft.update({
-      ...(code === 'canceled' ? { status: 'draft' } : { status: 'failed', analysisErrorCode: code }),
+      ...(isFailure ? { status: 'failed', analysisErrorCode: code } : { status: 'draft' }),
       idempotencyKey: UNKNOWN_OUTCOME_CODES.includes(code) ? draft.state.idempotencyKey : null,
     });
+    return code;
   }
 }

@@ -1,4 +1,5 @@
 import type { QuotaKind } from '@meal-logging/domain';
+import { useEffect, useEffectEvent } from 'react';
 import { createRequiredContext } from '../../ui/required-context';
 import type { QuotaCache } from './use-quota-cache';
 
@@ -18,3 +19,11 @@ interface BillingContext extends QuotaCache {
 
 export const [BillingContextProvider, useBillingContext] =
   createRequiredContext<BillingContext>('BillingProvider');
+
+/** Also revalidates the status on mount, since another device may have used the quota or subscribed. */
+export function useFreshBillingContext(): BillingContext {
+  const context = useBillingContext();
+  const revalidateStatus = useEffectEvent(context.revalidateStatus);
+  useEffect(() => revalidateStatus(), []);
+  return context;
+}

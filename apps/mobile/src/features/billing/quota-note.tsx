@@ -2,13 +2,13 @@ import type { QuotaKind } from '@meal-logging/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../ui/text';
-import { useBillingContext } from './billing-context';
+import { useFreshBillingContext } from './billing-context';
 import { getRemainingCount } from './quota-status';
 
 /** Renders nothing for a subscriber, or while the counter is unknown. */
 export function QuotaNote({ kind }: { kind: QuotaKind }): ReactNode {
   const { t } = useTranslation();
-  const { status, now } = useBillingContext();
+  const { status, now } = useFreshBillingContext();
   const remainingCount = getRemainingCount(status, kind, now);
   if (!status || remainingCount === null) return null;
   return (

@@ -72,6 +72,7 @@ export function useQuotaCache(): QuotaCache {
     revalidateStatus,
     async fetchStatus() {
       const status = await fetchQuotaStatus(apiClient, account);
+      setNow(new Date());
       await mutate(status, { revalidate: false });
       return status;
     },

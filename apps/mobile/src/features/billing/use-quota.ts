@@ -12,7 +12,7 @@ interface Quota {
 }
 
 export function useQuota(kind: QuotaKind): Quota {
-  const { status, fetchStatus, updateStatus, setBlockedAction } = useBillingContext();
+  const { status, fetchStatus, revalidateStatus, updateStatus, setBlockedAction } = useBillingContext();
   const navigation = useNavigation();
 
   function isExhausted(quotaStatus: QuotaStatus | null): boolean {
@@ -20,24 +20,25 @@ export function useQuota(kind: QuotaKind): Quota {
   }
 
   function openPaywall(resume: () => void, enterManually?: () => void): void {
-    // The user may have left the screen during a request.
-    if (!navigation.isFocused()) return;
     setBlockedAction({ kind, resume, enterManually });
     router.navigate('/paywall');
   }
 
   return {
     async runWithinQuota(action, enterManually) {
+      if (!isExhausted(status)) return void action();
       // The subscription may have renewed since the entitlement was cached.
-      const isRenewalPossible = isExhausted(status) && status?.entitlement.isPremium;
-      const currentStatus = isRenewalPossible ? await fetchStatus().catch(() => status) : status;
-      if (isExhausted(currentStatus)) openPaywall(action, enterManually);
-      else action();
+      const currentStatus = status?.entitlement.isPremium ? await fetchStatus().catch(() => status) : status;
+      // The user may have left the screen during that request.
+      if (!navigation.isFocused()) return;
+      if (!isExhausted(currentStatus)) return void action();
+      revalidateStatus();
+      openPaywall(action, enterManually);
     },
     reportSuccess: () => updateStatus((cachedStatus) => incrementUsage(cachedStatus, kind)),
     reportQuotaExceeded(action, enterManually) {
       updateStatus((cachedStatus) => exhaustQuota(cachedStatus, kind));
-      openPaywall(action, enterManually);
+      if (navigation.isFocused()) openPaywall(action, enterManually);
     },
   };
 }

@@ -1,0 +1,40 @@
+import { createMealTime, getWallTime, type QuotaKind } from '@meal-logging/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormatter } from '../../i18n/use-formatter';
+import { Banner } from '../../ui/banner';
+import { Text } from '../../ui/text';
+import { layout } from '../../ui/theme';
+import { PetFigure } from '../pet/pet-figure';
+import { useBillingContext } from './billing-context';
+import { getRemainingCount } from './quota-status';
+
+function ResetTimeBanner({ kind }: { kind: QuotaKind }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatter();
+  const { status, now } = useBillingContext();
+  if (!status?.usage.dailyLimit || getRemainingCount(status, kind, now) !== 0) return null;
+  // After a change of time zone, the reset is not at the device's midnight.
+  const time = formatTime(getWallTime(createMealTime(new Date(status.usage.resetAt))).time);
+  return <Banner icon={Clock} message={t(`billing.paywall.exhausted.${kind}`, { time })} />;
+}
+
+export function PaywallIntroduction({ kind }: { kind: QuotaKind }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ResetTimeBanner kind={kind} />
+      <View style={[layout.center, layout.tightStack]}>
+        <PetFigure size={104} />
+        <Text variant="display" headingLevel={2} align="center">
+          {t('billing.paywall.headline')}
+        </Text>
+        <Text color="textMuted" align="center">
+          {t('billing.paywall.benefit')}
+        </Text>
+      </View>
+    </>
+  );
+}
