@@ -5,6 +5,7 @@ import {
   object,
   string,
   ValidationError,
+  type AnySchema,
   type InferType,
   type NumberSchema,
   type StringSchema,
@@ -31,6 +32,17 @@ function isAddressRange(text: string): boolean {
   return isIP(text.trim().replace(/\/\d+$/, '')) !== 0;
 }
 
+/** Makes the variable required once the variable `triggerName` is set. */
+function requireWith<Schema extends StringSchema | NumberSchema>(
+  triggerName: string,
+  schema: Schema,
+): Schema {
+  const message = `\${path} is required when ${triggerName} is set`;
+  return (schema as AnySchema).when(triggerName, ([triggerValue], baseSchema) =>
+    triggerValue ? baseSchema.required(message) : baseSchema,
+  ) as Schema;
+}
+
 const configSchema = object({
   DATABASE_URL: createUrlSchema('postgres', 'postgresql').required(),
   DATABASE_POOL_SIZE: createIntegerSchema(3, 1000).default(10),
@@ -50,14 +62,20 @@ const configSchema = object({
   MAIL_FROM: string().required().matches(/@/, '${path} must contain an email address'),
   PHOTO_DIRECTORY: string().required(),
   MODEL_BASE_URL: createUrlSchema('http', 'https'),
-  MODEL_NAME: string().when('MODEL_BASE_URL', ([baseUrl], schema) =>
-    baseUrl ? schema.required('${path} is required when MODEL_BASE_URL is set') : schema,
-  ),
+  MODEL_NAME: requireWith('MODEL_BASE_URL', string()),
   MODEL_API_KEY: string(),
   MODEL_DIRECTORY: string(),
   HF_ENDPOINT: createUrlSchema('http', 'https'),
   ANALYSIS_TIMEOUT_MS: createIntegerSchema(1, 600_000).default(DEFAULT_ANALYSIS_TIMEOUT_MS),
   FREE_DAILY_LIMIT: createIntegerSchema(0, 1_000_000_000).default(3),
+  APPLE_BUNDLE_ID: string(),
+  APPLE_APP_ID: requireWith('APPLE_BUNDLE_ID', createIntegerSchema(1, Number.MAX_SAFE_INTEGER)),
+  APPLE_ROOT_CERTIFICATE_FILES: requireWith('APPLE_BUNDLE_ID', string()),
+  GOOGLE_PACKAGE_NAME: string(),
+  GOOGLE_SERVICE_ACCOUNT_FILE: requireWith('GOOGLE_PACKAGE_NAME', string()),
+  GOOGLE_NOTIFICATION_TOKEN: requireWith('GOOGLE_PACKAGE_NAME', string().min(32)),
+  TERMS_URL: createUrlSchema('http', 'https'),
+  PRIVACY_URL: createUrlSchema('http', 'https'),
 });
 
 /** The validated environment variables, under their own names. */

@@ -8,6 +8,8 @@ import {
   type AnalysisDependencies,
   type AnalysisOverrides,
 } from './modules/analysis/analysis-dependencies.ts';
+import { createStores } from './modules/billing/create-stores.ts';
+import type { Store } from './modules/billing/store.ts';
 
 export interface AppDependencies extends AnalysisDependencies {
   config: Config;
@@ -16,6 +18,8 @@ export interface AppDependencies extends AnalysisDependencies {
   /** The only source of the current time. Queries never call SQL's `now()`. */
   now: () => Date;
   mailer: Mailer;
+  /** The app stores whose purchases are accepted. */
+  stores: Store[];
   /** The absolute path of the web export, or null to serve the API alone. */
   webDirectory: string | null;
 }
@@ -32,6 +36,7 @@ export async function createDependencies(
     logger = createLogger(config.LOG_LEVEL),
     now = (): Date => new Date(),
     mailer = createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    stores = await createStores(config, now),
     webDirectory = null,
   } = overrides;
   return {
@@ -41,6 +46,7 @@ export async function createDependencies(
     logger,
     now,
     mailer,
+    stores,
     webDirectory,
   };
 }

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseDevConfig } from '../../../apps/server/dev/dev-config.ts';
+import { createDevOverrides } from '../../../apps/server/dev/dev-overrides.ts';
 import { startSmtpInbox } from '../../../apps/server/dev/fakes/smtp-inbox.ts';
 import { startServer } from '../../../apps/server/src/server.ts';
 import { FakeClock } from '../../../apps/server/test/fakes/fake-clock.ts';
@@ -31,7 +32,7 @@ export async function startBackend(webDirectory = DEV_WEB_DIRECTORY) {
     PORT: '0',
     LOG_LEVEL: 'error',
   });
-  const server = await startServer(config, { webDirectory, now: clock.now });
+  const server = await startServer(config, { ...createDevOverrides(), webDirectory, now: clock.now });
 
   return {
     server,
