@@ -74,6 +74,6 @@ export function createSummaryContent(
         }))
       : [],
     encouragement: selectEncouragement(loggedDayCount),
-    disclaimer: 'Nutrition values are estimates for everyday use, not medical advice.',
+    disclaimer: 'These values are estimates, not medical advice.',
   };
 }

@@ -50,7 +50,7 @@ function renderKcalCard({ averageKcal, averageKcalTarget, loggedDays, days }: Su
 </td>
 <td align="right"><span ${badgeStyle}>${loggedDays}</span></td>`);
   const hasOneTarget = days.every((day) => day.kcalTarget === averageKcalTarget);
-  const legend = hasOneTarget ? `your target, ${averageKcalTarget} kcal` : "each day's target";
+  const legend = hasOneTarget ? `your target, ${averageKcalTarget}&nbsp;kcal` : "each day's target";
   return renderCard(`${headline}
 <table aria-label="Calories per day" ${TABLE_ATTRIBUTES} style="margin:12px 0">${days.map(renderDayRow).join('')}</table>
 <div ${CAPTION_STYLE}>The dashed line is ${legend}.</div>`);
