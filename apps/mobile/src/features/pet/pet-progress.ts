@@ -1,0 +1,57 @@
+import { addLocalDays, formatLocalDate, SINGLETON_RECORD_ID, type LocalDate } from '@meal-logging/domain';
+import { calculateFirstLogDate, listDueRewards, type LoggedDay, type Reward } from '@meal-logging/domain/pet';
+import type { RecordRepository } from '../../database/record-repository';
+import type { LoggedDayRepository } from './logged-day-repository';
+
+/** Days further from today earn no new rewards, which bounds the meals that one save has to read. */
+const REWARD_WINDOW_DAYS = 120;
+
+export interface PetRepositories {
+  records: RecordRepository;
+  loggedDays: LoggedDayRepository;
+}
+
+/** The stored data that stamps, missions and the pet are derived from. */
+export interface PetProgress {
+  loggedDays: readonly LoggedDay[];
+  rewards: readonly Reward[];
+  firstLogDate: LocalDate | null;
+  selectedAccessoryIds: readonly string[] | null;
+}
+
+export async function loadPetProgress(
+  { records, loggedDays }: PetRepositories,
+  now: Date,
+): Promise<PetProgress> {
+  const today = formatLocalDate(now);
+  return {
+    // A meal logged in a time zone further east can be dated after today.
+    loggedDays: await loggedDays.list({
+      startDate: addLocalDays(today, -REWARD_WINDOW_DAYS),
+      endDate: addLocalDays(today, 2),
+    }),
+    rewards: await records.list('reward'),
+    firstLogDate: (await records.find('firstLog', SINGLETON_RECORD_ID))?.firstLogDate ?? null,
+    selectedAccessoryIds: (await records.find('pet', SINGLETON_RECORD_ID))?.accessories ?? null,
+  };
+}
+
+/**
+ * Stores the `firstLog` and `reward` records that the saved meals have earned. It compares state instead of
+ * handling a save event, so it covers every way of saving, meals from other devices, and a crash after a save.
+ */
+export async function storeDueRecords(
+  { records, loggedDays }: PetRepositories,
+  progress: PetProgress,
+  now: Date,
+): Promise<PetProgress> {
+  let { firstLogDate } = progress;
+  const firstMeal = firstLogDate === null ? await loggedDays.findFirstSavedMeal() : null;
+  if (firstMeal) {
+    firstLogDate = calculateFirstLogDate(firstMeal);
+    await records.put('firstLog', { firstLogDate });
+  }
+  const dueRewards = listDueRewards(progress.loggedDays, progress.rewards, now);
+  if (dueRewards.length > 0) await records.putAll('reward', dueRewards);
+  return { ...progress, firstLogDate, rewards: [...progress.rewards, ...dueRewards] };
+}
