@@ -53,6 +53,17 @@ export function createFoodsCompletion(foods: unknown[] = SAMPLE_FOODS) {
   return createCompletion(JSON.stringify({ foods }));
 }
 
+function createDefaultCompletion({ body: { response_format: format } }: ModelRequest) {
+  const isMealChoice = format?.type === 'json_schema' && format.json_schema.name === 'meal_choices';
+  return isMealChoice ? createCompletion('{"choices":[0,1,2]}') : createFoodsCompletion();
+}
+
+/** Returns the JSON object that ends the user message. */
+export function readPromptData({ body }: ModelRequest) {
+  const parts = body.messages.at(-1)?.content as OpenAI.ChatCompletionContentPartText[];
+  return JSON.parse(parts.at(-1)?.text ?? '');
+}
+
 export function createErrorResponse(statusCode: number, type = 'server_error'): ModelResponse {
   return { statusCode, body: { error: { code: statusCode, type, message: type } } };
 }
@@ -81,7 +92,7 @@ export async function startFakeModelServer() {
     requests: [] as ModelRequest[],
     modelsResponse: { statusCode: 200, body: { object: 'list', data: [] } } as ModelResponse,
     /** Answers each request for which nothing is queued. */
-    defaultResponder: (() => createFoodsCompletion()) as Responder,
+    defaultResponder: createDefaultCompletion as Responder,
 
     /** Answers one request with `response`. */
     enqueueResponse(response: ModelResponse) {
