@@ -6,6 +6,7 @@ import { registerAccountModule } from './modules/account/account-module.ts';
 import { registerAnalysisModule } from './modules/analysis/analysis-module.ts';
 import { registerAuthModule } from './modules/auth/auth-module.ts';
 import { registerBillingModule } from './modules/billing/billing-module.ts';
+import { registerCorrectionsModule } from './modules/corrections/corrections-module.ts';
 import { registerHealthModule } from './modules/health/health-module.ts';
 import { registerPhotosModule } from './modules/photos/photos-module.ts';
 import { registerQuotaModule } from './modules/quota/quota-module.ts';
@@ -24,6 +25,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   registerPhotosModule(app, dependencies);
   registerAccountModule(app, dependencies);
   registerAnalysisModule(app, dependencies);
+  registerCorrectionsModule(app, dependencies);
   registerBillingModule(app, dependencies);
   registerRecommendationsModule(app, dependencies);
   registerWeeklySummaryModule(app, dependencies);

@@ -52,6 +52,17 @@ CREATE TABLE "store_subscriptions" (
 	CONSTRAINT "store_subscriptions_store_name_id_pk" PRIMARY KEY("store_name","id")
 );
 --> statement-breakpoint
+CREATE TABLE "food_embeddings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"embedding" "bytea" NOT NULL,
+	"estimate" json NOT NULL,
+	"meal_id" uuid,
+	"expires_at" timestamp with time zone,
+	"corrected_food" json,
+	"corrected_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "photo_deletions" (
 	"user_id" uuid NOT NULL,
 	"meal_id" uuid NOT NULL,
@@ -114,6 +125,7 @@ CREATE TABLE "weekly_summaries" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "premium_grants" ADD CONSTRAINT "premium_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_subscriptions" ADD CONSTRAINT "store_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_embeddings" ADD CONSTRAINT "food_embeddings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_deletions" ADD CONSTRAINT "photo_deletions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "metered_requests" ADD CONSTRAINT "metered_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "usage_counters" ADD CONSTRAINT "usage_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -125,6 +137,8 @@ CREATE INDEX "auth_attempts_email_hmac_created_at_index" ON "auth_attempts" USIN
 CREATE INDEX "auth_attempts_ip_hmac_created_at_index" ON "auth_attempts" USING btree ("ip_hmac","created_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "store_subscriptions_user_id_index" ON "store_subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "food_embeddings_user_id_corrected_at_index" ON "food_embeddings" USING btree ("user_id","corrected_at");--> statement-breakpoint
+CREATE INDEX "food_embeddings_expires_at_index" ON "food_embeddings" USING btree ("expires_at") WHERE "food_embeddings"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "photo_deletions_delete_at_index" ON "photo_deletions" USING btree ("delete_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "metered_requests_user_id_kind_idempotency_key_index" ON "metered_requests" USING btree ("user_id","kind","idempotency_key");--> statement-breakpoint
 CREATE INDEX "records_user_id_version_index" ON "records" USING btree ("user_id","version");--> statement-breakpoint

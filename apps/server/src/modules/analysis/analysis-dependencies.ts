@@ -37,6 +37,7 @@ export async function createAnalysisDependencies(
   overrides: AnalysisOverrides = {},
 ): Promise<AnalysisDependencies> {
   const catalog = overrides.catalog ?? (await loadCatalog());
+  const catalogIndex = createFoodIndex(catalog);
   const modelServer = createModelServerClient(config);
   const modelOptions = { modelDirectory: config.MODEL_DIRECTORY, hubEndpoint: config.HF_ENDPOINT, logger };
   return {
@@ -44,10 +45,10 @@ export async function createAnalysisDependencies(
     analysisEngine:
       overrides.analysisEngine ??
       (modelServer
-        ? createGenerativeEngine(modelServer)
+        ? createGenerativeEngine(modelServer, catalogIndex)
         : createEmbeddedEngine(createEmbeddedModel(modelOptions))),
     catalog,
-    catalogIndex: createFoodIndex(catalog),
+    catalogIndex,
     imageDecoder: createImageDecoder(),
     modelServer,
   };

@@ -1,9 +1,18 @@
-import type { ModelStatus } from '@meal-logging/domain';
-import type { RecognitionRequest, RecognitionResult } from '@meal-logging/vision';
+import type { FoodEstimate, ModelStatus } from '@meal-logging/domain';
+import type { CorrectionExample, RecognitionRequest, RecognitionResult } from '@meal-logging/vision';
+
+export interface Correction extends CorrectionExample {
+  /** What the analysis had returned. Only the generative engine reads it. */
+  estimate?: Pick<FoodEstimate, 'name' | 'grams'>;
+}
+
+export interface EngineRequest extends RecognitionRequest {
+  examples: Correction[];
+}
 
 export interface AnalysisEngine {
   getStatus(): Promise<ModelStatus>;
   /** Rejects with an ApiError or `signal.reason`. The numbers are unchecked, and a missing one is NaN. */
-  recognize(request: RecognitionRequest, signal: AbortSignal): Promise<RecognitionResult>;
+  recognize(request: EngineRequest, signal: AbortSignal): Promise<RecognitionResult>;
   close?(): Promise<void>;
 }

@@ -30,7 +30,15 @@ it('returns the foods, charges one analysis, and logs no meal contents', async (
 
   const { foods } = analysisResponseSchema.validateSync(response.json(), { strict: true });
   expect(foods).toMatchObject([
-    { grams: 450, kcal: 620, photoIndex: 0, x: 0.42, y: 0.55, confidence: 0.8, embeddingId: null },
+    {
+      grams: 450,
+      kcal: 620,
+      photoIndex: 0,
+      x: 0.42,
+      y: 0.55,
+      confidence: 0.8,
+      embeddingId: expect.any(String),
+    },
     { grams: 100, kcal: 196 },
   ]);
   expect(await getUsage(testApp, user)).toMatchObject({ analyses: 1, recommendations: 0 });

@@ -1,12 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { analysisHintsSchema, MAX_PHOTO_COUNT, type AnalysisResponse } from '@meal-logging/domain';
 import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from '../../dependencies.ts';
 import { parseInput } from '../../http/parse-input.ts';
 import { readPhotoForm } from '../../http/photo-form.ts';
+import { listCorrections, storeEmbeddings } from '../corrections/food-embeddings.ts';
 import { runMeteredRequest } from '../quota/metered-request.ts';
 import { analyzeMeal, createAnalysisResponse } from './analyze-meal.ts';
 
 export function registerAnalysisModule(app: FastifyInstance, dependencies: AppDependencies): void {
+  const { database, now } = dependencies;
+
   app.post('/analyze', { onRequest: app.authenticate }, async (request, reply): Promise<AnalysisResponse> => {
     const { photos, fields } = await readPhotoForm(request, 'photos', MAX_PHOTO_COUNT);
     const hints = parseInput(analysisHintsSchema, {
@@ -18,8 +22,16 @@ export function registerAnalysisModule(app: FastifyInstance, dependencies: AppDe
     return runMeteredRequest(dependencies, reply, {
       kind: 'analyses',
       bodyParts: [JSON.stringify(hints), ...photos],
-      run: async (signal) =>
-        createAnalysisResponse(await analyzeMeal(dependencies, { ...hints, photos }, signal)),
+      async run(signal) {
+        const examples = await listCorrections(database, request.user.id);
+        const result = await analyzeMeal(dependencies, { ...hints, photos, examples }, signal);
+        const embeddingIds = new Map(
+          [...result.foods, ...result.suggestions].map((food) => [food, randomUUID()]),
+        );
+        const response = createAnalysisResponse(result, embeddingIds);
+        await storeEmbeddings(database, request.user.id, embeddingIds, now());
+        return response;
+      },
     });
   });
 }

@@ -1,6 +1,10 @@
 import { ModelError } from '@meal-logging/vision';
-import { afterAll, expect, it } from 'vitest';
-import { createFoodsCompletion, startFakeModelServer } from '../../../test/fakes/fake-model-server.ts';
+import { afterAll, describe, expect, it } from 'vitest';
+import {
+  createFoodsCompletion,
+  readPromptData,
+  startFakeModelServer,
+} from '../../../test/fakes/fake-model-server.ts';
 import { createTestPhoto } from '../../../test/test-photo.ts';
 import { ApiError } from '../../api-error.ts';
 import { parseConfig } from '../../config.ts';
@@ -43,9 +47,9 @@ const dependencies = await createAnalysisDependencies(config, console, { catalog
 const photos = [await createTestPhoto(), await createTestPhoto()];
 afterAll(() => modelServer.close());
 
-async function analyzeReply(foods) {
+async function analyzeReply(foods, examples = []) {
   modelServer.enqueueResponse(createFoodsCompletion(foods));
-  return createAnalysisResponse(await analyzeMeal(dependencies, { photos }));
+  return createAnalysisResponse(await analyzeMeal(dependencies, { photos, examples }));
 }
 
 it("takes the catalog's spelling, units and near matches, and keeps the model's numbers", async () => {
@@ -118,11 +122,45 @@ it('sorts by kcal and counts a food in two photos once', async () => {
   });
 });
 
-it('puts the latest correction of each food in the prompt', async () => {
-  const examples = [320, 250].map((grams) => ({ embedding: new Float32Array(), food: { ...STEW, grams } }));
-  await analyzeMeal(dependencies, { photos, examples });
-  const hints = JSON.parse(modelServer.requests.at(-1).body.messages[1].content.at(-1).text);
-  expect(hints.correctedFoods).toEqual([{ name: STEW.name, grams: 320 }]);
+describe('corrections', () => {
+  const correctedFood = {
+    name: 'kimchi STEW',
+    grams: 320,
+    kcal: 640,
+    carbsG: 16,
+    proteinG: 32,
+    fatG: 48,
+    units: [],
+  };
+  const examples = [
+    { food: correctedFood, estimate: { name: 'Goulash', grams: 250 } },
+    { food: { ...correctedFood, grams: 250 }, estimate: { name: 'Kimchi stew', grams: 200 } },
+  ];
+
+  it('puts the latest correction of each food in the prompt', async () => {
+    await analyzeReply([STEW], examples);
+    expect(readPromptData(modelServer.requests.at(-1)).correctedFoods).toEqual([
+      { name: 'kimchi STEW', grams: 320, mistakenFor: 'Goulash' },
+    ]);
+  });
+
+  it.each([
+    ['an amount that the user corrected', 210, { grams: 320, kcal: 640 }],
+    ['another amount', 80, { grams: 80, kcal: 160, fatG: 12 }],
+    ['no amount', undefined, { grams: 320, kcal: 640 }],
+  ])("gives a corrected name with %s the user's nutrients", async (_name, grams, expectedFields) => {
+    const { foods } = await analyzeReply(
+      [
+        { ...STEW, grams },
+        { ...STEW, name: 'Rice', kcal: 100 },
+      ],
+      examples,
+    );
+    expect(foods).toMatchObject([
+      { ...expectedFields, name: 'kimchi STEW', x: 0.5, isLearned: true },
+      { name: 'Rice', kcal: 100, isLearned: false },
+    ]);
+  });
 });
 
 it('times out when the engine ignores the signal', async () => {

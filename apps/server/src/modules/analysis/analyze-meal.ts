@@ -1,14 +1,17 @@
 import { analysisResponseSchema, type AnalysisResponse, type AnalyzedFood } from '@meal-logging/domain';
-import type { RecognitionRequest, RecognitionResult, RecognizedFood } from '@meal-logging/vision';
+import type { RecognitionResult, RecognizedFood } from '@meal-logging/vision';
 import { ApiError } from '../../api-error.ts';
 import { runWithModelTimeout } from '../../model-server/model-timeout.ts';
 import type { AnalysisDependencies } from './analysis-dependencies.ts';
+import type { EngineRequest } from './analysis-engine.ts';
 import { refineResult } from './refine-result.ts';
 
-interface AnalysisRequest extends Partial<Omit<RecognitionRequest, 'images'>> {
+interface AnalysisRequest extends Partial<Omit<EngineRequest, 'images'>> {
   /** Encoded image files. */
   photos: Uint8Array[];
 }
+
+export type EmbeddingIds = ReadonlyMap<RecognizedFood, string>;
 
 /** The long edge that the app sends. */
 const MAX_IMAGE_EDGE = 1280;
@@ -30,15 +33,19 @@ export function analyzeMeal(
   });
 }
 
-function convertToAnalyzedFood({ embedding, ...food }: RecognizedFood): AnalyzedFood {
-  return { ...food, embeddingId: null };
+function convertToAnalyzedFood(food: RecognizedFood, embeddingIds?: EmbeddingIds): AnalyzedFood {
+  const { embedding, ...fields } = food;
+  return { ...fields, embeddingId: embeddingIds?.get(food) ?? null };
 }
 
 /** Validates with the app's own schema, so that nobody is charged for a result that the app would reject. */
-export function createAnalysisResponse({ foods, suggestions }: RecognitionResult): AnalysisResponse {
+export function createAnalysisResponse(
+  { foods, suggestions }: RecognitionResult,
+  embeddingIds?: EmbeddingIds,
+): AnalysisResponse {
   const response = {
-    foods: foods.map(convertToAnalyzedFood),
-    suggestions: suggestions.map(convertToAnalyzedFood),
+    foods: foods.map((food) => convertToAnalyzedFood(food, embeddingIds)),
+    suggestions: suggestions.map((food) => convertToAnalyzedFood(food, embeddingIds)),
   };
   try {
     return analysisResponseSchema.validateSync(response, { strict: true });

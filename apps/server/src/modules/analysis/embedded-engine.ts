@@ -5,10 +5,13 @@ import type { AnalysisEngine } from './analysis-engine.ts';
 export function createEmbeddedEngine(model: EmbeddedModel): AnalysisEngine {
   return {
     getStatus: async () => model.getStatus(),
-    recognize: (request, signal) =>
-      model.recognize(request, signal).catch((error: unknown) => {
+    recognize(request, signal) {
+      // A food that had no region, or that the generative engine named, has an empty embedding.
+      const examples = request.examples.filter(({ embedding }) => embedding.length > 0);
+      return model.recognize({ ...request, examples }, signal).catch((error: unknown) => {
         throw error instanceof ModelError ? new ApiError(error.code, error.message) : error;
-      }),
+      });
+    },
     close: () => model.close(),
   };
 }

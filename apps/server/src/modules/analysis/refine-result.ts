@@ -6,9 +6,12 @@ import {
   MIN_GRAMS,
   type FoodEstimate,
 } from '@meal-logging/domain';
-import { convertRowToEstimate, type FoodIndex } from '@meal-logging/foods';
+import { convertRowToEstimate, type CatalogFood, type FoodIndex } from '@meal-logging/foods';
 import type { RecognitionResult, RecognizedFood } from '@meal-logging/vision';
 import { ApiError } from '../../api-error.ts';
+import { findNearMatches } from './near-matches.ts';
+
+type CatalogIndex = FoodIndex<CatalogFood>;
 
 /** Pure fat has about 9 kcal per gram. */
 const MAX_KCAL_PER_GRAM = 9.1;
@@ -25,7 +28,7 @@ function hasPossibleNutrients(food: FoodEstimate): boolean {
 }
 
 /** Possible numbers are kept: replacing them from a table makes an estimate worse about as often as better. */
-function repairNumbers(food: RecognizedFood, catalogIndex: FoodIndex): RecognizedFood {
+function repairNumbers(food: RecognizedFood, catalogIndex: CatalogIndex): RecognizedFood {
   const grams = food.grams > 0 && food.grams <= MAX_GRAMS ? Math.max(food.grams, MIN_GRAMS) : undefined;
   if (grams && hasPossibleNutrients(food)) return { ...food, grams };
 
@@ -34,25 +37,25 @@ function repairNumbers(food: RecognizedFood, catalogIndex: FoodIndex): Recognize
   return { ...food, ...convertRowToEstimate(row, grams) };
 }
 
-function findNearMatches(name: string, catalogIndex: FoodIndex): FoodEstimate[] {
-  return catalogIndex
-    .search(name, MAX_ALTERNATIVE_COUNT + 1)
-    .filter((row) => row.food_name !== name)
-    .map((row) => convertRowToEstimate(row));
+function listAlternatives(
+  { alternatives }: RecognizedFood,
+  name: string,
+  catalogIndex: CatalogIndex,
+): FoodEstimate[] {
+  const estimates =
+    alternatives.length > 0
+      ? alternatives
+      : findNearMatches(name, catalogIndex).map((row) => convertRowToEstimate(row));
+  return estimates.slice(0, MAX_ALTERNATIVE_COUNT);
 }
 
-function refineFood(food: RecognizedFood, catalogIndex: FoodIndex): RecognizedFood {
-  // A learned food has the user's own name and numbers.
-  if (food.isLearned) return food;
+function refineFood(food: RecognizedFood, catalogIndex: CatalogIndex): RecognizedFood {
   const row = catalogIndex.findByName(food.name);
   const name = row?.food_name ?? food.name;
-  const alternatives = food.alternatives.length > 0 ? food.alternatives : findNearMatches(name, catalogIndex);
-  return {
-    ...repairNumbers(food, catalogIndex),
-    name,
-    units: row?.units ?? food.units,
-    alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT),
-  };
+  const alternatives = listAlternatives(food, name, catalogIndex);
+  // A learned food has the user's own name and numbers.
+  if (food.isLearned) return { ...food, alternatives };
+  return { ...repairNumbers(food, catalogIndex), name, units: row?.units ?? food.units, alternatives };
 }
 
 function isInEarlierPhoto({ name, photoIndex }: RecognizedFood, foods: RecognizedFood[]): boolean {
@@ -60,7 +63,7 @@ function isInEarlierPhoto({ name, photoIndex }: RecognizedFood, foods: Recognize
 }
 
 /** A food that an earlier photo also shows becomes a suggestion, so it counts once and is still one tap away. */
-export function refineResult(result: RecognitionResult, catalogIndex: FoodIndex): RecognitionResult {
+export function refineResult(result: RecognitionResult, catalogIndex: CatalogIndex): RecognitionResult {
   const foods = result.foods.map((food) => refineFood(food, catalogIndex));
   const repeatedFoods = foods.filter((food) => isInEarlierPhoto(food, foods));
   const suggestions = result.suggestions.map((food) => refineFood(food, catalogIndex));

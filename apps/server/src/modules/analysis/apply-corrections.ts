@@ -1,0 +1,42 @@
+import { foodEstimateSchema, multiplyNutrients, type FoodEstimate } from '@meal-logging/domain';
+import type { FoodIndex } from '@meal-logging/foods';
+import type { RecognizedFood } from '@meal-logging/vision';
+import type { Correction } from './analysis-engine.ts';
+
+const SAME_PORTION_TOLERANCE = 0.15;
+
+/** The model judges how much is there, unless it repeats an amount that the user has already corrected. */
+function selectPortion(
+  correctedFood: FoodEstimate,
+  grams: number,
+  corrections: readonly Correction[],
+): FoodEstimate {
+  const isRepeatedEstimate = corrections.some(
+    ({ estimate }) => estimate && Math.abs(grams / estimate.grams - 1) <= SAME_PORTION_TOLERANCE,
+  );
+  const scaledFood = {
+    ...correctedFood,
+    ...multiplyNutrients(correctedFood, grams / correctedFood.grams),
+    grams,
+  };
+  return !isRepeatedEstimate && foodEstimateSchema.isValidSync(scaledFood) ? scaledFood : correctedFood;
+}
+
+/** Gives each food that has a corrected name the user's spelling and nutrients. `corrections` is newest first. */
+export function applyCorrections(
+  foods: readonly RecognizedFood[],
+  corrections: readonly Correction[],
+  catalogIndex: FoodIndex,
+): RecognizedFood[] {
+  const getNameKey = (name: string): string =>
+    (catalogIndex.findByName(name)?.food_name ?? name).toLowerCase();
+  const correctionKeys = corrections.map(({ food }) => getNameKey(food.name));
+
+  return foods.map((food) => {
+    const nameKey = getNameKey(food.name);
+    const matches = corrections.filter((_, index) => correctionKeys[index] === nameKey);
+    return matches[0]
+      ? { ...food, ...selectPortion(matches[0].food, food.grams, matches), isLearned: true }
+      : food;
+  });
+}
