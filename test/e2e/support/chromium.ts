@@ -3,6 +3,7 @@ import which from 'which';
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
+  serviceWorkers: 'block' as const,
   locale: 'en-US',
   timezoneId: 'UTC',
 };
