@@ -1,0 +1,3 @@
+export * from './food-keys.ts';
+export * from './rank-usuals.ts';
+export * from './repeat-meal.ts';
