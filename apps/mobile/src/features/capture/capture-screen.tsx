@@ -1,76 +1,97 @@
-import { createFoodItem, MAX_PHOTO_COUNT } from '@meal-logging/domain';
-import Clock from 'lucide-react-native/icons/clock';
+import type { FoodItem } from '@meal-logging/domain';
+import { excludePortions } from '@meal-logging/domain/repeats';
+import Camera from 'lucide-react-native/icons/camera';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useServices } from '../../services/services-provider';
-import { Banner, ErrorBanner } from '../../ui/banner';
+import { Keyboard } from 'react-native';
+import { ErrorBanner } from '../../ui/banner';
+import { Button, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { Text } from '../../ui/text';
-import { layout } from '../../ui/theme';
 import { AnalysisFooter } from '../analysis/analysis-footer';
-import { NoteField } from '../analysis/note-field';
 import type { Draft } from '../drafts/draft';
-import { removeDraftPhoto } from '../drafts/draft-photos';
 import { DraftRoute } from '../drafts/draft-route';
 import { LeaveConfirmation } from '../drafts/leave-confirmation';
-import { PHOTO_SOURCE_ICONS, PhotoPickingNotices } from '../drafts/photo-picking-notices';
 import { usePhotoPicking } from '../drafts/use-photo-picking';
-import { FoodSearch } from '../food-search/food-search';
-import { PhotoSlots } from './photo-slots';
-import { SourceTile } from './source-tile';
+import { FoodSearch, needsDiscardConfirmation } from '../food-search/food-search';
+import { RepeatSuggestions } from '../repeats/repeat-suggestions';
+import { CaptureSources } from './capture-sources';
+import { SelectionFooter } from './selection-footer';
 
 const Capture = observer(function Capture({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
-  const { createId } = useServices();
   const picking = usePhotoPicking(draft);
-  const photoCount = draft.meal.photos.length;
-  const isAnalyzing = draft.state.status === 'analyzing';
-  const slotSource = isAnalyzing ? undefined : picking.allowedSources.at(-1);
+  const [searchText, setSearchText] = useState('');
+  // The search box then moves to the top, so that its results fit above the keyboard.
+  const [isSearching, setIsSearching] = useState(false);
+  const { meal, status } = draft.state;
+
+  function endSearch(): void {
+    Keyboard.dismiss();
+    setIsSearching(false);
+  }
+
+  /** A second tap can arrive before Review has replaced this screen. */
+  function addFoods(foods: FoodItem[]): void {
+    if (draft.state.status !== 'review') draft.addFoods(foods);
+  }
+
+  function toggleFoods(foods: FoodItem[]): void {
+    const currentFoods = draft.meal.foods;
+    const missingFoods = excludePortions(foods, currentFoods);
+    draft.updateMeal({
+      foods:
+        missingFoods.length > 0 ? [...currentFoods, ...missingFoods] : excludePortions(currentFoods, foods),
+    });
+  }
+
+  function renderFooter(): ReactNode {
+    if (meal.foods.length > 0 && (meal.photos.length === 0 || isSearching)) {
+      return <SelectionFooter draft={draft} isBusy={picking.isPending} />;
+    }
+    if (isSearching) return null;
+    return (
+      <>
+        <ErrorBanner code={draft.storageErrorCode} />
+        <AnalysisFooter draft={draft} isDisabled={picking.isPending} />
+        {meal.foods.length > 0 && status === 'draft' && (
+          <Button variant="plain" label={t('capture.skipAnalysis')} onPress={() => draft.addFoods([])} />
+        )}
+      </>
+    );
+  }
 
   return (
     <Screen
-      header={<ScreenHeader title={t('capture.title')} leading="close" />}
-      footer={
-        <>
-          <ErrorBanner code={draft.storageErrorCode} />
-          <AnalysisFooter draft={draft} isDisabled={picking.isPending} />
-        </>
-      }
-    >
-      <Banner icon={Clock} message={t('capture.afterEating')} />
-      <PhotoSlots
-        meal={draft.meal}
-        isAdding={picking.isPending}
-        onAdd={slotSource && (() => picking.run(slotSource))}
-        onRemove={isAnalyzing ? undefined : (photoId) => removeDraftPhoto(draft, photoId)}
-      />
-      {photoCount === MAX_PHOTO_COUNT && (
-        <Text variant="caption" color="textMuted" align="center">
-          {t('capture.photoLimit')}
-        </Text>
-      )}
-      <View style={layout.row}>
-        {picking.allowedSources.map((source) => (
-          <SourceTile
-            key={source}
-            icon={PHOTO_SOURCE_ICONS[source]}
-            label={t(`capture.${source}`)}
-            isDisabled={isAnalyzing || photoCount === MAX_PHOTO_COUNT}
-            onPress={() => picking.run(source)}
-          />
-        ))}
-      </View>
-      <PhotoPickingNotices picking={picking} />
-      {photoCount > 0 && <NoteField draft={draft} />}
-      {!isAnalyzing && (
-        <FoodSearch
-          onSelect={(estimate, source) => draft.addFoods([createFoodItem(createId(), estimate, source)])}
+      header={
+        <ScreenHeader
+          title={t('capture.title')}
+          leading="close"
+          trailing={
+            isSearching && <IconButton icon={Camera} label={t('capture.endSearch')} onPress={endSearch} />
+          }
         />
+      }
+      footer={renderFooter()}
+    >
+      {!isSearching && <CaptureSources draft={draft} picking={picking} />}
+      {status !== 'analyzing' && (
+        <FoodSearch
+          text={searchText}
+          onChangeText={setSearchText}
+          onFocus={() => setIsSearching(true)}
+          onAdd={addFoods}
+        >
+          <RepeatSuggestions
+            slot={meal.slot}
+            query={searchText}
+            checkedFoods={meal.foods}
+            onSelect={toggleFoods}
+          />
+        </FoodSearch>
       )}
-      <LeaveConfirmation draft={draft} />
+      <LeaveConfirmation draft={draft} hasTypedText={needsDiscardConfirmation(searchText)} />
     </Screen>
   );
 });

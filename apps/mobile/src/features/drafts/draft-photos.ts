@@ -8,14 +8,21 @@ import type { Draft } from './draft';
 type PhotoServices = Pick<Services, 'compressPhoto' | 'photoFiles' | 'createId'>;
 
 /** The idempotency key and the last failure belong to the previous photos and note. */
-export function changeAnalysisInput(draft: Draft, changes: Partial<Pick<DraftState, 'meal' | 'note'>>): void {
+export function changeAnalysisInput(
+  draft: Draft,
+  changes: Partial<Pick<DraftState, 'meal' | 'note' | 'suggestions'>>,
+): void {
   const status = draft.state.status === 'review' ? 'review' : 'draft';
   void draft.update({ ...changes, status, idempotencyKey: null, analysisErrorCode: null });
 }
 
 /** The file stays until the draft closes, because the saved meal may still use it. */
 export function removeDraftPhoto(draft: Draft, photoId: string): void {
-  changeAnalysisInput(draft, { meal: removeMealPhoto(draft.meal, photoId) });
+  const { meal, suggestions } = draft.state;
+  changeAnalysisInput(draft, {
+    meal: removeMealPhoto(meal, photoId),
+    suggestions: removeMealPhoto({ ...meal, foods: suggestions }, photoId).foods,
+  });
 }
 
 async function addPhoto(

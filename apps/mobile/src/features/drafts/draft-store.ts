@@ -44,8 +44,10 @@ export class DraftStore {
 
   /** Edits a copy, or continues the unfinished edit of `meal`. */
   editMeal(meal: Meal): Draft {
+    const openDraft = this.findDraft(meal.id);
+    if (openDraft && !openDraft.hasUnsavedWork) openDraft.restartEdit(meal);
     return (
-      this.findDraft(meal.id) ??
+      openDraft ??
       this.createDraft({ meal, status: 'review', isEdit: true, isSlotChosen: true, isTimeChosen: true })
     );
   }

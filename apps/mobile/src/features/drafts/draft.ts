@@ -16,18 +16,21 @@ export class Draft {
   outcome: 'saved' | 'discarded' | null = null;
   storageErrorCode: ErrorCode | null = null;
   /** Set while saving or discarding: a write after that transaction would recreate the draft. */
-  private isClosing = false;
+  isClosing = false;
+  /** The food whose portion field takes the focus when Review shows it. */
+  amountRequestFoodId: string | null = null;
 
   constructor(
     public state: DraftState,
     private readonly repositories: Repositories,
     /** The saved meal that a new edit starts from. */
-    private readonly savedMeal?: Meal,
+    private savedMeal?: Meal,
   ) {
     makeObservable(this, {
       state: observableRef,
       outcome: observableRef,
       storageErrorCode: observableRef,
+      isClosing: observableRef,
       update: action,
     });
   }
@@ -65,6 +68,22 @@ export class Draft {
     void this.update({ status: 'review', meal: { ...this.meal, foods: [...this.meal.foods, ...foods] } });
   }
 
+  /** For a scanned product, whose label says nothing about how much was eaten. */
+  addFoodAndRequestAmount(food: FoodItem): void {
+    this.amountRequestFoodId = food.id;
+    this.addFoods([food]);
+  }
+
+  clearAmountRequest(): void {
+    this.amountRequestFoodId = null;
+  }
+
+  /** Drops the changes of an edit, and continues from another version of the saved meal. */
+  restartEdit(savedMeal: Meal): void {
+    this.savedMeal = savedMeal;
+    void this.update({ meal: savedMeal, suggestions: [], invalidInputs: {} });
+  }
+
   setTime(mealTime: MealTime): void {
     const slot = this.state.isSlotChosen ? this.meal.slot : inferMealSlot(getWallTime(mealTime).time);
     this.updateMeal({ ...mealTime, slot });
@@ -81,12 +100,14 @@ export class Draft {
 
   private async close(outcome: 'saved' | 'discarded', write: () => Promise<void>): Promise<void> {
     if (this.isClosing) return;
-    this.isClosing = true;
+    runInAction(() => (this.isClosing = true));
     try {
       await write();
     } catch (error) {
-      this.isClosing = false;
-      runInAction(() => (this.storageErrorCode = getErrorCode(error)));
+      runInAction(() => {
+        this.isClosing = false;
+        this.storageErrorCode = getErrorCode(error);
+      });
       return;
     }
     runInAction(() => (this.outcome = outcome));

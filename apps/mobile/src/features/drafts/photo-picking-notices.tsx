@@ -2,8 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { Banner, ErrorBanner } from '../../ui/banner';
+import { ErrorBanner } from '../../ui/banner';
+import { PermissionBanner } from './permission-banner';
 import type { PhotoPicking } from './use-photo-picking';
 
 export const PHOTO_SOURCE_ICONS = { camera: Camera, gallery: ImageIcon };
@@ -13,13 +13,7 @@ export function PhotoPickingNotices({ picking }: { picking: PhotoPicking }): Rea
   const deniedSource = picking.allowedSources.length === 0 ? 'both' : picking.deniedSources[0];
   return (
     <>
-      {deniedSource && (
-        <Banner
-          tone="attention"
-          message={t(`capture.denied.${deniedSource}`)}
-          action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
-        />
-      )}
+      {deniedSource && <PermissionBanner message={t(`capture.denied.${deniedSource}`)} />}
       <ErrorBanner code={picking.errorCode} />
     </>
   );

@@ -1,81 +1,132 @@
-import type { FoodEstimate, FoodItem } from '@meal-logging/domain';
-import { convertRowToEstimate } from '@meal-logging/foods';
+import { MAX_NOTE_LENGTH, type FoodItem } from '@meal-logging/domain';
+import { useLocales } from 'expo-localization';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services/services-provider';
 import { Banner } from '../../ui/banner';
+import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-import { KcalFigure } from '../../ui/nutrients';
 import { LoadingState } from '../../ui/status-views';
 import { TextField } from '../../ui/text-field';
-import { usePortionLabel } from '../meals/use-portion-label';
+import { interpretSearchText, searchSingleFood } from './interpret-search-text';
 import { ManualFoodSheet } from './manual-food-sheet';
-import { useFoodIndex } from './use-food-index';
+import { SearchResults } from './search-results';
+import { TypedMealPreview } from './typed-meal-preview';
+import { useSearchIndex } from './use-food-index';
+import { useTypedMeal } from './use-typed-meal';
 
-const RESULT_LIMIT = 12;
+const MAX_QUERY_WORD_COUNT = 3;
 
-interface FoodSearchProps {
-  autoFocus?: boolean;
-  onSelect: (estimate: FoodEstimate, source: FoodItem['source']) => void;
+/** A short query is quicker to type again than a confirmation is to answer. */
+export function needsDiscardConfirmation(searchText: string): boolean {
+  return searchText.trim().split(/[\s,]+/).length > MAX_QUERY_WORD_COUNT;
 }
 
-export function FoodSearch({ autoFocus, onSelect }: FoodSearchProps): ReactNode {
+interface FoodSearchProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onAdd: (foods: FoodItem[]) => void;
+  /** Turns typed meals off. */
+  isSingleFood?: boolean;
+  autoFocus?: boolean;
+  onFocus?: () => void;
+  /** Shown between the field and the results. */
+  children?: ReactNode;
+}
+
+/** One box for a food's name, a name with an amount, or a whole meal. */
+export function FoodSearch({
+  text,
+  onChangeText,
+  onAdd,
+  isSingleFood,
+  children,
+  ...fieldProps
+}: FoodSearchProps): ReactNode {
   const { t } = useTranslation();
-  const formatPortion = usePortionLabel();
-  const { foodIndex, hasFailed } = useFoodIndex();
-  const [text, setText] = useState('');
+  const { createId } = useServices();
+  const decimalSeparator = useLocales()[0].decimalSeparator ?? '.';
+  const { searchIndex, hasFailed } = useSearchIndex();
   const [isManualEntryOpen, setIsManualEntryOpen] = useState(false);
-  const query = text.trim();
-  const results = useMemo(
-    () => foodIndex?.search(query, RESULT_LIMIT).map((row) => convertRowToEstimate(row)),
-    [foodIndex, query],
-  );
+  const isTooLong = text.length > MAX_NOTE_LENGTH;
+  const isSearchable = text.trim() !== '' && !isTooLong;
+  const interpretation = useMemo(() => {
+    const interpretText = isSingleFood ? searchSingleFood : interpretSearchText;
+    return searchIndex && isSearchable ? interpretText(text, searchIndex, decimalSeparator) : undefined;
+  }, [searchIndex, text, isSearchable, isSingleFood, decimalSeparator]);
+  const { query = '', parts = [], results = [] } = interpretation ?? {};
+  const typedMeal = useTypedMeal(parts);
+  const isMeal = parts.length > 0;
+  const hasNoMatch = interpretation && !isMeal && results.length === 0;
+
+  function addFoods(foods: FoodItem[]): void {
+    onAdd(foods.map((food) => ({ ...food, id: createId() })));
+  }
+
+  function submitText(): void {
+    if (typedMeal.canAdd) addFoods(typedMeal.foods);
+    else if (!isMeal && results[0]?.problem === null) addFoods([results[0].food]);
+  }
 
   return (
     <>
       <TextField
+        {...fieldProps}
         label={t('foodSearch.label')}
         isLabelHidden
         icon={Search}
-        placeholder={t('foodSearch.placeholder')}
-        autoFocus={autoFocus}
+        placeholder={t(isSingleFood ? 'foodSearch.singleFoodPlaceholder' : 'foodSearch.placeholder')}
         autoCorrect={false}
         enterKeyHint="done"
         value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => results?.[0] && onSelect(results[0], 'lookup')}
+        onChangeText={onChangeText}
+        onSubmitEditing={submitText}
+        error={
+          isTooLong ? t('foodSearch.tooLong', { limit: MAX_NOTE_LENGTH, length: text.length }) : undefined
+        }
+        suffix={
+          text !== '' && (
+            <IconButton
+              variant="muted"
+              icon={X}
+              label={t('foodSearch.clear')}
+              onPress={() => onChangeText('')}
+            />
+          )
+        }
       />
       {hasFailed && <Banner tone="attention" message={t('foodSearch.unavailable')} />}
-      {query !== '' && !results && !hasFailed && <LoadingState />}
-      <Card
-        isList
-        title={query !== '' && results?.length === 0 ? t('foodSearch.noMatch', { query }) : undefined}
-      >
-        {results?.map((estimate, index) => (
-          <ListRow
-            key={index}
-            title={estimate.name}
-            subtitle={formatPortion(estimate)}
-            trailing={<KcalFigure kcal={estimate.kcal} />}
-            onPress={() => onSelect(estimate, 'lookup')}
-          />
-        ))}
-        <ListRow
-          icon={PencilLine}
-          title={t('foodSearch.enterByHand')}
-          tone="primary"
-          onPress={() => setIsManualEntryOpen(true)}
+      {children}
+      {isSearchable && !searchIndex && <LoadingState />}
+      {isMeal && <TypedMealPreview typedMeal={typedMeal} onAdd={submitText} />}
+      {results.length > 0 && (
+        <SearchResults
+          title={isMeal ? t('typedMeal.asOneFood') : undefined}
+          results={results}
+          onSelect={(food) => addFoods([food])}
         />
-      </Card>
+      )}
+      {!isMeal && (
+        <Card isList title={hasNoMatch ? t('foodSearch.noMatch', { query }) : undefined}>
+          <ListRow
+            icon={PencilLine}
+            title={t('foodSearch.enterByHand')}
+            tone="primary"
+            onPress={() => setIsManualEntryOpen(true)}
+          />
+        </Card>
+      )}
       {isManualEntryOpen && (
         <ManualFoodSheet
-          initialName={query}
+          initialValues={{ name: query }}
           onClose={() => setIsManualEntryOpen(false)}
-          onSubmit={(portion) => {
+          onAdd={(food) => {
             setIsManualEntryOpen(false);
-            onSelect({ ...portion, units: [] }, 'manual');
+            onAdd([food]);
           }}
         />
       )}

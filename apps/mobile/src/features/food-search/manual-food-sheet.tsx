@@ -1,73 +1,71 @@
-import { yupResolver } from '@hookform/resolvers/yup';
-import { foodEstimateSchema, MACRO_KEYS, type FoodPortion } from '@meal-logging/domain';
+import type { FoodItem, FoodPortion } from '@meal-logging/domain';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useServices } from '../../services/services-provider';
+import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { FormNumberField, FormTextField } from '../../ui/form-fields';
-import { Sheet } from '../../ui/sheet';
+import { FormNumberField } from '../../ui/form-fields';
+import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { FormSheet } from '../drafts/form-sheet';
+import { useAccount } from '../session/session-context';
+import { saveCustomFood } from './custom-foods';
+import { createManualFood, KcalField, MacroFields, NameField, useFoodForm } from './food-form';
 
-const formSchema = foodEstimateSchema.omit(['units']);
+/** Most nutrition labels give their values for this weight. */
+const DEFAULT_GRAMS = 100;
 
 interface ManualFoodSheetProps {
-  initialName: string;
-  onSubmit: (portion: FoodPortion & { grams: number }) => void;
+  initialValues?: Partial<FoodPortion>;
+  barcode?: string;
+  onAdd: (food: FoodItem) => void;
   onClose: () => void;
 }
 
-export function ManualFoodSheet({ initialName, onSubmit, onClose }: ManualFoodSheetProps): ReactNode {
+/** Also stores the entry as one of the user's own foods. */
+export function ManualFoodSheet({ initialValues, barcode, onAdd, onClose }: ManualFoodSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
-    resolver: yupResolver(formSchema),
-    defaultValues: { name: initialName, grams: 100, carbsG: 0, proteinG: 0, fatG: 0 },
+  const { createId } = useServices();
+  const { records } = useAccount().repositories;
+  const { control, handleSubmit, formState } = useFoodForm({
+    ...initialValues,
+    grams: initialValues?.grams ?? DEFAULT_GRAMS,
   });
-  const submit = useAsyncAction(handleSubmit((portion) => onSubmit(portion)));
+  const submission = useAsyncAction(
+    handleSubmit(async (values) => {
+      await saveCustomFood(records, { ...values, id: createId(), units: [], barcode: barcode ?? null });
+      onAdd(createManualFood(createId(), values));
+    }),
+  );
+  const fieldProps = { control, onSubmitEditing: (): void => submission.run() };
+  const hasName = Boolean(initialValues?.name);
+
   return (
-    <Sheet
+    <FormSheet
       title={t('foodSearch.enterByHand')}
+      isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.add')} onPress={submit.run} />}
+      footer={<Button label={t('common.add')} onPress={submission.run} />}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('review.name')}
-        errorMessage={t('review.validation.name')}
-      />
+      <NameField {...fieldProps} autoFocus={!hasName} />
       <View style={layout.fieldRow}>
         <FormNumberField
-          control={control}
+          {...fieldProps}
           name="grams"
           label={t('review.weight')}
           suffix={t('nutrition.gram')}
           errorMessage={t('review.validation.grams')}
           style={layout.fill}
         />
-        <FormNumberField
-          control={control}
-          name="kcal"
-          label={t('nutrition.calories')}
-          suffix={t('nutrition.kcal')}
-          errorMessage={t('review.validation.kcal')}
-          style={layout.fill}
-        />
+        <KcalField {...fieldProps} autoFocus={hasName} style={layout.fill} />
       </View>
-      <View style={layout.fieldRow}>
-        {MACRO_KEYS.map((macroKey) => (
-          <FormNumberField
-            key={macroKey}
-            control={control}
-            name={macroKey}
-            label={t(`nutrition.macros.${macroKey}`)}
-            suffix={t('nutrition.gram')}
-            errorMessage={t('review.validation.macro')}
-            style={layout.fill}
-          />
-        ))}
-      </View>
-    </Sheet>
+      <MacroFields {...fieldProps} />
+      <Text variant="caption" color="textMuted">
+        {t(barcode ? 'foodSearch.customFood.barcodeHint' : 'foodSearch.customFood.hint')}
+      </Text>
+      <ErrorBanner code={submission.errorCode} />
+    </FormSheet>
   );
 }

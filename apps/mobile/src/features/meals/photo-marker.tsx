@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { layout, MIN_TOUCH_SIZE } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { MarkerNumber } from './marker-number';
@@ -27,7 +27,7 @@ interface PhotoMarkerProps extends MarkerDragHandlers {
   onPress: () => void;
 }
 
-function clampFraction(value: number): number {
+export function clampFraction(value: number): number {
   return Math.min(1, Math.max(0, value));
 }
 
@@ -95,5 +95,11 @@ export function PhotoMarker({
 }
 
 const styles = StyleSheet.create({
-  marker: { position: 'absolute', marginLeft: -MIN_TOUCH_SIZE / 2, marginTop: -MIN_TOUCH_SIZE / 2 },
+  marker: {
+    position: 'absolute',
+    marginLeft: -MIN_TOUCH_SIZE / 2,
+    marginTop: -MIN_TOUCH_SIZE / 2,
+    // A browser decides at the start of a touch whether it scrolls, before `onTouchChange` has any effect.
+    ...Platform.select<object>({ web: { touchAction: 'none' } }),
+  },
 });

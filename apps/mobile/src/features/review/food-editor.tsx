@@ -1,4 +1,4 @@
-import { foodItemSchema, setFoodAmount } from '@meal-logging/domain';
+import { foodItemSchema, type FoodItem } from '@meal-logging/domain';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,7 +14,8 @@ import { FoodSearch } from '../food-search/food-search';
 import { FoodDetailsEditor } from './food-details-editor';
 import { clearInvalidInputs, type FoodEditorProps } from './food-number-field';
 import { PortionEditor } from './portion-editor';
-import { replaceFood, ReplacementChips } from './replacement-chips';
+import { replaceWithSearchResult } from './replace-food';
+import { ReplacementChips } from './replacement-chips';
 
 function hasInvalidDetails({ draft, food }: FoodEditorProps): boolean {
   const inputKeys = Object.keys(draft.state.invalidInputs);
@@ -27,7 +28,8 @@ function hasInvalidDetails({ draft, food }: FoodEditorProps): boolean {
 /** The controls below the selected food's row. */
 export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEditorProps): ReactNode {
   const { t } = useTranslation();
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  // Null while the search sheet is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   if (!areDetailsOpen && hasInvalidDetails({ draft, food })) setAreDetailsOpen(true);
   const hasAlternatives = food.alternatives.length > 0;
@@ -39,6 +41,12 @@ export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEdit
       meal: { ...draft.meal, foods: draft.meal.foods.filter(({ id }) => id !== food.id) },
       suggestions: [...(foodItemSchema.isValidSync(food) ? [food] : []), ...draft.state.suggestions],
     });
+  }
+
+  function replaceFood([result]: FoodItem[]): void {
+    setSearchText(null);
+    clearInvalidInputs(draft, food.id);
+    if (result) draft.updateFood(food.id, (currentFood) => replaceWithSearchResult(currentFood, result));
   }
 
   return (
@@ -62,7 +70,7 @@ export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEdit
           icon={Search}
           label={t('review.replaceFood')}
           isLabelHidden={hasAlternatives}
-          onPress={() => setIsSearchOpen(true)}
+          onPress={() => setSearchText('')}
         />
         <Chip
           icon={PencilLine}
@@ -73,16 +81,14 @@ export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEdit
         />
       </ReplacementChips>
       {areDetailsOpen && <FoodDetailsEditor draft={draft} food={food} />}
-      {isSearchOpen && (
-        <Sheet title={t('review.replaceFood')} isFullHeight onClose={() => setIsSearchOpen(false)}>
+      {searchText !== null && (
+        <Sheet title={t('review.replaceFood')} isFullHeight onClose={() => setSearchText(null)}>
           <FoodSearch
             autoFocus
-            onSelect={(estimate, source) => {
-              setIsSearchOpen(false);
-              replaceFood({ draft, food }, estimate);
-              if (source === 'manual')
-                draft.updateFood(food.id, (currentFood) => setFoodAmount(currentFood, estimate.grams));
-            }}
+            isSingleFood
+            text={searchText}
+            onChangeText={setSearchText}
+            onAdd={replaceFood}
           />
         </Sheet>
       )}

@@ -33,6 +33,19 @@ export const MealOptions = observer(function MealOptions({ draft }: { draft: Dra
     });
   }
 
+  /** Suggestions scale too, so that one accepted later has the same share as the rest of the meal. */
+  function changeEatenFraction(fraction: number): void {
+    void draft.update({
+      meal: setEatenFraction(meal, fraction),
+      suggestions: setEatenFraction({ ...meal, foods: suggestions }, fraction).foods,
+    });
+  }
+
+  function toggleCountTowardYesterday(): void {
+    const localDate = countsTowardYesterday ? wallDate : addLocalDays(wallDate, -1);
+    void draft.update({ meal: { ...meal, localDate }, isTimeChosen: true });
+  }
+
   return (
     <>
       {suggestions.length > 0 && (
@@ -54,7 +67,7 @@ export const MealOptions = observer(function MealOptions({ draft }: { draft: Dra
           options={EATEN_FRACTIONS}
           getOptionLabel={(fraction) => fractionLabels[EATEN_FRACTIONS.indexOf(fraction)] ?? ''}
           value={meal.eatenFraction}
-          onChange={(fraction) => draft.updateMeal(setEatenFraction(meal, fraction))}
+          onChange={changeEatenFraction}
         />
       )}
       {canCountTowardYesterday(meal) && (
@@ -63,9 +76,7 @@ export const MealOptions = observer(function MealOptions({ draft }: { draft: Dra
             icon={Moon}
             label={t('review.time.countTowardYesterday')}
             isChecked={countsTowardYesterday}
-            onPress={() =>
-              draft.updateMeal({ localDate: countsTowardYesterday ? wallDate : addLocalDays(wallDate, -1) })
-            }
+            onPress={toggleCountTowardYesterday}
           />
         </View>
       )}

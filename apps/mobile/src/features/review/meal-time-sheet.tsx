@@ -1,4 +1,5 @@
 import {
+  canCountTowardYesterday,
   changeWallTime,
   getWallTime,
   inferMealSlot,
@@ -38,8 +39,10 @@ export function MealTimeSheet({ draft, onClose }: { draft: Draft; onClose: () =>
     if (!mealTime) return;
     if (new Date(mealTime.eatenAt) > new Date()) return setFutureEatenAt(mealTime.eatenAt);
     const isTimeChanged = date !== wallTime.date || time !== wallTime.time;
+    // Correcting the time within the same night keeps "Count toward yesterday".
+    const { localDate } = date === wallTime.date && canCountTowardYesterday(mealTime) ? meal : mealTime;
     void draft.update({
-      meal: { ...draft.meal, ...(isTimeChanged && mealTime), slot },
+      meal: { ...draft.meal, ...(isTimeChanged && { ...mealTime, localDate }), slot },
       isSlotChosen: chosenSlot !== null,
       isTimeChosen: draft.state.isTimeChosen || isTimeChanged,
     });

@@ -29,7 +29,9 @@ import { stepPortion } from './step-portion';
 export function PortionEditor({ draft, food }: FoodEditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const [unitName, setUnitName] = useState(GRAM_UNIT.name);
+  // A packaged drink lists millilitres as its most usual unit.
+  const [unitName, setUnitName] = useState(food.units[0]?.name === 'ml' ? 'ml' : GRAM_UNIT.name);
+  const [isAmountRequested] = useState(draft.amountRequestFoodId === food.id);
   const [isUnitMenuOpen, setIsUnitMenuOpen] = useState(false);
   const units = listPortionUnits(food.units);
   const unit = units.find(({ name }) => name === unitName) ?? GRAM_UNIT;
@@ -75,6 +77,8 @@ export function PortionEditor({ draft, food }: FoodEditorProps): ReactNode {
         field="amount"
         label={t('review.portion')}
         isLabelHidden
+        autoFocus={isAmountRequested}
+        onFocus={() => draft.clearAmountRequest()}
         suffix={hasWeight ? unitButton : t('review.servings')}
         fractionDigits={hasWeight && unit.grams < 2 ? 1 : 2}
         value={getFoodAmount(food) / unit.grams}

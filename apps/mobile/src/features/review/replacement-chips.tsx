@@ -6,7 +6,7 @@ import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { clearInvalidInputs, type FoodEditorProps } from './food-number-field';
 
-export function replaceFood({ draft, food }: FoodEditorProps, replacement: FoodEstimate): void {
+function replaceFood({ draft, food }: FoodEditorProps, replacement: FoodEstimate): void {
   clearInvalidInputs(draft, food.id);
   draft.updateFood(food.id, (currentFood) => replaceFoodItem(currentFood, replacement));
 }

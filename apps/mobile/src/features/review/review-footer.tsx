@@ -8,6 +8,7 @@ import { MacroLine } from '../../ui/nutrients';
 import { TotalFooter } from '../../ui/total-footer';
 import type { Draft } from '../drafts/draft';
 import { findDraftProblem, type DraftProblem } from '../drafts/validate-draft';
+import { EditConflictBanner } from './edit-conflict-banner';
 
 interface ReviewFooterProps {
   draft: Draft;
@@ -39,6 +40,7 @@ export const ReviewFooter = observer(function ReviewFooter({
       {rejection?.state === draft.state && (
         <Banner tone="attention" message={t(`review.validation.${rejection.problem.code}`)} />
       )}
+      {draft.state.isEdit && <EditConflictBanner draft={draft} />}
       <ErrorBanner code={draft.storageErrorCode} />
       <TotalFooter kcal={total.kcal} action={{ label: t('common.save'), isBusy, onPress: saveMeal }}>
         <MacroLine nutrients={total} />

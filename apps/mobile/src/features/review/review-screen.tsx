@@ -1,47 +1,55 @@
-import { createFoodItem, type FoodEstimate, type FoodItem } from '@meal-logging/domain';
+import type { FoodItem } from '@meal-logging/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services/services-provider';
 import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
-import { Sheet } from '../../ui/sheet';
-import { EmptyState } from '../../ui/status-views';
+import { Text } from '../../ui/text';
 import type { Draft } from '../drafts/draft';
 import { DraftRoute } from '../drafts/draft-route';
+import { FormSheet } from '../drafts/form-sheet';
 import { LeaveConfirmation } from '../drafts/leave-confirmation';
 import { usePhotoPicking } from '../drafts/use-photo-picking';
-import { FoodSearch } from '../food-search/food-search';
+import { needsDiscardConfirmation } from '../food-search/food-search';
 import { MarkedPhotos } from '../meals/marked-photos';
 import { useFoodSelection } from '../meals/use-food-selection';
+import { FoodFinder } from './food-finder';
 import { FoodList } from './food-list';
 import { MealOptions } from './meal-options';
 import { MealTimeButton } from './meal-time-button';
 import { PhotoActions } from './photo-actions';
 import { ReviewFooter } from './review-footer';
 
-function findLeastConfidentFood(foods: readonly FoodItem[]): FoodItem | undefined {
-  return [...foods].sort((first, second) => (first.confidence ?? 1) - (second.confidence ?? 1))[0];
+/** Review opens on the food that most needs a look: a scanned product, or else the least confident one. */
+function findInitialFood({ meal: { foods }, amountRequestFoodId }: Draft): FoodItem | undefined {
+  return (
+    foods.find(({ id }) => id === amountRequestFoodId) ??
+    [...foods].sort((first, second) => (first.confidence ?? 1) - (second.confidence ?? 1))[0]
+  );
 }
 
 const Review = observer(function Review({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
-  const { createId } = useServices();
   const { meal } = draft;
-  const selection = useFoodSelection(meal, findLeastConfidentFood(meal.foods));
+  const selection = useFoodSelection(meal, findInitialFood(draft));
   const picking = usePhotoPicking(draft);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isMarkerTouched, setIsMarkerTouched] = useState(false);
-  const addAction = { label: t('review.addFood'), icon: Plus, onPress: (): void => setIsSearchOpen(true) };
+  const [searchText, setSearchText] = useState('');
+  const hasTypedText = needsDiscardConfirmation(searchText);
+  const isEmpty = meal.foods.length === 0;
+  const finderProps = { draft, text: searchText, onChangeText: setSearchText, onAdded: showAddedFood };
 
-  function addFood(estimate: FoodEstimate, source: FoodItem['source']): void {
-    const food = createFoodItem(createId(), estimate, source);
-    draft.addFoods([food]);
-    selection.selectFood(food);
+  function closeSearch(): void {
     setIsSearchOpen(false);
+    setSearchText('');
+  }
+
+  function showAddedFood(food: FoodItem | undefined): void {
+    selection.selectFood(food);
+    closeSearch();
   }
 
   return (
@@ -50,36 +58,40 @@ const Review = observer(function Review({ draft }: { draft: Draft }): ReactNode 
         <ScreenHeader
           leading="cancel"
           title={<MealTimeButton draft={draft} />}
-          trailing={<IconButton {...addAction} />}
+          trailing={
+            <IconButton icon={Plus} label={t('review.addFood')} onPress={() => setIsSearchOpen(true)} />
+          }
         />
       }
       footer={<ReviewFooter draft={draft} isBusy={picking.isPending} onInvalidFood={selection.selectFood} />}
       isScrollEnabled={!isMarkerTouched}
     >
-      <MarkedPhotos
-        meal={meal}
-        selection={selection}
-        onMoveMarker={({ id }, position) => draft.updateFood(id, (food) => ({ ...food, ...position }))}
-        onMarkerTouchChange={setIsMarkerTouched}
-      />
-      {meal.foods.length > 0 ? (
-        <FoodList draft={draft} selection={selection} />
-      ) : (
-        <EmptyState
-          icon={Utensils}
-          title={t('review.emptyTitle')}
-          message={t('review.emptyMessage')}
-          action={{ ...addAction, label: t('review.addFirstFood'), variant: 'secondary' }}
+      {/* Search results need the photo's space while the keyboard is open. */}
+      {(!isEmpty || searchText === '') && (
+        <MarkedPhotos
+          meal={meal}
+          selection={selection}
+          onMoveMarker={({ id }, position) => draft.updateFood(id, (food) => ({ ...food, ...position }))}
+          onMarkerTouchChange={setIsMarkerTouched}
         />
       )}
+      {!isEmpty && <FoodList draft={draft} selection={selection} />}
       <MealOptions draft={draft} />
+      {isEmpty && !isSearchOpen && (
+        <>
+          <Text variant="heading" headingLevel={2}>
+            {t('review.emptyTitle')}
+          </Text>
+          <FoodFinder {...finderProps} />
+        </>
+      )}
       <PhotoActions draft={draft} picking={picking} visiblePhoto={selection.visiblePhoto} />
       {isSearchOpen && (
-        <Sheet title={t('review.addFood')} isFullHeight onClose={() => setIsSearchOpen(false)}>
-          <FoodSearch autoFocus onSelect={addFood} />
-        </Sheet>
+        <FormSheet title={t('review.addFood')} isFullHeight isDirty={hasTypedText} onClose={closeSearch}>
+          <FoodFinder {...finderProps} autoFocus />
+        </FormSheet>
       )}
-      <LeaveConfirmation draft={draft} />
+      <LeaveConfirmation draft={draft} hasTypedText={hasTypedText} />
     </Screen>
   );
 });

@@ -1,10 +1,8 @@
 export const review = {
   addFood: 'Add food',
-  addFirstFood: 'Find a food',
   replaceFood: 'Change food',
   removeFood: 'Remove {{name}}',
   emptyTitle: 'No foods yet',
-  emptyMessage: 'Search for what you had, or enter it by hand.',
   portion: 'Portion',
   decreasePortion: 'Smaller portion',
   increasePortion: 'Larger portion',
@@ -22,6 +20,7 @@ export const review = {
   weight: 'Weight',
   resetKcal: 'Reset calories',
   placeMarker: 'Mark on photo',
+  tapToMark: 'Tap the photo to mark this food',
   photos: 'Photos',
   removePhoto: 'Remove photo',
   time: {
@@ -30,6 +29,11 @@ export const review = {
     date: 'Date',
     time: 'Time',
     countTowardYesterday: 'Count toward yesterday',
+  },
+  conflict: {
+    changed: 'This meal was changed on another device. Saving replaces that version with yours.',
+    useOtherVersion: 'Use that version',
+    deleted: 'This meal was deleted on another device. Saving puts it back in your diary.',
   },
   validation: {
     name: 'Enter a name of 1 to 60 characters.',
@@ -54,6 +58,7 @@ export const drafts = {
       message: "It will wait on Home as unfinished, and won't count until you save it.",
     },
     review: { title: 'Discard this meal?', message: "It hasn't been saved to your diary yet." },
+    typedText: { title: 'Discard what you typed?', message: "It hasn't been saved yet." },
     edit: { title: 'Discard your changes?', message: 'The saved meal stays as it was.' },
   },
 } as const;

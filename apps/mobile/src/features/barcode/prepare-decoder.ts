@@ -1,0 +1,2 @@
+/** iOS and Android decode barcodes natively. */
+export async function prepareDecoder(): Promise<void> {}

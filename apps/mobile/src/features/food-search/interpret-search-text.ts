@@ -1,0 +1,97 @@
+import {
+  normalizeSearchText,
+  parseTypedMeal,
+  splitQueryAndAmount,
+  type FoodIndex,
+  type TypedMealPart,
+} from '@meal-logging/foods';
+import { convertCustomFoodToRow, type CustomFood, type SearchRow } from './custom-foods';
+import { createFoodMatch, type FoodMatch } from './food-match';
+
+const RESULT_LIMIT = 12;
+const SUGGESTION_LIMIT = 3;
+
+export interface MealPart extends TypedMealPart<SearchRow> {
+  match: FoodMatch | null;
+  /** Looser matches, for a part without `match`. */
+  suggestions: FoodMatch[];
+}
+
+export interface SearchInterpretation {
+  /** The text without its amount. */
+  query: string;
+  /** Empty unless the text is a typed meal. */
+  parts: MealPart[];
+  results: FoodMatch[];
+}
+
+/** In `search`, a table food follows the user's food of the same name instead of being hidden by it. */
+export function createSearchIndex(
+  tableIndex: FoodIndex,
+  customFoods: readonly CustomFood[],
+): FoodIndex<SearchRow> {
+  const index: FoodIndex<SearchRow> = tableIndex.withRows(customFoods.map(convertCustomFoodToRow));
+  function addTableRow(row: SearchRow): SearchRow[] {
+    const tableRow = row.customFood && tableIndex.findByName(row.food_name);
+    return tableRow ? [row, tableRow] : [row];
+  }
+  return {
+    ...index,
+    search: (query, limit) => [...new Set(index.search(query, limit).flatMap(addTableRow))].slice(0, limit),
+  };
+}
+
+function createMealPart(part: TypedMealPart<SearchRow>, index: FoodIndex<SearchRow>): MealPart {
+  const { row, amount, grams, query } = part;
+  if (row) return { ...part, match: createFoodMatch(row, amount, grams ?? undefined), suggestions: [] };
+  const suggestions = index
+    .search(query, SUGGESTION_LIMIT)
+    .map((candidate) => createFoodMatch(candidate, amount));
+  return { ...part, match: null, suggestions };
+}
+
+/** `search` falls back to rows that lack some of the words, and choosing one would drop the rest of a meal. */
+function hasEveryWord(row: SearchRow, query: string): boolean {
+  const queryWords = normalizeSearchText(query).split(' ');
+  return [row.food_name, ...row.aliases].some((name) => {
+    const searchText = ` ${normalizeSearchText(name)}`;
+    return queryWords.every((word) => searchText.includes(` ${word}`));
+  });
+}
+
+export function searchSingleFood(
+  text: string,
+  index: FoodIndex<SearchRow>,
+  decimalSeparator: string,
+): SearchInterpretation {
+  const { query, amount } = splitQueryAndAmount(text, index, decimalSeparator);
+  return {
+    query,
+    parts: [],
+    results: index.search(query, RESULT_LIMIT).map((row) => createFoodMatch(row, amount)),
+  };
+}
+
+/** Decides whether the text of the search box is one food or a whole meal. It may be unfinished. */
+export function interpretSearchText(
+  text: string,
+  index: FoodIndex<SearchRow>,
+  decimalSeparator: string,
+): SearchInterpretation {
+  const parts = parseTypedMeal(text, index, decimalSeparator).map((part) => createMealPart(part, index));
+  const { query, amount } = splitQueryAndAmount(text, index, decimalSeparator);
+  const completeRows = index.search(query, RESULT_LIMIT).filter((row) => hasEveryWord(row, query));
+  const [firstPart] = parts;
+
+  if (parts.length <= 1 && !firstPart?.match?.problem) {
+    // The part leaves out filler such as `I had`, which no name contains.
+    const hasFiller = firstPart?.match && !firstPart.isNegated && completeRows.length === 0;
+    return searchSingleFood(hasFiller ? firstPart.text : text, index, decimalSeparator);
+  }
+  const canBeOneFood = parts.length > 1 && parts.filter((part) => part.hasAmount).length <= 1;
+  const results = canBeOneFood ? completeRows.map((row) => createFoodMatch(row, amount)) : [];
+  const isUnfinishedName = results.length > 0 && !/[,;+]/.test(query) && parts.some((part) => !part.match);
+  return isUnfinishedName
+    ? { query, parts: [], results }
+    : { query, parts, results: results.slice(0, SUGGESTION_LIMIT) };
+}
