@@ -63,6 +63,34 @@ test('acceptance 4: markers keep their positions when a saved meal is edited', a
   expect(await readMarkerPositions(page)).toEqual(expectedPositions);
 });
 
+test('a finger drags a marker without scrolling, and a tap on the photo places one', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.analyzePhoto();
+  await app.pressButton('Add food');
+  await app.enterFood({ name: 'Kimchi', kcal: 15 });
+  await expect(app.getText('Tap the photo to mark this food')).toBeVisible();
+  const photo = page.getByTestId('marked-photo');
+  const { width, height } = await photo.boundingBox();
+  await photo.tap({ position: { x: width * 0.15, y: height * 0.7 } });
+  await expect.poll(async () => (await readMarkerPositions(page))[2]).toEqual([0.15, 0.7]);
+
+  const { x, y } = await photo.boundingBox();
+  const session = await context.newCDPSession(page);
+  for (const [index, markerY] of [0.7, 0.68, 0.6, 0.5, 0.4, 0.3].entries()) {
+    const touchPoints = [{ x: x + width * 0.15, y: y + height * markerY }];
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await readMarkerPositions(page))[2]).toEqual([0.15, 0.3]);
+  expect(await photo.boundingBox()).toMatchObject({ y });
+});
+
 test('acceptance 11: a day over its target gets a neutral label and no red', async ({ app, page }) => {
   await app.logMeal({ name: 'Feast', kcal: 2300 });
   await expect(app.getRing()).toHaveAccessibleName('2,300 of 2,000 kcal');
@@ -189,6 +217,11 @@ test("the browser's Back button on Review shows the same confirmation as Cancel"
   await page.evaluate(() => history.back());
   await expect(app.getText('Discard this meal?')).toBeVisible();
   await app.pressButton('Keep editing');
+  await expect(page).toHaveURL(/\/review\?/);
+  await page.evaluate(() => history.back());
+  await app.pressButton('Keep for later');
+  await expect(page).toHaveURL('/');
+  await app.pressButton(/Not saved yet/);
   await app.saveMeal();
   await app.expectRingKcal('816');
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
+import { createEmptyAccountApiClient } from './fakes/empty-account-api-client';
 import { PICKED_PHOTO } from './fakes/fake-photo-picker';
 import { fillField, pressButton, renderApp, seedAccount } from './render-app';
 import { createTestServices } from './test-services';
@@ -13,6 +14,7 @@ beforeEach(async () => {
 });
 
 it('signs up, sets goals, and saves a corrected analysis', async () => {
+  services.apiClient = createEmptyAccountApiClient();
   renderApp(services);
   await pressButton('Create account');
   await fillField('Email', 'new@example.com');

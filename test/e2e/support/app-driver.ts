@@ -113,13 +113,18 @@ export class AppDriver {
   }
 
   /** Starts on Capture or in the search sheet, and ends on Review. */
-  async enterFood({ name, kcal, grams = 100, carbsG = 0, proteinG = 0, fatG = 0 }: ManualFood) {
+  async enterFood(food: ManualFood) {
     await this.pressButton('Enter a food by hand');
+    await this.submitFoodForm(food);
+  }
+
+  async submitFoodForm({ name, kcal, grams = 100, carbsG = 0, proteinG = 0, fatG = 0 }: ManualFood) {
     const values = { Name: name, Weight: grams, Calories: kcal, Carbs: carbsG, Protein: proteinG, Fat: fatG };
     const sheet = this.page.getByRole('dialog', { name: 'Enter a food by hand' });
     for (const [label, value] of Object.entries(values))
       await sheet.getByLabel(label, { exact: true }).fill(String(value));
     await this.pressButton('Add');
+    await expect(sheet).toBeHidden();
   }
 
   /** Starts on Review, and ends on Home. */

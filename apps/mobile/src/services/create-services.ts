@@ -29,7 +29,10 @@ export function createServices(): Services {
     mealRecommender: createHttpMealRecommender(apiClient),
     billing: createStoreBilling(),
     notificationScheduler: createDeviceNotificationScheduler(),
-    productLookup: createOpenFoodFactsLookup(process.env.EXPO_PUBLIC_OPEN_FOOD_FACTS_URL),
+    productLookup: createOpenFoodFactsLookup(
+      process.env.EXPO_PUBLIC_OPEN_FOOD_FACTS_URL,
+      process.env.EXPO_PUBLIC_OPEN_FOOD_FACTS_CONTACT,
+    ),
     fileSharing: createDeviceFileSharing(),
     filePicker: createDeviceFilePicker(),
     networkMonitor: createExpoNetworkMonitor(),
