@@ -1,1 +1,18 @@
-export const recommendations = {} as const;
+export const recommendations = {
+  title: 'Ideas',
+  slotLabel: 'Meal to suggest',
+  budget: 'About {{kcal}}',
+  lightBudget: 'Something light',
+  remaining: '{{kcal}} left today',
+  targetMet: "Today's target is met",
+  suggest: 'Suggest a meal',
+  progress: 'Finding three ideas',
+  emptyTitle: 'What sounds good?',
+  emptyMessage: 'Get three ideas that suit your diet and what you have eaten lately.',
+  offline: "You're offline. Ideas need a connection.",
+  offlineWithIdeas: "You're offline, but your last ideas are here.",
+  setTitle: '{{slot}} ideas · {{time}}',
+  nutrition: 'Estimated for one portion',
+  ingredients: "What's in it",
+  dietNote: 'Recipes vary. If you have an allergy, check the label or ask the cook.',
+} as const;

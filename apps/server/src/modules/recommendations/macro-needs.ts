@@ -1,16 +1,17 @@
 import {
   calculateTargetNutrients,
   DEFAULT_MACRO_SPLIT,
-  KCAL_PER_GRAM,
   MACRO_KEYS,
-  mapNutrients,
   sumNutrients,
   type MacroKey,
 } from '@meal-logging/domain';
-import type { RecommendationRequest } from '@meal-logging/domain/recommendations';
-
-/** Each macro's fraction of the energy. */
-type EnergyShares = Record<MacroKey, number>;
+import {
+  calculateEnergyShares,
+  mapMacros,
+  normalizeShares,
+  type EnergyShares,
+  type RecommendationRequest,
+} from '@meal-logging/domain/recommendations';
 
 export interface MacroNeeds {
   desiredShares: EnergyShares;
@@ -24,23 +25,6 @@ export const HIGH_PROTEIN_SHARE = 0.35;
 const SMOOTHING_NUTRIENTS = calculateTargetNutrients({ ...DEFAULT_MACRO_SPLIT, kcalTarget: 100 });
 const MIN_SHORTFALL_DAY_COUNT = 3;
 const MIN_REPORTED_SHORTFALL = 0.04;
-
-function mapMacros(calculateValue: (key: MacroKey) => number): EnergyShares {
-  return {
-    carbsG: calculateValue('carbsG'),
-    proteinG: calculateValue('proteinG'),
-    fatG: calculateValue('fatG'),
-  };
-}
-
-function normalizeShares(getWeight: (key: MacroKey) => number): EnergyShares {
-  const weights = mapMacros((key) => Math.max(getWeight(key), Number.EPSILON));
-  return mapMacros((key) => weights[key] / (weights.carbsG + weights.proteinG + weights.fatG));
-}
-
-export function calculateEnergyShares(grams: Record<MacroKey, number>): EnergyShares {
-  return normalizeShares((key) => grams[key] * KCAL_PER_GRAM[key]);
-}
 
 /** Compares shares, not grams, because a partly logged day falls short in everything. */
 function calculateWeeklyShortfalls({ dailyTotals }: RecommendationRequest): EnergyShares {
@@ -63,7 +47,7 @@ function applyMacroTags(shares: EnergyShares, { dietTags }: RecommendationReques
 
 export function calculateMacroNeeds(request: RecommendationRequest): MacroNeeds {
   const remainingShares = calculateEnergyShares(
-    mapNutrients((key) => Math.max(request.remainingNutrients[key], 0) + SMOOTHING_NUTRIENTS[key]),
+    mapMacros((key) => Math.max(request.remainingNutrients[key], 0) + SMOOTHING_NUTRIENTS[key]),
   );
   const shortfalls = calculateWeeklyShortfalls(request);
   const largestShortfall = Math.max(...Object.values(shortfalls), MIN_REPORTED_SHORTFALL);

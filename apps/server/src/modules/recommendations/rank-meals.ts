@@ -1,12 +1,13 @@
 import { MACRO_KEYS, type MealSlot } from '@meal-logging/domain';
 import {
+  calculateEnergyShares,
   RECOMMENDATION_COUNT,
   type MealBudget,
   type RecommendationRequest,
 } from '@meal-logging/domain/recommendations';
 import { restrictToDiet, type MealTemplate } from '@meal-logging/foods/meals';
 import { CUISINE_NAMES, type FoodHistory } from './food-history.ts';
-import { calculateEnergyShares, HIGH_PROTEIN_SHARE, LOW_CARB_SHARE, type MacroNeeds } from './macro-needs.ts';
+import { HIGH_PROTEIN_SHARE, LOW_CARB_SHARE, type MacroNeeds } from './macro-needs.ts';
 import { sizeMeal, type SizedMeal } from './size-meal.ts';
 
 export interface MealCriteria extends RecommendationRequest, MacroNeeds {

@@ -1,6 +1,7 @@
 import { MACRO_KEYS, type MacroKey } from '@meal-logging/domain';
+import { calculateEnergyShares } from '@meal-logging/domain/recommendations';
 import { CUISINE_NAMES } from './food-history.ts';
-import { calculateEnergyShares, LOW_CARB_SHARE } from './macro-needs.ts';
+import { LOW_CARB_SHARE } from './macro-needs.ts';
 import type { MealCriteria } from './rank-meals.ts';
 import type { SizedMeal } from './size-meal.ts';
 

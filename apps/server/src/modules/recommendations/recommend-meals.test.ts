@@ -6,14 +6,17 @@ import {
   multiplyNutrients,
   sumNutrients,
 } from '@meal-logging/domain';
-import { calculateMealBudget, createRecommendationRequest } from '@meal-logging/domain/recommendations';
+import {
+  calculateEnergyShares,
+  calculateMealBudget,
+  createRecommendationRequest,
+} from '@meal-logging/domain/recommendations';
 import { createTestFood, createTestGoal, createTestMeal } from '@meal-logging/domain/test';
 import { convertRowToEstimate, createFoodIndex } from '@meal-logging/foods';
 import { loadMealTemplates } from '@meal-logging/foods/meals';
 import { loadCatalog } from '@meal-logging/foods/node';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { calculateEnergyShares } from './macro-needs.ts';
 import { recommendMeals } from './recommend-meals.ts';
 
 const catalog = await loadCatalog();

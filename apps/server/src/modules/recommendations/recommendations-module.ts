@@ -1,4 +1,5 @@
 import {
+  MAX_CHOICE_TIMEOUT_MS,
   recommendationRequestSchema,
   type RecommendationResponse,
 } from '@meal-logging/domain/recommendations';
@@ -10,9 +11,6 @@ import { runWithModelTimeout } from '../../model-server/model-timeout.ts';
 import { runMeteredRequest } from '../quota/metered-request.ts';
 import { requestModelChoice } from './model-choice.ts';
 import { recommendMeals, type MealChooser } from './recommend-meals.ts';
-
-/** Below the app's request timeout, so that the user gets ideas from a slow model server too. */
-const MAX_CHOICE_TIMEOUT_MS = 10_000;
 
 /** The ranking is a complete answer, so a failed model server costs the user only the model's preference. */
 function createMealChooser(
