@@ -1,0 +1,2 @@
+export { exportDiary } from './export-diary';
+export { ImportFlow } from './import-flow';
