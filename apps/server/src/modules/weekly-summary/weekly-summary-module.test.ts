@@ -4,8 +4,9 @@ import { createTestFood, createTestGoal, createTestMeal } from '@meal-logging/do
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createTestApp } from '../../../test/test-app.ts';
-import { createTestUser } from '../../../test/test-user.ts';
+import { createTestEmail, createTestUser } from '../../../test/test-user.ts';
 import { users } from '../../database/schema/auth.ts';
+import { weeklySummaries } from '../../database/schema/weekly-summary.ts';
 import { writeRecords } from '../sync/write-records.ts';
 import { enqueueDueSummaries } from './enqueue-summaries.ts';
 import { createUnsubscribeToken } from './unsubscribe-token.ts';
@@ -105,6 +106,16 @@ describe('scheduling', () => {
     expect(await database.$count(sql`graphile_worker.jobs`)).toBe(recipients.length);
     await Promise.all(replicas.map((instance) => instance.runJob('enqueue-weekly-summaries')));
     expect(mailer.messages.map(({ to }) => to).sort()).toEqual(recipients.map(({ email }) => email).sort());
+  });
+
+  it('claims the week for more users than one batch holds, and enqueues only those with a meal', async () => {
+    await createRecipient();
+    const createUser = () => ({ email: createTestEmail(), timezone: 'UTC', createdAt: clock.now() });
+    await database.insert(users).values(Array.from({ length: 450 }, createUser));
+    await enqueueDueSummaries(database, new Date(SEND_TIME));
+    expect(await database.$count(weeklySummaries)).toBe(451);
+    expect(await database.$count(sql`graphile_worker.jobs`)).toBe(1);
+    expect(await runJobsAt(SEND_TIME)).toHaveLength(1);
   });
 
   it('retries after an SMTP failure, unless the user has unsubscribed since', async () => {
