@@ -1,5 +1,12 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { MIN_TOUCH_SIZE } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -8,10 +15,18 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 }
 
 /** The base of every control: a thumb-sized target that shows its pressed and disabled states. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps): ReactNode {
+  /** react-native-web handles the space key only for the `button` role. */
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || role === 'button' || props.disabled) return;
+    event.preventDefault();
+    onPress();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
       {...props}
       onPress={() => onPress()}
       style={({ pressed }) => [
