@@ -68,6 +68,9 @@ const configSchema = object({
   HF_ENDPOINT: createUrlSchema('http', 'https'),
   ANALYSIS_TIMEOUT_MS: createIntegerSchema(1, 600_000).default(DEFAULT_ANALYSIS_TIMEOUT_MS),
   FREE_DAILY_LIMIT: createIntegerSchema(0, 1_000_000_000).default(3),
+  EXPO_PUBLIC_OPEN_FOOD_FACTS_URL: createUrlSchema('http', 'https').default(
+    'https://world.openfoodfacts.org',
+  ),
   APPLE_BUNDLE_ID: string(),
   APPLE_APP_ID: requireWith('APPLE_BUNDLE_ID', createIntegerSchema(1, Number.MAX_SAFE_INTEGER)),
   APPLE_ROOT_CERTIFICATE_FILES: requireWith('APPLE_BUNDLE_ID', string()),
