@@ -43,7 +43,8 @@ function convertAnalyzedFood(food: AnalyzedFood, id: string, photos: readonly Me
 
 /**
  * Moves the draft through `analyzing` to `review` or `failed`, or back to `draft` when `signal` aborts or the quota
- * is exhausted. Resolves to the failure's code, or null after a success.
+ * is exhausted. Resolves to the failure's code, or null after a success. It does not wait for the last write,
+ * because the screen already offers Retry by then.
  */
 export async function analyzeDraft(
   draft: Draft,
@@ -75,7 +76,7 @@ export async function analyzeDraft(
     );
     const convertFood = (food: AnalyzedFood): FoodItem =>
       convertAnalyzedFood(food, services.createId(), photos);
-    await draft.update({
+    void draft.update({
       status: 'review',
       meal: { ...draft.meal, foods: [...draft.meal.foods, ...foods.map(convertFood)] },
       suggestions: suggestions.map(convertFood),
@@ -84,7 +85,7 @@ export async function analyzeDraft(
   } catch (error) {
     const code = getErrorCode(error);
     const isFailure = code !== 'canceled' && code !== 'quota_exceeded';
-    await draft.update({
+    void draft.update({
       ...(isFailure ? { status: 'failed', analysisErrorCode: code } : { status: 'draft' }),
       idempotencyKey: UNKNOWN_OUTCOME_CODES.includes(code) ? draft.state.idempotencyKey : null,
     });

@@ -19,6 +19,7 @@ it("replays this account's unfinished purchase at launch, and no other", async (
   for (const accountId of ['other-account', null, userId])
     await services.billing.requestPurchase({ period: 'monthly' }, accountId);
   const { purchases } = services.billing;
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
   renderApp(services, '/settings');
   await pressButton('Manage subscription');
   expect(Linking.openURL).toHaveBeenCalledWith('https://store.example/subscriptions');
@@ -43,9 +44,9 @@ it('opens the Paywall on a 429, keeps a purchase that cannot be verified, and re
   expect(await screen.findByText(/used today's free analyses/)).toBeOnTheScreen();
 
   server.purchaseErrorCode = 'store_unavailable';
-  await pressButton('Subscribe');
+  await pressButton(/^Subscribe/);
   expect(await screen.findByText(/couldn't confirm it yet/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeDisabled();
   expect(services.billing.purchases).toMatchObject([{ isFinished: false }]);
 
   server.purchaseErrorCode = null;
@@ -60,7 +61,7 @@ it('sells nothing when the server cannot verify purchases of this store', async 
   server.storeNames = ['apple'];
   renderApp(services, '/paywall');
   expect(await screen.findByText("Subscriptions aren't set up on this server.")).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
 });
 
 it('without a device store, points to the phone app and restores the entitlement', async () => {

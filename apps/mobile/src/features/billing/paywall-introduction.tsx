@@ -2,7 +2,7 @@ import { createMealTime, getWallTime, type QuotaKind } from '@meal-logging/domai
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Banner } from '../../ui/banner';
 import { Text } from '../../ui/text';
@@ -10,6 +10,9 @@ import { layout } from '../../ui/theme';
 import { PetFigure } from '../pet/pet-figure';
 import { useBillingContext } from './billing-context';
 import { getRemainingCount } from './quota-status';
+
+/** In a shorter window, the pet would push the plans out of view. */
+const MIN_HEIGHT_WITH_PET = 720;
 
 function ResetTimeBanner({ kind }: { kind: QuotaKind }): ReactNode {
   const { t } = useTranslation();
@@ -23,11 +26,12 @@ function ResetTimeBanner({ kind }: { kind: QuotaKind }): ReactNode {
 
 export function PaywallIntroduction({ kind }: { kind: QuotaKind }): ReactNode {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   return (
     <>
       <ResetTimeBanner kind={kind} />
       <View style={[layout.center, layout.tightStack]}>
-        <PetFigure size={104} />
+        {height >= MIN_HEIGHT_WITH_PET && <PetFigure size={104} />}
         <Text variant="display" headingLevel={2} align="center">
           {t('billing.paywall.headline')}
         </Text>

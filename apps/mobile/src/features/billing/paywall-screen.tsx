@@ -11,7 +11,7 @@ import { useShowToast } from '../../ui/toast';
 import { useStartMeal } from '../drafts/use-start-meal';
 import { useBillingContext, type BlockedAction } from './billing-context';
 import { PaywallIntroduction } from './paywall-introduction';
-import { PlanPicker } from './plan-picker';
+import { formatPrice, PlanPicker } from './plan-picker';
 import { PurchaseFeedback } from './purchase-feedback';
 import { hasPremium } from './quota-status';
 import { useBillingStatus } from './use-billing-status';
@@ -22,10 +22,9 @@ import { usePurchaseActions } from './use-purchase-actions';
 function useBlockedAction(): BlockedAction | null {
   const { t } = useTranslation();
   const showToast = useShowToast();
-  const { status, now, blockedAction: initialAction, setBlockedAction } = useBillingContext();
-  // The action moves into this screen, so that a later visit from Settings cannot resume it.
-  const [blockedAction] = useState(initialAction);
-  useEffect(() => setBlockedAction(null), [setBlockedAction]);
+  const { status, now, blockedAction, setBlockedAction } = useBillingContext();
+  // A later visit from Settings must not resume the action.
+  useEffect(() => () => setBlockedAction(null), [setBlockedAction]);
 
   const isResumeDue = useIsFocused() && hasPremium(status, now);
   const resumeAction = useEffectEvent(() => {
@@ -76,7 +75,7 @@ export function PaywallScreen(): ReactNode {
         <>
           {selectedPlan && (
             <Button
-              label={t('billing.paywall.subscribe')}
+              label={t('billing.paywall.subscribe', { price: formatPrice(selectedPlan, t) })}
               isBusy={actions.pendingOperation === 'purchase'}
               isDisabled={isPaymentUnderway}
               onPress={() => actions.startPurchase(selectedPlan)}

@@ -1,4 +1,5 @@
 import type { PlanPeriod } from '@meal-logging/domain/billing';
+import type { TFunction } from 'i18next';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -19,6 +20,10 @@ interface PlanPickerProps {
   offer: PlanOffer;
   selectedPlan: Plan | undefined;
   onSelect: (period: PlanPeriod) => void;
+}
+
+export function formatPrice({ period, displayPrice }: Plan, t: TFunction): string {
+  return t(`billing.paywall.prices.${period}`, { price: displayPrice });
 }
 
 /** Rounds down, so the badge never overstates the saving. */
@@ -48,9 +53,6 @@ export function PlanPicker({ offer, selectedPlan, onSelect }: PlanPickerProps): 
   const { plans } = offer;
   if (!plans || !selectedPlan) return <UnavailableOffer {...offer} />;
 
-  const formatPrice = ({ period, displayPrice }: Plan): string =>
-    t(`billing.paywall.prices.${period}`, { price: displayPrice });
-
   return (
     <>
       <View role="radiogroup" aria-label={t('billing.paywall.plans')} style={layout.stack}>
@@ -77,7 +79,7 @@ export function PlanPicker({ offer, selectedPlan, onSelect }: PlanPickerProps): 
                     {percent > 0 && <Badge label={t('billing.paywall.saving', { percent })} />}
                   </View>
                   <Text variant="label" style={layout.shrink}>
-                    {formatPrice(plan)}
+                    {formatPrice(plan, t)}
                   </Text>
                 </View>
                 {plan.description !== '' && (
@@ -91,7 +93,7 @@ export function PlanPicker({ offer, selectedPlan, onSelect }: PlanPickerProps): 
         })}
       </View>
       <Text variant="caption" color="textMuted" align="center">
-        {t('billing.paywall.renewalTerms', { price: formatPrice(selectedPlan) })}
+        {t('billing.paywall.renewalTerms', { price: formatPrice(selectedPlan, t) })}
       </Text>
     </>
   );

@@ -26,12 +26,12 @@ export function useQuota(kind: QuotaKind): Quota {
 
   return {
     async runWithinQuota(action, enterManually) {
-      if (!isExhausted(status)) return void action();
+      if (!isExhausted(status)) return action();
       // The subscription may have renewed since the entitlement was cached.
       const currentStatus = status?.entitlement.isPremium ? await fetchStatus().catch(() => status) : status;
       // The user may have left the screen during that request.
       if (!navigation.isFocused()) return;
-      if (!isExhausted(currentStatus)) return void action();
+      if (!isExhausted(currentStatus)) return action();
       revalidateStatus();
       openPaywall(action, enterManually);
     },

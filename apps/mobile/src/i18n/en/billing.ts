@@ -19,7 +19,7 @@ export const billing = {
     saving: 'Save {{percent}}%',
     renewalTerms:
       'Your store account is charged {{price}}. The plan renews automatically unless you cancel it in the store at least 24 hours before the period ends.',
-    subscribe: 'Subscribe',
+    subscribe: 'Subscribe for {{price}}',
     typeThisMeal: 'Keep photos and type it in',
     typeAMeal: 'Log a meal by hand',
     phoneOnly: 'Subscribing happens in the phone app. Premium then works here too, on the same account.',
