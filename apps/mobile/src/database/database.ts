@@ -8,7 +8,8 @@ import { MIGRATIONS } from './migrations';
 import { runTransaction, type SqlDriver, type SqlValue } from './sql-driver';
 
 export type Queries = SqliteRemoteDatabase;
-export type ChangeTopic = RecordType | 'outbox' | 'draft' | `localValue:${string}`;
+/** `outbox` is a new local write; `backup` is the progress of a push or an upload. */
+export type ChangeTopic = RecordType | 'outbox' | 'backup' | 'syncState' | 'draft' | `localValue:${string}`;
 
 /** Serializes all access, because expo-sqlite on the web corrupts overlapping transactions. */
 export class Database {
@@ -24,6 +25,8 @@ export class Database {
   }
 
   static async open(driver: SqlDriver): Promise<Database> {
+    // Otherwise the text of a deleted meal or account stays in the file's free pages.
+    await driver.execute('PRAGMA secure_delete = ON');
     await applyMigrations(driver, MIGRATIONS);
     return new Database(driver);
   }
@@ -40,8 +43,12 @@ export class Database {
     const result = await this.read((queries) => runTransaction(this.driver, () => work(queries))).catch(
       (error: unknown) => Promise.reject(AppError.wrap(error, 'storage_failed')),
     );
-    this.emitter.emit('change', topics);
+    this.notifySubscribers(topics);
     return result;
+  }
+
+  notifySubscribers(topics: readonly ChangeTopic[]): void {
+    if (topics.length > 0) this.emitter.emit('change', topics);
   }
 
   subscribe(listener: (topics: readonly ChangeTopic[]) => void): () => void {

@@ -1,7 +1,8 @@
 import type { Meal } from '@meal-logging/domain';
 import type { PhotoFiles } from '../services/photos/photo-files';
 import type { Database } from './database';
-import { deleteDraft } from './draft-repository';
+import { deleteDraft, DraftRepository } from './draft-repository';
+import { deleteObsoleteUploads, listPhotoIds, queueNewPhotos } from './photo-upload-repository';
 import {
   createRecordWrite,
   createTombstoneWrite,
@@ -28,22 +29,31 @@ export class MealRepository {
 
   async discardDraft(mealId: string): Promise<void> {
     await this.database.write(['draft'], (queries) => deleteDraft(queries, this.userId, mealId));
-    await this.pruneFiles(mealId, await this.records.find('meal', mealId));
+    await this.pruneFiles(mealId, [await this.records.find('meal', mealId)]);
+  }
+
+  /** For a meal that another device changed. An unfinished edit here keeps its photos. */
+  async removeUnusedFiles(mealId: string): Promise<void> {
+    const drafts = await new DraftRepository(this.database, this.userId).list();
+    const draft = drafts.find(({ meal }) => meal.id === mealId);
+    await this.pruneFiles(mealId, [draft?.meal ?? null, await this.records.find('meal', mealId)]);
   }
 
   /** The draft ends in the transaction that writes the meal, so a crash leaves exactly one of them. */
   private async replace(mealId: string, meal: Meal | null): Promise<void> {
     const write = meal ? createRecordWrite('meal', meal) : createTombstoneWrite('meal', mealId);
     await this.database.write(['meal', 'outbox', 'draft'], async (queries) => {
+      await queueNewPhotos(queries, this.userId, meal);
+      await deleteObsoleteUploads(queries, this.userId, mealId, meal);
       await writeRecords(queries, this.userId, [write]);
       await deleteDraft(queries, this.userId, mealId);
     });
-    await this.pruneFiles(mealId, meal);
+    await this.pruneFiles(mealId, [meal]);
   }
 
   /** A failure leaves an unused file, which must not make the committed write appear to have failed. */
-  private async pruneFiles(mealId: string, meal: Meal | null): Promise<void> {
-    const retainedPhotoIds = meal?.photos.map((photo) => photo.id) ?? [];
+  private async pruneFiles(mealId: string, retainedVersions: readonly (Meal | null)[]): Promise<void> {
+    const retainedPhotoIds = retainedVersions.flatMap(listPhotoIds);
     await this.photoFiles.pruneMeal(this.userId, mealId, retainedPhotoIds).catch(console.warn);
   }
 }

@@ -13,6 +13,8 @@ type RecordWrite = Pick<typeof recordsTable.$inferSelect, 'type' | 'id' | 'local
 
 const INSERT_BATCH_SIZE = 200;
 
+export const RECORD_KEY_COLUMNS = [recordsTable.userId, recordsTable.type, recordsTable.id];
+
 export function createRecordWrite<Type extends RecordType>(
   type: Type,
   data: RecordDataByType[Type],
@@ -36,7 +38,7 @@ export async function writeRecords(
       .insert(recordsTable)
       .values(batch.map((write) => ({ ...write, userId })))
       .onConflictDoUpdate({
-        target: [recordsTable.userId, recordsTable.type, recordsTable.id],
+        target: RECORD_KEY_COLUMNS,
         set: { localDate: sql`excluded.localDate`, data: sql`excluded.data` },
       });
     await queries.insert(outboxTable).values(batch.map(({ type, id }) => ({ userId, type, id })));

@@ -1,4 +1,5 @@
 import type { PhotoFiles } from '../services/photos/photo-files';
+import { BackupRepository } from './backup-repository';
 import type { Database } from './database';
 import { DraftRepository } from './draft-repository';
 import { LocalValueRepository } from './local-value-repository';
@@ -10,6 +11,7 @@ export interface Repositories {
   meals: MealRepository;
   drafts: DraftRepository;
   localValues: LocalValueRepository;
+  backup: BackupRepository;
 }
 
 /** `userId` is bound here, so work that outlives an account switch still writes to its own account. */
@@ -20,5 +22,6 @@ export function createRepositories(database: Database, photoFiles: PhotoFiles, u
     meals: new MealRepository(database, userId, records, photoFiles),
     drafts: new DraftRepository(database, userId),
     localValues: new LocalValueRepository(database, userId),
+    backup: new BackupRepository(database, userId),
   };
 }

@@ -2,11 +2,13 @@ import { getWallTime, MEAL_SLOTS, sumNutrients, type Meal, type MealSlot } from 
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { KcalFigure, MacroLine } from '../../ui/nutrients';
 import { Text } from '../../ui/text';
+import { MealBackupIcon } from '../backup/meal-backup-status';
 import { useStartMeal } from '../drafts/use-start-meal';
 import { MealThumbnail } from '../meals/meal-thumbnail';
 import { summarizeFoodNames } from '../meals/summarize-food-names';
@@ -27,7 +29,12 @@ function MealRow({ meal }: { meal: Meal }): ReactNode {
         </>
       }
       subtitle={summarizeFoodNames(meal.foods, t)}
-      trailing={<KcalFigure kcal={total.kcal} />}
+      trailing={
+        <View>
+          <KcalFigure kcal={total.kcal} />
+          <MealBackupIcon meal={meal} />
+        </View>
+      }
       onPress={() => router.navigate(`/meals/${meal.id}`)}
     >
       <MacroLine nutrients={total} />

@@ -3,7 +3,7 @@ import { SWRConfig, type SWRConfiguration } from 'swr';
 import { createRepositories } from '../../database/repositories';
 import { useServices } from '../../services/services-provider';
 import { ActiveAccountProvider, useSessionStore } from './session-context';
-import type { SignedInAccount } from './session-store';
+import type { DeviceAccount } from './session-store';
 import { LocalQueryInvalidator } from './use-local-query';
 
 const SWR_CONFIGURATION: SWRConfiguration = { provider: () => new Map() };
@@ -13,19 +13,19 @@ export function AccountProvider({
   account,
   children,
 }: {
-  account: SignedInAccount;
+  account: DeviceAccount;
   children: ReactNode;
 }): ReactNode {
   const { database } = useSessionStore();
   const { photoFiles } = useServices();
-  const { userId, email, token } = account;
+  const { userId, email, token, sync } = account;
   const repositories = useMemo(
     () => createRepositories(database, photoFiles, userId),
     [database, photoFiles, userId],
   );
   const activeAccount = useMemo(
-    () => ({ userId, email, token, repositories }),
-    [userId, email, token, repositories],
+    () => ({ userId, email, token, sync, repositories }),
+    [userId, email, token, sync, repositories],
   );
   return (
     <ActiveAccountProvider value={activeAccount}>

@@ -1,9 +1,9 @@
 import type { Repositories } from '../../database/repositories';
 import { AppError } from '../../services/app-error';
 import { createRequiredContext } from '../../ui/required-context';
-import type { SessionStore, SignedInAccount } from './session-store';
+import type { DeviceAccount, SessionStore, SignedInAccount } from './session-store';
 
-export interface ActiveAccount extends SignedInAccount {
+export interface ActiveAccount extends DeviceAccount {
   repositories: Repositories;
 }
 

@@ -12,8 +12,6 @@ import { records, type StoredRecord } from '../../database/schema/sync.ts';
 import { findHead } from './sync-counter.ts';
 
 const PRIORITY_TYPES: RecordType[] = ['settings', 'firstLog', 'pet', 'goal'];
-/** An upper bound for the JSON around a record's `data`. */
-const ENVELOPE_BYTES = 200;
 
 export function toServerRecord({ type, id, localDate, data, writtenAt }: StoredRecord): ServerRecord {
   return { type, id, localDate, data, writtenAt: writtenAt.toISOString() };
@@ -24,7 +22,7 @@ async function listPageVersions(
   condition: SQL | undefined,
   order: SQL[],
 ): Promise<number[]> {
-  const byteCount = sql<number>`coalesce(octet_length(${records.data}::text), 0) + ${ENVELOPE_BYTES}`;
+  const byteCount = sql<number>`coalesce(octet_length(${records.data}::text), 0)`;
   const rows = await executor
     .select({ version: records.version, byteCount })
     .from(records)
