@@ -1,7 +1,7 @@
 import type { SyncResponse } from '@meal-logging/domain/sync';
 import { ApiClient } from '../../src/services/api/api-client';
 
-const EMPTY_RESPONSE: SyncResponse = {
+export const EMPTY_SYNC_RESPONSE: SyncResponse = {
   isResetRequired: false,
   acknowledgements: [],
   rejections: [],
@@ -17,6 +17,6 @@ export function createEmptyAccountApiClient() {
     if (path !== '/sync' || JSON.parse(body as string).mutations.length > 0) {
       throw new TypeError('No server runs in component tests');
     }
-    return { ok: true, text: async () => JSON.stringify(EMPTY_RESPONSE) } as Response;
+    return { ok: true, text: async () => JSON.stringify(EMPTY_SYNC_RESPONSE) } as Response;
   });
 }
