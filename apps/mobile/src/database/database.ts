@@ -32,7 +32,9 @@ export class Database {
   }
 
   read<Result>(work: (queries: Queries) => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => work(this.queries));
+    return this.mutex
+      .runExclusive(() => work(this.queries))
+      .catch((error: unknown) => Promise.reject(AppError.wrap(error, 'storage_failed')));
   }
 
   /** Runs `work` in one transaction, then notifies the subscribers of `topics`. */
@@ -40,9 +42,7 @@ export class Database {
     topics: readonly ChangeTopic[],
     work: (queries: Queries) => Promise<Result>,
   ): Promise<Result> {
-    const result = await this.read((queries) => runTransaction(this.driver, () => work(queries))).catch(
-      (error: unknown) => Promise.reject(AppError.wrap(error, 'storage_failed')),
-    );
+    const result = await this.read((queries) => runTransaction(this.driver, () => work(queries)));
     this.notifySubscribers(topics);
     return result;
   }

@@ -16,9 +16,8 @@ import { ScreenHeader } from '../../ui/screen-header';
 import { ConfirmDialog } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useAsyncAction } from '../../ui/use-async-action';
-import { useForegroundEffect } from '../../ui/use-foreground-effect';
 import { PasswordField } from '../auth/credential-fields';
-import { useBillingContext } from '../billing/billing-context';
+import { useFreshBillingContext } from '../billing/billing-context';
 import { requireToken, useAccount, useSessionStore } from '../session/session-context';
 
 const passwordFormSchema = object({ credential: passwordSchema.required() });
@@ -27,8 +26,7 @@ const codeFormSchema = object({ credential: codeSchema.required() });
 /** Also shown while the entitlement is unknown, since a missed cancellation costs money. */
 function SubscriptionWarning(): ReactNode {
   const { t } = useTranslation();
-  const { status, revalidateStatus } = useBillingContext();
-  useForegroundEffect(revalidateStatus);
+  const { status } = useFreshBillingContext();
   return (
     status?.entitlement.isPremium !== false && (
       <Banner tone="attention" message={t('account.deletion.subscription')} />

@@ -6,13 +6,13 @@ import { LoadingState } from '../../ui/status-views';
 import { ToastProvider } from '../../ui/toast';
 import { DeletionNoticeScreen } from '../account/deletion-notice-screen';
 import { FirstSyncScreen } from '../account/first-sync-screen';
+import { useSyncStateField } from '../backup/use-backup-queries';
 import { DraftStoreProvider } from '../drafts/draft-store-provider';
 import { SelectedDateProvider } from '../meals/selected-date';
 import { AccountProvider } from '../session/account-provider';
 import { useSessionStore } from '../session/session-context';
 import { useBackgroundSync } from '../session/use-background-sync';
 import { useRecords } from '../session/use-local-query';
-import { useSyncStateField } from '../backup/use-backup-queries';
 import { useStackOptions } from './use-stack-options';
 
 function AccountStack(): ReactNode {

@@ -1,4 +1,4 @@
-import { getRecordKeys, type RecordDataByType, type RecordType } from '@meal-logging/domain';
+import { getRecordKeys, type Meal, type RecordDataByType, type RecordType } from '@meal-logging/domain';
 import type { Mutation } from '@meal-logging/domain/sync';
 import type { StoredRecord } from '../../database/schema/sync.ts';
 
@@ -18,6 +18,11 @@ export function hasSeenRecord(stored: StoredRecord, mutation: Mutation, deviceId
   return stored.authorDeviceIds.includes(deviceId) || getBaseTimeMs(mutation) >= stored.writtenAt.getTime();
 }
 
+function isUneditedImport({ type, data }: Mutation): boolean {
+  const meal = type === 'meal' ? (data as Meal | null) : null;
+  return meal !== null && meal.isImported && meal.createdAt === meal.updatedAt;
+}
+
 function shouldReplaceRecord(stored: StoredRecord, mutation: Mutation, deviceId: string): boolean {
   const isFirstWriteKept = mutation.type === 'firstLog' && stored.data !== null && mutation.data !== null;
   if (mutation.isResend) {
@@ -25,6 +30,8 @@ function shouldReplaceRecord(stored: StoredRecord, mutation: Mutation, deviceId:
     return isFirstWriteKept ? timeDifferenceMs < 0 : timeDifferenceMs > 0;
   }
   if (stored.data === null) return mutation.data !== null && hasSeenRecord(stored, mutation, deviceId);
+  // An import repeats ids, so a device that is still pulling could otherwise revert another device's edit.
+  if (isUneditedImport(mutation)) return hasSeenRecord(stored, mutation, deviceId);
   return !isFirstWriteKept;
 }
 

@@ -62,6 +62,14 @@ describe('conflicts', () => {
     expect(await listStored()).toEqual([meal]);
   });
 
+  it('keeps an edit when a device that has not pulled it imports the same meal again', async () => {
+    await deviceA.push(deviceA.createWrite('meal', editedMeal));
+    const { acknowledgements } = await deviceB.push(
+      deviceB.createWrite('meal', { ...meal, isImported: true }),
+    );
+    expect(acknowledgements[0].record.data).toEqual(editedMeal);
+  });
+
   it('keeps the first firstLogDate', async () => {
     await deviceA.push(deviceA.createWrite('firstLog', { firstLogDate: '2026-06-10' }));
     await deviceB.push(deviceB.createWrite('firstLog', { firstLogDate: '2026-06-09' }));
