@@ -10,6 +10,7 @@ import {
 } from '../meals/meal-time.ts';
 import { createEmptyMeal, MAX_FOOD_COUNT, type Meal } from '../meals/meal.ts';
 import { multiplyNutrients } from '../nutrition/nutrients.ts';
+import type { LocalDate } from '../time/local-date.ts';
 import type { DiarySource } from './columns.ts';
 import type { FoodRow } from './food-row.ts';
 import type { RowIssueLog } from './row-issue.ts';
@@ -48,6 +49,11 @@ export function getGroupKey({ date, time, mealKey, mealId }: FoodRow): string {
   return [date, mealKey, isMainMeal && !mealId ? '' : time, mealId].join('|');
 }
 
+/** The date replaces the first 8 digits, so that a large import appends to the id indexes instead of rewriting them. */
+function deriveMealId(date: LocalDate, name: string): string {
+  return date.replaceAll('-', '') + createNameUuid(name, MEAL_ID_NAMESPACE).slice(8);
+}
+
 function createFood({ label, portion, nutrients }: FoodRow, mealId: string, index: number): FoodItem {
   // A food's id only has to be unique in its meal, which saves one hash for each row.
   const id = mealId.slice(0, -2) + index.toString(16).padStart(2, '0');
@@ -66,9 +72,8 @@ export function createMealBuilder(
   const usedIds = new Set<string>();
 
   /** A row that was copied to another day in a spreadsheet still has the id of its original. */
-  function assignMealId(fileId: string, name: string): string {
-    if (!UUID.test(fileId) || usedIds.has(fileId))
-      return createNameUuid(`${source}|${name}`, MEAL_ID_NAMESPACE);
+  function assignMealId({ mealId: fileId, date }: FoodRow, name: string): string {
+    if (!UUID.test(fileId) || usedIds.has(fileId)) return deriveMealId(date, `${source}|${name}`);
     usedIds.add(fileId);
     return fileId;
   }
@@ -84,7 +89,7 @@ export function createMealBuilder(
   }
 
   return (groupKey, rows) => {
-    const [{ mealKey, mealId, date, timestamp }] = rows;
+    const [{ mealKey, date, timestamp }] = rows;
     const times = rows.flatMap((row) => row.time ?? []);
     const slot = findNamedSlot(mealKey) ?? (times[0] ? inferMealSlot(times[0]) : 'snack');
     const time = times.find((rowTime) => inferMealSlot(rowTime) === slot) ?? times[0] ?? null;
@@ -94,7 +99,7 @@ export function createMealBuilder(
     return Array.from({ length: Math.ceil(rows.length / MAX_FOOD_COUNT) }, (_, partIndex) => {
       const partRows = rows.slice(partIndex * MAX_FOOD_COUNT, (partIndex + 1) * MAX_FOOD_COUNT);
       if (partIndex > 0 && partRows[0]) issueLog.adjustRow(partRows[0], 'splitMeal');
-      const meal = createEmptyMeal(assignMealId(mealId, `${groupKey}|${partIndex}`), mealTime, now, slot);
+      const meal = createEmptyMeal(assignMealId(rows[0], `${groupKey}|${partIndex}`), mealTime, now, slot);
       meal.isImported = true;
       meal.foods = partRows.map((row, index) => createFood(row, meal.id, index));
       return { meal, lineNumbers: partRows.map((row) => row.lineNumber) };

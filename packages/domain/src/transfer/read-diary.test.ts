@@ -23,6 +23,11 @@ describe('sources', () => {
     expect(meals.every((meal) => meal.isImported)).toBe(true);
   });
 
+  it('derives the same meal id in every release', async () => {
+    const { meals } = await readTestDiary(readFixture('myfitnesspal'));
+    expect(meals[0].id).toBe('20260608-2f3d-5726-a25b-7ca9e5aa4e51');
+  });
+
   it('groups Cronometer foods into meals, and lists the rows that it skips or changes', async () => {
     const { table, meals, foods, skipped, adjusted } = await readTestDiary(readFixture('cronometer'));
     expect(table.source).toBe('cronometer');

@@ -7,7 +7,7 @@ export const transfer = {
   },
   import: {
     title: 'Import diary',
-    subtitle: 'From MyFitnessPal, Cronometer and more',
+    subtitle: 'From another app or a spreadsheet',
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
     changeFile: 'Change file',
@@ -22,7 +22,7 @@ export const transfer = {
   },
   intro: {
     title: 'Bring your diary along',
-    message: "You'll see a preview before anything is added, and importing a file twice adds nothing.",
+    message: "You'll see a preview first. Meals that are already here are never added twice.",
     sources: 'Files that work',
     files: {
       myFitnessPal: 'The ZIP it emails you, or its Nutrition Summary',
@@ -54,7 +54,7 @@ export const transfer = {
     title: 'One quick check',
     dateOrder: 'Which day is {{text}}?',
     decimalSeparator: 'Which number is {{text}}?',
-    hint: 'Your answer applies to the whole file.',
+    hint: 'Choose one. It applies to the whole file.',
     missingFields: 'Choose the column for: {{fields}}.',
     missingMacros: 'No column was found for: {{fields}}. Choose one below, or they count as 0.',
   },
