@@ -1,3 +1,3 @@
 export { loadMealTemplates } from './load-meal-templates.ts';
 export type { MealPart, MealTemplate } from './meal-template.ts';
-export { restrictToDiet } from './restrict-to-diet.ts';
+export { isAllowedByDiet, restrictToDiet } from './restrict-to-diet.ts';

@@ -1,5 +1,5 @@
 import type { DietTag } from '@meal-logging/domain';
-import type { DietComponent } from '../food-row.ts';
+import type { CatalogFood, DietComponent } from '../food-row.ts';
 import type { MealPart, MealTemplate } from './meal-template.ts';
 
 const EXCLUDED_COMPONENTS: Record<DietTag, DietComponent[]> = {
@@ -13,14 +13,18 @@ const EXCLUDED_COMPONENTS: Record<DietTag, DietComponent[]> = {
   high_protein: [],
 };
 
+export function isAllowedByDiet({ dietComponents }: CatalogFood, dietTags: readonly DietTag[]): boolean {
+  return !dietTags.some((dietTag) =>
+    EXCLUDED_COMPONENTS[dietTag].some((component) => dietComponents.includes(component)),
+  );
+}
+
 /** Returns the meals that every tag allows, each without the sides that a tag excludes. */
 export function restrictToDiet(
   templates: readonly MealTemplate[],
   dietTags: readonly DietTag[],
 ): MealTemplate[] {
-  const excludedComponents = new Set(dietTags.flatMap((dietTag) => EXCLUDED_COMPONENTS[dietTag]));
-  const isAllowed = ({ food }: MealPart): boolean =>
-    !food.dietComponents.some((component) => excludedComponents.has(component));
+  const isAllowed = ({ food }: MealPart): boolean => isAllowedByDiet(food, dietTags);
   return templates
     .filter(({ parts }) => parts.every(isAllowed))
     .map((template) => ({ ...template, sides: template.sides.filter(isAllowed) }));

@@ -55,7 +55,8 @@ export function IdeaSheet({ idea, isReasonShown, onClose }: IdeaSheetProps): Rea
         </View>
       </Card>
       {isReasonShown && <Banner icon={Lightbulb} message={idea.reason} />}
-      <Card title={t('recommendations.ingredients')}>
+      {/* The sheet's content has no control, so a keyboard needs this stop to scroll it. */}
+      <Card title={t('recommendations.ingredients')} tabIndex={0}>
         {idea.ingredients.map((ingredient, index) => (
           <Fragment key={ingredient.name}>
             {index > 0 && <Divider />}

@@ -8,6 +8,7 @@ import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
+import { ScrollTarget } from '../../ui/scroll-area';
 import { EmptyState } from '../../ui/status-views';
 import { spacing } from '../../ui/theme';
 import { QuotaNote } from '../billing/quota-note';
@@ -60,6 +61,8 @@ export function IdeasScreen(): ReactNode {
               onPress={() => suggestMeals(request)}
             />
             <QuotaNote kind="recommendations" />
+            {/* The banner can push the button out of view. */}
+            {errorCode && <ScrollTarget>{null}</ScrollTarget>}
           </View>
         </>
       )}

@@ -5,6 +5,7 @@ import {
   type RecommendationRequest,
 } from '@meal-logging/domain/recommendations';
 import { useState } from 'react';
+import { useForegroundEffect } from '../../ui/use-foreground-effect';
 import { useMinuteEffect } from '../../ui/use-minute-effect';
 import { useRecords } from '../session/use-local-query';
 import { useToday } from '../session/use-today';
@@ -26,7 +27,9 @@ export function useIdeaRequest(recentIdeaNames: string[]): IdeaRequest {
   const meals = useRecords('meal', { startDate: getHistoryStartDate(today), endDate: today });
   const [clockTime, setClockTime] = useState(getClockTime);
   const [selection, setSelection] = useState<{ slot: MealSlot; scope: string }>();
-  useMinuteEffect(() => setClockTime(getClockTime()));
+  const updateClockTime = (): void => setClockTime(getClockTime());
+  useMinuteEffect(updateClockTime);
+  useForegroundEffect(updateClockTime);
 
   const context = goals && meals && { today, clockTime, goals, meals, recentIdeaNames };
   // The tab stays mounted for days, so a chosen slot lasts only until the day moves on to another meal.

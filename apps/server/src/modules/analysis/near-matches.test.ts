@@ -26,6 +26,7 @@ it.each([
   ['Qzx', /./],
   ['🍜', /./],
   ['Green beans', /jelly/i],
+  ['Pancakes with syrup', /syrup/i],
   ['Fish cakes', /chocolate|carrot/i],
   ['Spring rolls', /cinnamon|bread/i],
   ['Vanilla ice cream', /sour|whipped/i],

@@ -39,7 +39,8 @@ export function findNearMatches(name: string, catalogIndex: FoodIndex<CatalogFoo
   const words = splitMainPhrase(name);
   const stems = words.map(removePluralEnding);
   const exactFood = catalogIndex.findByName(name);
-  const baseFood = exactFood ?? catalogIndex.findBestMatch(name) ?? findBaseFood(words, catalogIndex);
+  const baseFood =
+    exactFood ?? catalogIndex.findBestMatch(words.join(' ')) ?? findBaseFood(words, catalogIndex);
   if (!baseFood) return [];
 
   const relatedFoods = catalogIndex

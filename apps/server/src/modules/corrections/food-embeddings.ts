@@ -6,7 +6,7 @@ import type { Correction } from '../analysis/analysis-engine.ts';
 import type { EmbeddingIds } from '../analysis/analyze-meal.ts';
 
 const UNREFERENCED_RETENTION_DAYS = 30;
-/** About 600 KB of embeddings for each analysis. */
+/** Each analysis reads this many embeddings and compares every food with them. */
 const MAX_CORRECTION_COUNT = 200;
 
 export function calculateExpiry(now: Date): Date {
