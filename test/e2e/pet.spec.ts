@@ -79,4 +79,25 @@ test('acceptance 10: the third meal completes the mission and adds xp without a 
   await app.pressButton('Pet');
   await expect(mission).toContainText('Reward received');
   await expect(app.getText('20 / 100 xp')).toBeVisible();
+
+  await test.step('the pet hops at a tap unless motion is reduced', async () => {
+    const pet = app.getButton('Say hi to Mossy');
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    const figure = pet.getByTestId('animated-pet');
+    await expect(figure).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+    const styleChanges = await figure.evaluateHandle((element) => {
+      const changes = [];
+      new MutationObserver(() => {
+        if (!new DOMMatrix(element.style.transform).isIdentity) changes.push(element.style.transform);
+      }).observe(element, { attributeFilter: ['style'] });
+      return changes;
+    });
+    await pet.click();
+    await expect(app.getText('that tickles')).toBeVisible();
+    await page.clock.runFor(200);
+    expect(await styleChanges.jsonValue()).toEqual([]);
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await pet.click();
+    await expect.poll(() => styleChanges.jsonValue()).not.toEqual([]);
+  });
 });

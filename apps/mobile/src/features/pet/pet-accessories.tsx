@@ -20,12 +20,12 @@ function Daisy({ transform, color }: { transform: string; color: string }): Reac
 const DRAWINGS: Record<AccessoryId, ReactNode> = {
   apron: (
     <>
-      <Path d="M47 83q-15-1-27-5M73 83q15-1 27-5" {...STROKE} stroke="#3A7CA5" strokeWidth="2.2" />
-      <Path d="M46 81h28q1 10 13 11l-2 10c-13 7.5-37 7.5-50 0l-2-10q12-1 13-11Z" fill="#5B9BC4" />
-      <Path d="M24 90.5q36 6 72 0" {...STROKE} stroke="#3A7CA5" strokeWidth="2.8" />
-      <Path d="M52 97h16v2q0 6-8 6t-8-6Z" fill="#DCECF6" />
-      <Circle cx="49" cy="84.5" r="1.6" fill="#F3D88E" />
-      <Circle cx="71" cy="84.5" r="1.6" fill="#F3D88E" />
+      <Path d="M45 80.5q-14 0-25-3M75 80.5q14 0 25-3" {...STROKE} stroke="#3A7CA5" strokeWidth="2.2" />
+      <Path d="M44 79h32q3 9 15 10.5l-2 13c-15 8-43 8-58 0l-2-13Q41 88 44 79Z" fill="#5B9BC4" />
+      <Path d="M23.5 89.5q36.5 6 73 0" {...STROKE} stroke="#3A7CA5" strokeWidth="2.8" />
+      <Path d="M52 96.5h16v2q0 6-8 6t-8-6Z" fill="#DCECF6" />
+      <Circle cx="47.5" cy="82.5" r="1.6" fill="#F3D88E" />
+      <Circle cx="72.5" cy="82.5" r="1.6" fill="#F3D88E" />
     </>
   ),
   scarf: (

@@ -1,13 +1,12 @@
 import { addLocalDays, formatLocalDate, SINGLETON_RECORD_ID, type LocalDate } from '@meal-logging/domain';
 import { calculateFirstLogDate, listDueRewards, type LoggedDay, type Reward } from '@meal-logging/domain/pet';
-import type { RecordRepository } from '../../database/record-repository';
+import type { Repositories } from '../../database/repositories';
 import type { LoggedDayRepository } from './logged-day-repository';
 
 /** Days further from today earn no new rewards, which bounds the meals that one save has to read. */
 const REWARD_WINDOW_DAYS = 120;
 
-export interface PetRepositories {
-  records: RecordRepository;
+export interface PetRepositories extends Pick<Repositories, 'records' | 'backup'> {
   loggedDays: LoggedDayRepository;
 }
 

@@ -3,6 +3,7 @@ import type { ChangeTopic } from '../../database/database';
 import { createRequiredContext } from '../../ui/required-context';
 import { useForegroundEffect } from '../../ui/use-foreground-effect';
 import { useMinuteEffect } from '../../ui/use-minute-effect';
+import { useIsDiaryComplete } from '../backup/use-is-diary-complete';
 import { useAccount, useSessionStore } from '../session/session-context';
 import { useToday } from '../session/use-today';
 import { PetStore } from './pet-store';
@@ -15,23 +16,22 @@ export { usePetStore };
 
 export function PetProvider({ children }: { children: ReactNode }): ReactNode {
   const { database } = useSessionStore();
-  const { records } = useAccount().repositories;
+  const { records, backup } = useAccount().repositories;
   const loggedDays = useLoggedDayRepository();
-  const isDiaryComplete = true;
+  const isDiaryComplete = useIsDiaryComplete();
   const today = useToday();
-  const [store] = useState(() => new PetStore({ records, loggedDays }, () => new Date()));
-  const refreshProgress = useCallback(
-    () => void store.refreshProgress(isDiaryComplete).catch(console.warn),
-    [store, isDiaryComplete],
-  );
+  const [store] = useState(() => new PetStore({ records, backup, loggedDays }, () => new Date()));
+  const refreshProgress = useCallback(() => void store.refreshProgress().catch(console.warn), [store]);
 
-  useEffect(refreshProgress, [refreshProgress, today]);
+  useEffect(refreshProgress, [refreshProgress, today, isDiaryComplete]);
   useEffect(
     () =>
       database.subscribe((topics) => {
+        // A restore pulls hundreds of pages, and its end causes a refresh.
+        if (!isDiaryComplete && topics.includes('syncState')) return;
         if (topics.some((topic) => PET_TOPICS.includes(topic))) refreshProgress();
       }),
-    [database, refreshProgress],
+    [database, refreshProgress, isDiaryComplete],
   );
   useForegroundEffect(refreshProgress);
   useMinuteEffect(() => store.updateClock());

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 import { createThemedStyles, spacing, useColors, type Colors } from '../../ui/theme';
 
@@ -14,12 +14,13 @@ function getGroundColor(colors: Colors): string {
 export function PetScenery({ children, footer }: { children: ReactNode; footer: ReactNode }): ReactNode {
   const colors = useColors();
   const styles = useStyles();
+  const cloudOpacity = useColorScheme() === 'dark' ? 0.08 : 0.75;
   return (
     <View>
       <View style={styles.stage}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%" viewBox="0 0 520 190" preserveAspectRatio="xMidYMax slice">
-            <G fill={colors.surface} opacity=".75">
+            <G fill="#FFFFFF" opacity={cloudOpacity}>
               <Path d={CLOUD_PATH} transform="translate(104 48)" />
               <Path d={CLOUD_PATH} transform="translate(376 20) scale(.8)" />
             </G>

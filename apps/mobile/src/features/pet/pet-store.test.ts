@@ -15,13 +15,15 @@ async function createStore(meals, instant = '2026-06-10T18:00:00Z') {
   const database = await Database.open(driver);
   const records = new RecordRepository(database, 'user-a');
   const loggedDays = new LoggedDayRepository(database, 'user-a');
+  const backup = { isDiaryComplete: async () => true };
   await records.putAll('meal', meals);
   return {
+    backup,
     driver,
     database,
     records,
     loggedDays,
-    store: new PetStore({ records, loggedDays }, () => new Date(instant)),
+    store: new PetStore({ records, backup, loggedDays }, () => new Date(instant)),
   };
 }
 
@@ -37,7 +39,7 @@ function listEarnedStamps(store) {
 
 it('grants the rewards and the first week of meals that were saved just before a crash', async () => {
   const { store } = await createStore(createMeals([10, 10, 10]), '2026-06-14T09:00:00Z');
-  await store.refreshProgress(true);
+  await store.refreshProgress();
   expect(store.xp).toBe(20);
   expect(store.firstWeek.currentDayIndex).toBe(5);
 });
@@ -45,15 +47,15 @@ it('grants the rewards and the first week of meals that were saved just before a
 it('takes no reward back after a deletion, and grants none again after re-adding', async () => {
   const meals = createMeals([8, 9, 10, 10, 10]);
   const { store, records } = await createStore(meals);
-  await Promise.all([store.refreshProgress(true), store.refreshProgress(true)]);
+  await Promise.all([store.refreshProgress(), store.refreshProgress()]);
   expect([store.xp, listEarnedStamps(store)]).toEqual([70, [1, 2, 3]]);
 
   for (const meal of meals.slice(1)) await records.remove('meal', meal.id);
-  await store.refreshProgress(true);
+  await store.refreshProgress();
   expect([store.xp, listEarnedStamps(store)]).toEqual([70, [1]]);
 
   await records.putAll('meal', createMeals([7, 9, 10, 10, 10]));
-  await store.refreshProgress(true);
+  await store.refreshProgress();
   expect([store.xp, listEarnedStamps(store)]).toEqual([70, [1, 2, 3]]);
   expect(await records.list('reward')).toHaveLength(2);
 });
@@ -61,7 +63,7 @@ it('takes no reward back after a deletion, and grants none again after re-adding
 it('starts the first week from the meal that was saved first, however old it is', async () => {
   const oldMeal = createTestMeal({ localDate: '2025-01-01', updatedAt: '2026-06-09T08:00:00.000Z' });
   const { store } = await createStore([...createMeals([10]), oldMeal]);
-  await store.refreshProgress(true);
+  await store.refreshProgress();
   expect(store.progress.firstLogDate).toBe('2026-06-09');
 });
 
@@ -70,7 +72,7 @@ it("ignores imported meals and another account's meals", async () => {
     createMeals([8, 9, 10, 10, 10], { isImported: true }),
   );
   await new RecordRepository(database, 'user-b').putAll('meal', createMeals([10, 10, 10]));
-  await store.refreshProgress(true);
+  await store.refreshProgress();
   expect(store.progress).toMatchObject({ loggedDays: [], rewards: [], firstLogDate: null });
   expect(await loggedDays.countDays()).toBe(0);
   expect(await loggedDays.listWithImported({ startDate: '2026-06-10', endDate: '2026-06-10' })).toEqual([
@@ -79,8 +81,9 @@ it("ignores imported meals and another account's meals", async () => {
 });
 
 it('stores nothing and shows no first week while the diary is being restored', async () => {
-  const { store, records } = await createStore(createMeals([8, 9, 10]));
-  await store.refreshProgress(false);
+  const { store, records, backup } = await createStore(createMeals([8, 9, 10]));
+  backup.isDiaryComplete = async () => false;
+  await store.refreshProgress();
   expect([await records.list('firstLog'), await records.list('reward'), store.firstWeek]).toEqual([
     [],
     [],
@@ -91,16 +94,16 @@ it('stores nothing and shows no first week while the diary is being restored', a
 it('shows the pet after a failed write, and grants the reward at the next refresh', async () => {
   const { store, driver } = await createStore(createMeals([10, 10, 10]));
   await driver.execute('PRAGMA query_only = ON');
-  await expect(store.refreshProgress(true)).rejects.toMatchObject({ code: 'storage_failed' });
+  await expect(store.refreshProgress()).rejects.toMatchObject({ code: 'storage_failed' });
   expect([store.isLoaded, store.xp]).toEqual([true, 0]);
   await driver.execute('PRAGMA query_only = OFF');
-  await store.refreshProgress(true);
+  await store.refreshProgress();
   expect(store.xp).toBe(20);
 });
 
 it('wears the scarf at level 2, and stores a pet record only once the user chooses', async () => {
   const { store, records } = await createStore(createMeals([5, 6, 7, 8, 9, 10]));
-  await store.refreshProgress(true);
+  await store.refreshProgress();
   expect([store.level, store.accessories, await records.list('pet')]).toEqual([2, ['scarf'], []]);
   await store.toggleAccessory(ACCESSORIES[0]);
   expect([store.accessories, await records.list('pet')]).toEqual([[], [{ accessories: [] }]]);

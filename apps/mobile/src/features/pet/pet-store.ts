@@ -23,7 +23,7 @@ import { loadPetProgress, storeDueRecords, type PetProgress, type PetRepositorie
 /** The pet, stamps and missions of one account. */
 export class PetStore {
   isLoaded = false;
-  /** False while a new device is still downloading the diary, whose missing part may hold earlier rewards. */
+  /** False while this device is still downloading the diary, whose missing part may hold earlier rewards. */
   isDiaryComplete = false;
   progress: PetProgress = { loggedDays: [], rewards: [], firstLogDate: null, selectedAccessoryIds: null };
   now: Date;
@@ -102,16 +102,17 @@ export class PetStore {
     this.now = this.getNow();
   }
 
-  /** Reads the diary and, if `isDiaryComplete`, grants what is due. Of several queued calls, only the last runs. */
-  refreshProgress(isDiaryComplete: boolean): Promise<void> {
+  /** Reads the diary and, if it is complete, grants what is due. Of several queued calls, only the last runs. */
+  refreshProgress(): Promise<void> {
     const refreshId = ++this.latestRefreshId;
     return this.mutex.runExclusive(async () => {
       if (refreshId !== this.latestRefreshId) return;
+      const isDiaryComplete = await this.repositories.backup.isDiaryComplete();
       let progress = await loadPetProgress(this.repositories, this.getNow());
+      // A newer call means that the diary may have changed while it was being read.
+      if (refreshId !== this.latestRefreshId) return;
       try {
-        if (isDiaryComplete && refreshId === this.latestRefreshId) {
-          progress = await storeDueRecords(this.repositories, progress, this.getNow());
-        }
+        if (isDiaryComplete) progress = await storeDueRecords(this.repositories, progress, this.getNow());
       } finally {
         // The pet stays visible after a failed write, which the next refresh retries.
         runInAction(() =>

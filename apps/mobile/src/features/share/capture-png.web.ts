@@ -15,6 +15,9 @@ export async function capturePng(view: View): Promise<Uint8Array<ArrayBuffer>> {
     height,
     scale: Math.round(APPROXIMATE_IMAGE_WIDTH / width),
     logging: false,
+    // html2canvas clones the whole page, which includes every screen of the navigation stack.
+    ignoreElements: (other) =>
+      document.body.contains(other) && !other.contains(element) && !element.contains(other),
   });
   const response = await fetch(canvas.toDataURL('image/png'));
   return new Uint8Array(await response.arrayBuffer());

@@ -142,7 +142,7 @@ export const share = {
   title: 'Share your days',
   action: 'Share',
   includeNutrition: 'Include nutrition',
-  includeNutritionHint: 'Your daily average for these 7 days',
+  includeNutritionHint: 'Adds your 7-day average',
   privacy: 'Your email and weight never appear on the card.',
   card: {
     label: 'Card preview',

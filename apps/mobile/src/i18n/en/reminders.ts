@@ -14,7 +14,7 @@ export const reminders = {
     notificationHint: 'Mondays at {{time}}',
     email: 'Weekly email',
     emailHint: 'To {{email}}',
-    condition: 'Both come only after a week in which you logged a meal.',
+    condition: 'Both skip a week with no meals logged.',
   },
   permission: {
     denied: 'Allow notifications in system settings.',

@@ -2,7 +2,23 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createDeviceNotificationScheduler } from './device-notification-scheduler';
 
-jest.mock('expo-notifications');
+// An automatic mock would load the library, whose Android channel module jest-expo does not provide.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
 
 const CHANNEL = { id: 'lunch', name: 'Lunch reminder' };
 const TRIGGER_AT = new Date('2100-01-01T12:30:00Z');
