@@ -4,6 +4,7 @@ import { listQueryVariants } from './query-variants.ts';
 import { rankRows, type RankedRow, type RankOptions } from './rank-rows.ts';
 import { getWordStem, hasHangul, splitSearchWords } from './search-words.ts';
 import { buildTermIndex, getNameKey, type TermIndex } from './term-index.ts';
+import { isTypo } from './typos.ts';
 import { USDA_COST } from './word-costs.ts';
 
 export interface FoodIndex<Row extends FoodRow = FoodRow> {
@@ -80,14 +81,30 @@ function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
     return bestRows.map(({ row }) => row);
   }
 
+  /** The other words of a name confirm a typo that is too loose by itself: `baked beens`, but not `green pear`. */
+  function findMisspelledName(words: string[]): Row | undefined {
+    if (words.length < 2) return undefined;
+    const row = findBestRows(words, 1, {
+      isIncomplete: true,
+      allowsTypos: true,
+      allowsMissingWords: false,
+    })[0]?.row;
+    const nameWords = row?.source === 'catalog' ? splitSearchWords(row.food_name) : [];
+    const [word, ...otherWords] = words.filter((candidate, wordIndex) => candidate !== nameWords[wordIndex]);
+    if (!word || otherWords.length > 0 || nameWords.length !== words.length || findByName(word))
+      return undefined;
+    return isTypo(word, nameWords[words.indexOf(word)] ?? '') ? row : undefined;
+  }
+
   function findBestMatch(description: string): Row | undefined {
     const words = splitSearchWords(description);
     if (words.length > MAX_QUERY_WORD_COUNT || description.length > MAX_QUERY_LENGTH) return undefined;
     const options = { isIncomplete: false, allowsTypos: hasUnknownWord(words), allowsMissingWords: false };
     const row = findBestRows(words, 1, options)[0]?.row;
+    if (!row) return findMisspelledName(words);
     const isShortTypo =
       options.allowsTypos && description.length < MIN_RARE_FOOD_TYPO_LENGTH && !hasHangul(description);
-    if (!row || !isShortTypo || row.commonness >= MIN_SHORT_TYPO_COMMONNESS) return row;
+    if (!isShortTypo || row.commonness >= MIN_SHORT_TYPO_COMMONNESS) return row;
     return findBestRows(words, 1, { ...options, allowsTypos: false })[0]?.row;
   }
 

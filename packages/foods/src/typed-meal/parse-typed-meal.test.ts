@@ -133,6 +133,7 @@ describe.each([
       "it's tofu, not chicken; half a bowl": 'Tofu 100; !Chicken breast',
       'no rice or peas': '!White rice; !Peas',
       'pizza without cheese and a banana': 'Pizza; !Cheese; Banana 120',
+      'pizza without cheese and peas': 'Pizza; !Cheese; !Peas',
       "I didn't finish the rice": 'White rice',
       'tofu instead of chicken': 'Tofu; !Chicken breast',
       "it's not chicken it's tofu": '!Chicken breast; Tofu',

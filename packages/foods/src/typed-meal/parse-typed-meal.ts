@@ -8,7 +8,7 @@ import { matchMention } from './match-mention.ts';
 import { mergeFragments, type MealMention } from './merge-fragments.ts';
 import type { TypedAmount } from './read-amount.ts';
 import { splitPhrases, type Phrase } from './split-phrases.ts';
-import { sliceTypedText } from './tokenize.ts';
+import { joinTokens, sliceTypedText } from './tokenize.ts';
 
 export interface TypedMealPart<Row extends FoodRow = FoodRow> {
   /** The part as typed, with its amount. */
@@ -27,6 +27,9 @@ export interface TypedMealPart<Row extends FoodRow = FoodRow> {
   isNegated: boolean;
 }
 
+const SERVED_WITH_FRIES =
+  /burger|\b(steak|sausage|egg|pie|chicken|fish|cod|kebab)s?\b(?!.*\b(sandwich|wrap|salad|taco|burrito))/i;
+
 function listMentions<Row extends FoodRow>(
   { segments, negation, separator }: Phrase,
   index: FoodIndex<Row>,
@@ -38,6 +41,18 @@ function listMentions<Row extends FoodRow>(
     isNegated: mention === negatedMention,
     separator: mention === mentions[0] ? separator : '',
   }));
+}
+
+/** `chips` are crisps by themselves or beside a sandwich, and fries in `burger and chips`. */
+function resolveChips<Row extends FoodRow>(
+  mentions: MealMention<Row>[],
+  index: FoodIndex<Row>,
+): MealMention<Row>[] {
+  return mentions.map((mention, mentionIndex) => {
+    const previousName = mentions[mentionIndex - 1]?.row?.food_name ?? '';
+    const meansFries = joinTokens(mention.words) === 'chips' && SERVED_WITH_FRIES.test(previousName);
+    return meansFries ? { ...mention, row: index.findByName('fries') ?? mention.row } : mention;
+  });
 }
 
 /** A USDA row without portions takes those of its kind of dish: `turtle soup` is served like `soup`. */
@@ -105,7 +120,7 @@ export function parseTypedMeal<Row extends FoodRow>(
   const mentions = splitPhrases(text, index, decimalSeparator).flatMap((phrase) =>
     listMentions(phrase, index),
   );
-  return mergeFragments(mentions, index).map((mention, partIndex, mergedMentions) =>
+  return resolveChips(mergeFragments(mentions, index), index).map((mention, partIndex, mergedMentions) =>
     createPart(mention, calculateMentionGrams(mention, mergedMentions[partIndex - 1]?.row, index), text),
   );
 }

@@ -98,6 +98,18 @@ function startPhrase(separator: string, nextKeyword: string, previous: Phrase): 
   return { segments: [], negation: isNegated && !HEDGES.has(nextKeyword) ? 'prefix' : null, separator };
 }
 
+/** `without` covers `cheese and onions`, but an amount starts a new food: `without cheese and a banana`. */
+function extendNegations(phrases: Phrase[]): Phrase[] {
+  return phrases.map((phrase, phraseIndex) => {
+    const previous = phrases[phraseIndex - 1];
+    const followsWithout = previous?.separator === 'without' && previous.negation === 'prefix';
+    const hasAmount = phrase.segments.some(({ type }) => type === 'amount');
+    return followsWithout && phrase.separator === 'and' && !hasAmount
+      ? { ...phrase, negation: 'prefix' }
+      : phrase;
+  });
+}
+
 export function splitPhrases(text: string, index: FoodIndex, decimalSeparator: string): Phrase[] {
   const tokens = readTokens(text, index, decimalSeparator);
   let phrase: Phrase = { segments: [], negation: null, separator: '' };
@@ -126,5 +138,5 @@ export function splitPhrases(text: string, index: FoodIndex, decimalSeparator: s
       else phrase.segments.push({ type: 'words', tokens: [token] });
     }
   });
-  return phrases.filter(({ segments }) => segments.length > 0);
+  return extendNegations(phrases.filter(({ segments }) => segments.length > 0));
 }
