@@ -2,7 +2,12 @@ import { createFoodsCompletion } from '../../apps/server/test/fakes/fake-model-s
 import { interceptProductLookups, withBarcodeCamera } from './support/barcode.ts';
 import { expect, test } from './support/fixtures.ts';
 
-test.use({ launchOptions: [({}, provide) => withBarcodeCamera(provide), { scope: 'worker' }] });
+test.use({
+  launchOptions: [
+    ({ launchOptions }, provide) => withBarcodeCamera(launchOptions, provide),
+    { scope: 'worker' },
+  ],
+});
 
 test('an analysis without food offers the scanner, whose products are credited and cached', async ({
   app,

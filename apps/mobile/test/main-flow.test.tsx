@@ -1,6 +1,8 @@
+import { createTestFood, createTestMeal } from '@meal-logging/domain/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
+import { DraftStore } from '../src/features/drafts/draft-store';
 import { createEmptyAccountApiClient } from './fakes/empty-account-api-client';
 import { PICKED_PHOTO } from './fakes/fake-photo-picker';
 import { fillField, pressButton, renderApp, seedAccount } from './render-app';
@@ -82,4 +84,37 @@ it('opens Capture with a photo that was picked while the activity was destroyed'
   await seedAccount(services);
   renderApp(services);
   expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+});
+
+describe('an unfinished edit of a meal that another device has since written', () => {
+  const meal = createTestMeal({ localDate: '2026-01-05' });
+
+  async function openEdit(writeRemoteChange) {
+    const repositories = await seedAccount(services);
+    await repositories.records.put('meal', meal);
+    const draft = new DraftStore([], repositories).editMeal(meal);
+    await draft.update({ meal: { ...meal, foods: [createTestFood({ name: 'Local curry' })] } });
+    await writeRemoteChange(repositories.records);
+    renderApp(services);
+    await pressButton(/Changes not saved yet/);
+    await screen.findByText('Local curry');
+    return repositories.records;
+  }
+
+  it('reports the change, and offers the other version', async () => {
+    const foods = [createTestFood({ name: 'Remote soup' })];
+    await openEdit((records) => records.put('meal', { ...meal, foods, updatedAt: '2026-01-06T00:00:00Z' }));
+    expect(await screen.findByText(/changed on another device/)).toBeOnTheScreen();
+    await pressButton('Use that version');
+    expect(await screen.findByText('Remote soup')).toBeOnTheScreen();
+    expect(screen.queryByText(/changed on another device/)).toBeNull();
+  });
+
+  it('reports the deletion, and still saves the work', async () => {
+    const records = await openEdit((repository) => repository.remove('meal', meal.id));
+    expect(await screen.findByText(/deleted on another device/)).toBeOnTheScreen();
+    await pressButton('Save');
+    await screen.findByLabelText('130 of 2,000 kcal');
+    expect(await records.list('meal')).toMatchObject([{ id: meal.id, foods: [{ name: 'Local curry' }] }]);
+  });
 });

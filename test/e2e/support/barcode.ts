@@ -1,8 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { BrowserContext } from '@playwright/test';
-import { createLaunchOptions } from './chromium.ts';
+import type { BrowserContext, LaunchOptions } from '@playwright/test';
 
 /** A UPC-A from the range reserved for use within a store, so it names no real product. */
 const CAMERA_BARCODE = '400000000015';
@@ -37,19 +36,20 @@ function createBarcodeVideo(upcA: string) {
   ]);
 }
 
-/** Calls `run` with the options for a Chromium whose camera shows a barcode. */
+/** Calls `run` with `launchOptions` extended for a Chromium whose camera shows a barcode. */
 export async function withBarcodeCamera<Result>(
-  run: (launchOptions: ReturnType<typeof createLaunchOptions>) => Promise<Result>,
+  launchOptions: LaunchOptions,
+  run: (launchOptions: LaunchOptions) => Promise<Result>,
 ) {
   const directory = await mkdtemp(join(tmpdir(), 'meal-logging-camera-'));
   const videoPath = join(directory, 'barcode.y4m');
   await writeFile(videoPath, createBarcodeVideo(CAMERA_BARCODE));
-  const launchOptions = createLaunchOptions();
-  launchOptions.args.push(
+  const args = [
+    ...(launchOptions.args ?? []),
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-video-capture=${videoPath}`,
-  );
-  return run(launchOptions).finally(() => rm(directory, { recursive: true }));
+  ];
+  return run({ ...launchOptions, args }).finally(() => rm(directory, { recursive: true }));
 }
 
 /** Answers every request that would leave the machine as Open Food Facts does, and records its path. */

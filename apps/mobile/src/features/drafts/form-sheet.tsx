@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Sheet } from '../../ui/sheet';
+import { useBrowserBackGuard } from './use-browser-back-guard';
 
 interface FormSheetProps extends ComponentProps<typeof Sheet> {
   isDirty: boolean;
@@ -10,6 +11,7 @@ interface FormSheetProps extends ComponentProps<typeof Sheet> {
 export function FormSheet({ isDirty, onClose, children, ...sheetProps }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
+  useBrowserBackGuard(isDirty, () => setIsConfirming(true));
   return (
     <Sheet {...sheetProps} onClose={isDirty ? () => setIsConfirming(true) : onClose}>
       {children}

@@ -12,6 +12,8 @@ export function useBrowserBackGuard(isEnabled: boolean, onBlocked: () => void): 
     // The router traverses the history too, but only after it has changed its own path.
     const isRouterTraversal = location.pathname !== pathname;
     if (event.navigationType !== 'traverse' || !event.cancelable || isRouterTraversal) return;
+    // A screen and a sheet on it can both be guarded, and one question is enough.
+    if (event.defaultPrevented) return;
     event.preventDefault();
     onBlocked();
   });

@@ -13,6 +13,8 @@ const SUGGESTION_LIMIT = 3;
 
 export interface MealPart extends TypedMealPart<SearchRow> {
   match: FoodMatch | null;
+  /** False when the parser corrected a typo, completed a name or skipped a word such as a brand. */
+  isExactName: boolean;
   /** Looser matches, for a part without `match`. */
   suggestions: FoodMatch[];
 }
@@ -43,11 +45,15 @@ export function createSearchIndex(
 
 function createMealPart(part: TypedMealPart<SearchRow>, index: FoodIndex<SearchRow>): MealPart {
   const { row, amount, grams, query } = part;
-  if (row) return { ...part, match: createFoodMatch(row, amount, grams ?? undefined), suggestions: [] };
+  if (row) {
+    const isExactName = index.findByName(query) === row;
+    return { ...part, match: createFoodMatch(row, amount, grams ?? undefined), isExactName, suggestions: [] };
+  }
   const suggestions = index
     .search(query, SUGGESTION_LIMIT)
+    .filter(({ source }, rank) => rank === 0 || source === 'catalog')
     .map((candidate) => createFoodMatch(candidate, amount));
-  return { ...part, match: null, suggestions };
+  return { ...part, match: null, isExactName: false, suggestions };
 }
 
 /** `search` falls back to rows that lack some of the words, and choosing one would drop the rest of a meal. */
@@ -57,6 +63,13 @@ function hasEveryWord(row: SearchRow, query: string): boolean {
     const searchText = ` ${normalizeSearchText(name)}`;
     return queryWords.every((word) => searchText.includes(` ${word}`));
   });
+}
+
+/** `mac and che` is the start of one name, although `mac` and `che` are both foods. */
+function endsInsideName(query: string, row: SearchRow): boolean {
+  const prefix = normalizeSearchText(query);
+  const names = row.source === 'catalog' ? [row.food_name, ...row.aliases].map(normalizeSearchText) : [];
+  return names.some((name) => name.startsWith(prefix) && /^\S\S/.test(name.slice(prefix.length)));
 }
 
 export function searchSingleFood(
@@ -90,7 +103,10 @@ export function interpretSearchText(
   }
   const canBeOneFood = parts.length > 1 && parts.filter((part) => part.hasAmount).length <= 1;
   const results = canBeOneFood ? completeRows.map((row) => createFoodMatch(row, amount)) : [];
-  const isUnfinishedName = results.length > 0 && !/[,;+]/.test(query) && parts.some((part) => !part.match);
+  const isUnfinishedName =
+    results.length > 0 &&
+    !/[,;+]/.test(query) &&
+    (!parts.at(-1)?.isExactName || completeRows.some((row) => endsInsideName(query, row)));
   return isUnfinishedName
     ? { query, parts: [], results }
     : { query, parts, results: results.slice(0, SUGGESTION_LIMIT) };

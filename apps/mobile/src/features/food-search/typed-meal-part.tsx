@@ -39,11 +39,12 @@ export function TypedMealPart({ part, onResolve, onEnterByHand }: TypedMealPartP
   }
   if (match && !match.problem) {
     const { food } = match;
+    const portion = formatPortion(food);
     return (
       <ListRow
         icon={Check}
         title={food.name}
-        subtitle={formatPortion(food)}
+        subtitle={part.isExactName ? portion : t('typedMeal.looseMatch', { portion, text })}
         trailing={<KcalFigure kcal={food.kcal} />}
       />
     );

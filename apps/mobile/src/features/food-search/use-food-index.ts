@@ -1,18 +1,33 @@
 import { createFoodIndex, type FoodIndex } from '@meal-logging/foods';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import useSWRImmutable from 'swr/immutable';
 import { useServices } from '../../services/services-provider';
 import { useRecords } from '../session/use-local-query';
 import type { SearchRow } from './custom-foods';
 import { createSearchIndex } from './interpret-search-text';
 
+const PRELOAD_DELAY_MS = 1500;
+
 /** Loads the bundled table once. `hasFailed` is true between retries, as on the web when the asset is not cached. */
-export function useFoodIndex(): { foodIndex: FoodIndex | undefined; hasFailed: boolean } {
+export function useFoodIndex(isEnabled: boolean = true): {
+  foodIndex: FoodIndex | undefined;
+  hasFailed: boolean;
+} {
   const { loadFoodRows } = useServices();
-  const { data, error } = useSWRImmutable<FoodIndex, unknown>('foodIndex', async () =>
+  const { data, error } = useSWRImmutable<FoodIndex, unknown>(isEnabled ? 'foodIndex' : null, async () =>
     createFoodIndex(await loadFoodRows()),
   );
   return { foodIndex: data, hasFailed: error !== undefined };
+}
+
+/** Building the index blocks the JavaScript thread, so it runs after start-up has settled and before the first search. */
+export function useFoodIndexPreload(): void {
+  const [isDue, setIsDue] = useState(false);
+  useFoodIndex(isDue);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 }
 
 /** The table with the user's own foods, or those foods alone when the table failed to load. */

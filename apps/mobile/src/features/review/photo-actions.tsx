@@ -1,5 +1,6 @@
 import { MAX_PHOTO_COUNT, type MealPhoto } from '@meal-logging/domain';
 import ImageMinus from 'lucide-react-native/icons/image-minus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,11 @@ export const PhotoActions = observer(function PhotoActions({
 }: PhotoActionsProps): ReactNode {
   const { t } = useTranslation();
   const sources = draft.meal.photos.length < MAX_PHOTO_COUNT ? picking.allowedSources : [];
+  // A second analysis would add the same foods again. A repeat of an analysed food has no marker or confidence.
+  const hasAnalyzedFood = draft.meal.foods.some(
+    ({ source, photoId, confidence }) => source === 'ai' && (photoId !== null || confidence !== null),
+  );
+  const canAnalyze = !draft.state.isEdit && !hasAnalyzedFood;
   return (
     <Field label={t('review.photos')}>
       <View style={layout.wrap}>
@@ -41,6 +47,13 @@ export const PhotoActions = observer(function PhotoActions({
             icon={ImageMinus}
             label={t('review.removePhoto')}
             onPress={() => removeDraftPhoto(draft, visiblePhoto.id)}
+          />
+        )}
+        {visiblePhoto && canAnalyze && (
+          <Chip
+            icon={Sparkles}
+            label={t('review.analyzePhotos')}
+            onPress={() => void draft.update({ status: 'draft', analysisErrorCode: null })}
           />
         )}
       </View>

@@ -47,6 +47,7 @@ export const foodSearch = {
 export const typedMeal = {
   title: 'Your meal',
   quotedText: '“{{text}}”',
+  looseMatch: '{{portion}} · for “{{text}}”',
   unmatched: 'Not in the food list',
   ambiguous: 'Did you mean one of these?',
   usePortion: 'Use {{portion}}',
@@ -63,7 +64,7 @@ export const typedMeal = {
 
 export const quickAdd = {
   title: 'Quick add',
-  nameHint: 'Give it a name of its own, and search will find it next time.',
+  nameHint: 'Name it, and search will find it next time.',
 } as const;
 
 export const repeats = {

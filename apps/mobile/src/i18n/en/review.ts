@@ -22,6 +22,7 @@ export const review = {
   placeMarker: 'Mark on photo',
   tapToMark: 'Tap the photo to mark this food',
   photos: 'Photos',
+  analyzePhotos: 'Find foods in photo',
   removePhoto: 'Remove photo',
   time: {
     title: 'Meal and time',

@@ -19,7 +19,9 @@ const PRODUCT_FIELDS = [
 
 const responseSchema = object({
   status: mixed().required(),
-  product: object({ nutriments: object() }).optional().default(undefined),
+  product: object({ nutriments: object().default({}) })
+    .optional()
+    .default(undefined),
 });
 
 async function readProduct(response: Response): Promise<Product | null> {
