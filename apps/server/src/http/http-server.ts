@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, {
   LogController,
@@ -15,15 +15,18 @@ import { handleError, MAX_JSON_BYTES } from './error-handler.ts';
 /** The time allowed for receiving a request: enough for three photos on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
 
-const CONTENT_SECURITY_DIRECTIVES = {
-  // SQLite and the barcode decoder are WebAssembly; picked photos are blob: and data: URLs.
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-  workerSrc: ["'self'", 'blob:'],
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  connectSrc: ["'self'", 'data:', 'blob:', 'https://world.openfoodfacts.org'],
-  // Upgrading would break a server that is reached over plain HTTP.
-  upgradeInsecureRequests: null,
-};
+function createHelmetOptions(config: Config): FastifyHelmetOptions {
+  const directives = {
+    // SQLite and the barcode decoder are WebAssembly; picked photos are blob: and data: URLs.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    workerSrc: ["'self'", 'blob:'],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    connectSrc: ["'self'", 'data:', 'blob:', new URL(config.EXPO_PUBLIC_OPEN_FOOD_FACTS_URL).origin],
+    // Upgrading would break a server that is reached over plain HTTP.
+    upgradeInsecureRequests: null,
+  };
+  return { contentSecurityPolicy: { directives } };
+}
 
 function parseTrustProxy(value: string): FastifyServerOptions['trustProxy'] {
   if (value === 'true' || value === 'false') return value === 'true';
@@ -84,7 +87,7 @@ export async function createHttpServer(config: Config, logger: FastifyBaseLogger
   logRequests(app);
   closeConnectionsWhenDrained(app);
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: CONTENT_SECURITY_DIRECTIVES } });
+  await app.register(helmet, createHelmetOptions(config));
   // Any origin may call the API: it authenticates by bearer token and sets no cookie.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],
