@@ -26,8 +26,11 @@ function rankItems<Item>(
   listEntries: (meal: Meal) => [key: string, item: Item][],
 ): Item[] {
   const candidates = new Map<string, { item: Item; score: number }>();
+  const weightsByDate: Record<LocalDate, number> = {};
   for (const meal of meals) {
-    const weight = 0.5 ** (countDaysBetween(meal.localDate, today) / HALF_LIFE_DAYS);
+    const { localDate } = meal;
+    const weight = (weightsByDate[localDate] ??=
+      0.5 ** (countDaysBetween(localDate, today) / HALF_LIFE_DAYS));
     for (const [key, item] of new Map(listEntries(meal))) {
       const candidate = candidates.get(key) ?? { item, score: 0 };
       candidates.set(key, { ...candidate, score: candidate.score + weight });

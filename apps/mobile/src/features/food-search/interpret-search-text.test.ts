@@ -25,6 +25,7 @@ it.each([
   ['mac and cheese', /^Macaroni and cheese /],
   ['chicken br 150g', /^Chicken breast 150$/],
   ['I had a banana', /^Banana /],
+  ['2 pizza slices', /pizza 2\d\d$/],
   ['2 flapjacks', /^Flapjack 160$/],
   ['2 bowls of mums stew', /^Mum's stew x2$/],
   ['mums stew 200 kcal', /^Mum's stew x0.5$/],

@@ -10,6 +10,8 @@ import { createFoodMatch, type FoodMatch } from './food-match';
 
 const RESULT_LIMIT = 12;
 const SUGGESTION_LIMIT = 3;
+/** `bacon, lettuce and tomato` can still be one food. A longer list is not searched as a name. */
+const MAX_PARTS_PER_NAME = 3;
 
 export interface MealPart extends TypedMealPart<SearchRow> {
   match: FoodMatch | null;
@@ -85,6 +87,24 @@ export function searchSingleFood(
   };
 }
 
+function findCompleteRows(query: string, index: FoodIndex<SearchRow>): SearchRow[] {
+  return index.search(query, RESULT_LIMIT).filter((row) => hasEveryWord(row, query));
+}
+
+/** Uses the parser's reading, which knows filler (`I had`) and trailing units (`2 pizza slices`). */
+function searchPart(
+  { query, amount, row }: MealPart,
+  match: FoodMatch,
+  index: FoodIndex<SearchRow>,
+): SearchInterpretation {
+  const otherRows = index.search(query, RESULT_LIMIT).filter((otherRow) => otherRow !== row);
+  return {
+    query,
+    parts: [],
+    results: [match, ...otherRows.map((otherRow) => createFoodMatch(otherRow, amount))],
+  };
+}
+
 /** Decides whether the text of the search box is one food or a whole meal. It may be unfinished. */
 export function interpretSearchText(
   text: string,
@@ -92,22 +112,23 @@ export function interpretSearchText(
   decimalSeparator: string,
 ): SearchInterpretation {
   const parts = parseTypedMeal(text, index, decimalSeparator).map((part) => createMealPart(part, index));
-  const { query, amount } = splitQueryAndAmount(text, index, decimalSeparator);
-  const completeRows = index.search(query, RESULT_LIMIT).filter((row) => hasEveryWord(row, query));
-  const [firstPart] = parts;
+  const meal = { query: '', parts, results: [] };
+  const lastPart = parts.at(-1);
+  if (!lastPart) return searchSingleFood(text, index, decimalSeparator);
+  const amountCount = parts.filter((part) => part.hasAmount).length;
+  if (parts.length > MAX_PARTS_PER_NAME || amountCount > 1 || lastPart.match?.problem) return meal;
 
-  if (parts.length <= 1 && !firstPart?.match?.problem) {
-    // The part leaves out filler such as `I had`, which no name contains.
-    const hasFiller = firstPart?.match && !firstPart.isNegated && completeRows.length === 0;
-    return searchSingleFood(hasFiller ? firstPart.text : text, index, decimalSeparator);
+  const { query, amount } = splitQueryAndAmount(text, index, decimalSeparator);
+  const completeRows = findCompleteRows(query, index);
+  if (parts.length === 1) {
+    if (completeRows.length > 0 || !lastPart.match) return searchSingleFood(text, index, decimalSeparator);
+    return lastPart.isNegated ? meal : searchPart(lastPart, lastPart.match, index);
   }
-  const canBeOneFood = parts.length > 1 && parts.filter((part) => part.hasAmount).length <= 1;
-  const results = canBeOneFood ? completeRows.map((row) => createFoodMatch(row, amount)) : [];
+
+  const results = completeRows.map((row) => createFoodMatch(row, amount));
   const isUnfinishedName =
-    results.length > 0 &&
-    !/[,;+]/.test(query) &&
-    (!parts.at(-1)?.isExactName || completeRows.some((row) => endsInsideName(query, row)));
+    !/[,;+]/.test(query) && completeRows.some((row) => !lastPart.isExactName || endsInsideName(query, row));
   return isUnfinishedName
     ? { query, parts: [], results }
-    : { query, parts, results: results.slice(0, SUGGESTION_LIMIT) };
+    : { ...meal, results: results.slice(0, SUGGESTION_LIMIT) };
 }
