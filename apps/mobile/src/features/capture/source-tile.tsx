@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layout, radius, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-/** Four tiles fit a screen of 320 points. Larger text wraps them into two rows. */
-const MIN_TILE_WIDTH = 66;
+/** Four equal tiles fit a screen of 320 points. Larger text widens them, and they wrap. */
+const MIN_LABEL_WIDTH = 66;
 
 interface SourceTileProps {
   icon: IconSource;
@@ -16,15 +15,11 @@ interface SourceTileProps {
 }
 
 export function SourceTile({ icon, label, isDisabled, onPress }: SourceTileProps): ReactNode {
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const styles = useStyles();
   return (
-    <Touchable
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[layout.center, useStyles().tile, { flexBasis }]}
-    >
+    <Touchable disabled={isDisabled} onPress={onPress} style={[layout.center, styles.tile]}>
       <Icon source={icon} color="primary" size={24} />
-      <Text variant="captionBold" align="center">
+      <Text variant="captionBold" align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -32,6 +27,7 @@ export function SourceTile({ icon, label, isDisabled, onPress }: SourceTileProps
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  label: { minWidth: MIN_LABEL_WIDTH },
   tile: {
     flexGrow: 1,
     gap: spacing.xs,

@@ -32,7 +32,7 @@ export const review = {
     countTowardYesterday: 'Count toward yesterday',
   },
   conflict: {
-    changed: 'This meal was changed on another device. Saving replaces that version with yours.',
+    changed: 'Also changed on another device. Save keeps yours.',
     useOtherVersion: 'Use that version',
     deleted: 'This meal was deleted on another device. Saving puts it back in your diary.',
   },
