@@ -21,6 +21,8 @@ export interface ReportDay extends MealTotals {
   /** The goal that applied on this day. */
   goal: Goal;
   isOverTarget: boolean;
+  /** The day has begun. After westward travel, that includes a logged day that is later than today. */
+  isElapsed: boolean;
   slots: (MealTotals & { slot: MealSlot })[];
 }
 
@@ -37,7 +39,6 @@ export interface ReportAverage {
 export interface Report extends PeriodRange {
   days: ReportDay[];
   loggedDayCount: number;
-  /** The days that could have been logged so far. */
   elapsedDayCount: number;
   /** Null when no day is logged. */
   average: ReportAverage | null;
@@ -55,7 +56,7 @@ function sumMeals(meals: readonly Meal[]): MealTotals {
   return { mealCount: meals.length, nutrients: sumMealNutrients(meals) };
 }
 
-function buildReportDay(localDate: LocalDate, { meals, goals }: ReportInput): ReportDay {
+function buildReportDay(localDate: LocalDate, { meals, goals, today }: ReportInput): ReportDay {
   const goal = findGoalForDate(goals, localDate);
   if (!goal) throw new Error('goals must contain at least one goal');
   const dayMeals = meals.filter((meal) => meal.localDate === localDate);
@@ -66,6 +67,7 @@ function buildReportDay(localDate: LocalDate, { meals, goals }: ReportInput): Re
     goal,
     // Compares the displayed figure, so that "2,000 of 2,000" is never labelled as over.
     isOverTarget: Math.round(totals.nutrients.kcal) > goal.kcalTarget,
+    isElapsed: localDate <= today || dayMeals.length > 0,
     slots: MEAL_SLOTS.map((slot) => ({ slot, ...sumMeals(dayMeals.filter((meal) => meal.slot === slot)) })),
   };
 }
@@ -98,8 +100,7 @@ export function buildReport(input: ReportInput): Report {
     endDate,
     days,
     loggedDayCount: loggedDays.length,
-    // After westward travel, a logged day can be later than today.
-    elapsedDayCount: days.filter((day) => day.localDate <= today || day.mealCount > 0).length,
+    elapsedDayCount: days.filter((day) => day.isElapsed).length,
     average: loggedDays.length > 0 ? averageLoggedDays(loggedDays, today) : null,
   };
 }

@@ -36,7 +36,7 @@ function WeekBars({ days, today, onOpenDay, renderBar }: BarListProps): ReactNod
         <Touchable
           key={day.localDate}
           aria-label={describeDay(day)}
-          disabled={day.localDate > today && day.mealCount === 0}
+          disabled={!day.isElapsed}
           onPress={() => onOpenDay(day.localDate)}
           style={styles.column}
         >
@@ -51,7 +51,7 @@ function WeekBars({ days, today, onOpenDay, renderBar }: BarListProps): ReactNod
 }
 
 /** These bars are narrower than a thumb, so MonthCalendar provides each day's full-sized, focusable control. */
-function MonthBars({ days, today, onOpenDay, renderBar }: BarListProps): ReactNode {
+function MonthBars({ days, onOpenDay, renderBar }: BarListProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -61,7 +61,7 @@ function MonthBars({ days, today, onOpenDay, renderBar }: BarListProps): ReactNo
           key={index}
           accessible={false}
           tabIndex={-1}
-          disabled={day.localDate > today && day.mealCount === 0}
+          disabled={!day.isElapsed}
           onPress={() => onOpenDay(day.localDate)}
           style={({ pressed }) => [styles.column, pressed && styles.pressedColumn]}
         >

@@ -2,7 +2,7 @@ import { MACRO_KEYS, type MacroKey } from '@meal-logging/domain';
 import type { ReportAverage } from '@meal-logging/domain/reports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Card } from '../../ui/card';
 import { MACRO_COLORS, MacroDot } from '../../ui/nutrients';
@@ -15,23 +15,34 @@ interface MacroFigureProps {
   average: ReportAverage;
 }
 
+const MIN_FIGURE_WIDTH = 76;
+
 function MacroFigure({ macroKey, percentage, average }: MacroFigureProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const name = t(`nutrition.macros.${macroKey}`);
   const grams = useFormatter().formatNumber(average.nutrients[macroKey]);
   const targetPercentage = average.targetMacroPercentages[macroKey];
   const description = t('reports.macroDescription', { name, percentage, targetPercentage, grams });
   return (
-    <View accessible role="img" aria-label={description}>
+    <View
+      accessible
+      role="img"
+      aria-label={description}
+      style={{ flexGrow: 1, flexBasis: MIN_FIGURE_WIDTH * fontScale }}
+    >
       <View style={[layout.row, styles.name]}>
         <MacroDot macroKey={macroKey} />
         <Text variant="caption" color="textMuted">
-          {t('nutrition.macroDescription', { name, grams })}
+          {name}
         </Text>
       </View>
       <Text variant="caption" color="textMuted">
         <Text variant="title">{t('reports.percentage', { percentage })}</Text>{' '}
         {t('reports.targetPercentage', { percentage: targetPercentage })}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {t('nutrition.gramsValue', { grams })}
       </Text>
     </View>
   );
@@ -73,6 +84,6 @@ export function MacroCard({ title, average }: { title: string; average: ReportAv
 
 const styles = StyleSheet.create({
   stackedBar: { flexDirection: 'row', gap: 2, height: 14, borderRadius: radius.pill, overflow: 'hidden' },
-  figures: { rowGap: spacing.sm },
+  figures: { alignItems: 'flex-start', rowGap: spacing.sm },
   name: { gap: spacing.xs },
 });

@@ -21,6 +21,9 @@ export function MonthCalendar({ days, today, onOpenDay }: DayListProps): ReactNo
   const monthStart = days[0]?.localDate ?? today;
   const firstWeek = getPeriodRange('week', monthStart);
   const firstWeekDates = listLocalDates(firstWeek.startDate, firstWeek.endDate);
+  const currentWeekEnd = getPeriodRange('week', today).endDate;
+  // Rows for the weeks still to come would only push the next card down.
+  const lastVisibleIndex = days.findLastIndex((day) => day.localDate <= currentWeekEnd || day.mealCount > 0);
 
   return (
     <Card>
@@ -36,11 +39,11 @@ export function MonthCalendar({ days, today, onOpenDay }: DayListProps): ReactNo
         {firstWeekDates.map(
           (localDate) => localDate < monthStart && <View key={localDate} style={styles.cell} />,
         )}
-        {days.map((day, index) => (
+        {days.slice(0, lastVisibleIndex + 1).map((day, index) => (
           <Touchable
             key={index}
             aria-label={describeDay(day)}
-            disabled={day.localDate > today && day.mealCount === 0}
+            disabled={!day.isElapsed}
             onPress={() => onOpenDay(day.localDate)}
             style={[layout.center, styles.cell, styles.day, day.mealCount > 0 && styles.loggedDay]}
           >

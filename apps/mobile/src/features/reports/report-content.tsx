@@ -22,7 +22,7 @@ interface ReportContentProps {
   onOpenDay: (localDate: LocalDate) => void;
 }
 
-function EmptyReport({ report: { period } }: ReportContentProps): ReactNode {
+function EmptyReport({ report: { period, startDate }, today }: ReportContentProps): ReactNode {
   const { t } = useTranslation();
   const startMeal = useStartMeal();
   return (
@@ -33,7 +33,7 @@ function EmptyReport({ report: { period } }: ReportContentProps): ReactNode {
         message={t(`reports.empty.messages.${period}`)}
         action={{
           label: t('reports.empty.action'),
-          onPress: () => startMeal(),
+          onPress: () => startMeal(undefined, period === 'day' && startDate < today ? startDate : today),
         }}
       />
     </Card>
@@ -74,11 +74,12 @@ function NutritionReport(props: ReportContentProps): ReactNode {
 /** Memoized, because each selection first renders the screen with the previous report. */
 export const ReportContent = memo(function ReportContent(props: ReportContentProps): ReactNode {
   const { report, today } = props;
+  const isCurrent = report.endDate >= today;
   return (
     <>
       <NutritionReport {...props} />
-      <WeightCard trend={report.weightTrend} />
-      {report.endDate >= today && <GoalSuggestionCard />}
+      <WeightCard trend={report.weightTrend} isCurrent={isCurrent} />
+      {isCurrent && <GoalSuggestionCard />}
     </>
   );
 });

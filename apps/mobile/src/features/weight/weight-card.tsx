@@ -8,12 +8,20 @@ import { Chip } from '../../ui/chip';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { layout, spacing } from '../../ui/theme';
+import { useShowToast } from '../../ui/toast';
 import type { WeightTrend } from './load-weight-trend';
 import { TrendSummary } from './trend-summary';
 import { WeightSheet } from './weight-sheet';
 
-export function WeightCard({ trend }: { trend: WeightTrend }): ReactNode {
+interface WeightCardProps {
+  trend: WeightTrend;
+  /** False when `trend` ends before today. A new entry would not appear in it, so a toast confirms the save. */
+  isCurrent: boolean;
+}
+
+export function WeightCard({ trend, isCurrent }: WeightCardProps): ReactNode {
   const { t } = useTranslation();
+  const showToast = useShowToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Card isList>
@@ -28,7 +36,12 @@ export function WeightCard({ trend }: { trend: WeightTrend }): ReactNode {
       </View>
       <Divider />
       <ListRow title={t('weight.log')} onPress={() => router.navigate('/weight')} />
-      {isSheetOpen && <WeightSheet onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <WeightSheet
+          onSaved={isCurrent ? undefined : () => showToast({ message: t('weight.saved') })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Card>
   );
 }

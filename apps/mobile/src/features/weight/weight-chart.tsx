@@ -17,7 +17,7 @@ interface WeightChartProps extends DateRange {
 
 const HEIGHT = 124;
 const INSET = 8;
-const DOT_DIAMETER = 6;
+const DOT_DIAMETER = 5;
 
 /** Each entry as a dot, under the line of the trend. */
 export function WeightChart({ trend, startDate, endDate, description }: WeightChartProps): ReactNode {
@@ -52,7 +52,7 @@ export function WeightChart({ trend, startDate, endDate, description }: WeightCh
       <View style={layout.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Svg width={width} height={HEIGHT} fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d={gridPath} stroke={colors.track} />
-          <Path d={dotPath} stroke={colors.outline} strokeWidth={DOT_DIAMETER} />
+          <Path d={dotPath} stroke={colors.textMuted} strokeOpacity={0.55} strokeWidth={DOT_DIAMETER} />
           <Path d={trendPath} stroke={colors.primary} strokeWidth={3} />
         </Svg>
         <View style={layout.spread}>

@@ -22,13 +22,13 @@ import { TrendSummary } from './trend-summary';
 import { useWeightUnit } from './use-weight-unit';
 import { WeightSheet } from './weight-sheet';
 
-function MonthEntries({
-  trend,
-  onEdit,
-}: {
+interface MonthEntriesProps {
   trend: WeightTrend;
+  isCurrentMonth: boolean;
   onEdit: (entry: WeightEntry) => void;
-}): ReactNode {
+}
+
+function MonthEntries({ trend, isCurrentMonth, onEdit }: MonthEntriesProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { formatWeight } = useWeightUnit();
@@ -40,7 +40,7 @@ function MonthEntries({
       <Card>
         <TrendSummary trend={trend} />
       </Card>
-      <GoalSuggestionCard />
+      {isCurrentMonth && <GoalSuggestionCard />}
       <Card isList title={t('weight.entries')}>
         {[...trend].reverse().map(({ trendKg, ...entry }) => (
           <ListRow
@@ -80,7 +80,15 @@ export function WeightLogScreen(): ReactNode {
         hasNext={endDate < today}
         onStep={(step) => setSelectedDate(addReportPeriods('month', startDate, step))}
       />
-      {trend ? <MonthEntries trend={trend} onEdit={(entry) => setSheet({ entry })} /> : <LoadingState />}
+      {trend ? (
+        <MonthEntries
+          trend={trend}
+          isCurrentMonth={endDate >= today}
+          onEdit={(entry) => setSheet({ entry })}
+        />
+      ) : (
+        <LoadingState />
+      )}
       {sheet && (
         <WeightSheet
           entry={sheet.entry}

@@ -28,7 +28,7 @@ export const reports = {
   macros: 'Macros',
   averageMacros: 'Average macros',
   percentage: '{{percentage}}%',
-  targetPercentage: 'of {{percentage}}%',
+  targetPercentage: 'of\u00A0{{percentage}}%',
   macroDescription: '{{name}}: {{percentage}}%, target {{targetPercentage}}%, {{grams}} g',
   noMacros: 'These meals have no carbs, protein or fat to show.',
   empty: {
@@ -48,6 +48,7 @@ export const weight = {
   add: 'Add weight',
   edit: 'Edit weight',
   delete: 'Delete this weight',
+  saved: 'Saved to your weight log',
   deleted: 'Weight deleted',
   date: 'Date',
   value: '{{amount}} {{unit}}',
