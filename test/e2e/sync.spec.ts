@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { createTestFood, createTestGoal, createTestMeal } from '@meal-logging/domain/test';
 import { listRecords } from '../../apps/server/src/modules/sync/read-records.ts';
 import { writeRecords } from '../../apps/server/src/modules/sync/write-records.ts';
+import { startTcpProxy } from '../../apps/server/test/tcp-proxy.ts';
 import { createTestPhoto } from '../../apps/server/test/test-photo.ts';
 import { createTestUser } from '../../apps/server/test/test-user.ts';
 import { TEST_PASSWORD } from './support/app-driver.ts';
@@ -151,4 +152,28 @@ test('nothing of one account shows in, or is sent as, another', async ({ app, pa
   await expect(app.getText('It will be removed from this device')).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await app.expectRingKcal('130');
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the web app reopens while the server is unreachable, with its diary, photos and food search', async ({
+    app,
+    page,
+    backend,
+  }) => {
+    const proxy = await startTcpProxy(backend.server.url);
+    await page.goto(proxy.url);
+    await app.signIn((await createUserWithGoal(backend)).email);
+    await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+    await proxy.close();
+    await logMealWithPhoto(app, { name: 'Toast', kcal: 250 });
+
+    await page.reload();
+    await app.expectRingKcal('250');
+    await expect(getPhotos(app)).toHaveJSProperty('naturalWidth', 640);
+    await app.pressButton('Add a meal');
+    await app.getField('Search foods').fill('banana');
+    await expect(app.getButton(/^Banana/).first()).toBeVisible();
+  });
 });

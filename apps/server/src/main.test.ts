@@ -1,30 +1,14 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { replaceDatabaseName } from '../dev/database-admin.ts';
 import { startSmtpInbox } from '../dev/fakes/smtp-inbox.ts';
 import { fetchAnalysis, getUsage, injectAnalysis } from '../test/analysis-client.ts';
 import { countStatusCodes } from '../test/api-assertions.ts';
 import { createAuthClient } from '../test/auth-client.ts';
+import { spawnServer, waitForUrl } from '../test/server-process.ts';
 import { createTestApp } from '../test/test-app.ts';
 import { createTestDatabase } from '../test/test-database.ts';
 import { createTestEmail, createTestUser } from '../test/test-user.ts';
 import { LEASE_DURATION_MS } from './modules/quota/reservations.ts';
-
-function spawnServer(environment) {
-  const entryPath = fileURLToPath(new URL('./main.ts', import.meta.url));
-  const childProcess = spawn(process.execPath, ['--import', 'tsx', entryPath], { env: environment });
-  const server = { childProcess, output: '', exitCode: once(childProcess, 'close').then(([code]) => code) };
-  for (const stream of [childProcess.stdout, childProcess.stderr])
-    stream.on('data', (chunk) => (server.output += chunk));
-  return server;
-}
-
-async function waitForUrl(server) {
-  await expect.poll(() => server.output, { timeout: 50_000 }).toContain('listening');
-  return server.output.match(/listening at (http:[^"]+)/)[1];
-}
 
 const inbox = await startSmtpInbox();
 // The two processes start together on an empty database, so both try to migrate it.

@@ -9,6 +9,7 @@ import { IllustratedMessage } from '../../ui/illustrated-message';
 import { Screen } from '../../ui/screen';
 import { createThemedStyles, layout, radius } from '../../ui/theme';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
+import { SwitchAccountButton } from '../account/switch-account-button';
 import { PetFigure } from '../pet/pet-figure';
 import { PlateIllustration } from './plate-illustration';
 
@@ -50,7 +51,10 @@ export function TutorialScreen(): ReactNode {
   return (
     <Screen
       header={
-        <Button label={t('tutorial.skip')} variant="plain" onPress={openGoalSetup} style={styles.skip} />
+        <View style={layout.spread}>
+          <SwitchAccountButton />
+          <Button label={t('tutorial.skip')} variant="plain" onPress={openGoalSetup} />
+        </View>
       }
       footer={
         <Button
@@ -97,7 +101,6 @@ export function TutorialScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  skip: { alignSelf: 'flex-end' },
   card: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.outline },
   currentDot: { width: 24, backgroundColor: colors.primary },

@@ -1,7 +1,8 @@
 import { Redirect, Stack, useFocusEffect, useNavigation } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { observer } from 'mobx-react-lite';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { cacheAppFiles } from '../../services/storage/cache-app-files';
 import { LoadingState } from '../../ui/status-views';
 import { ToastProvider } from '../../ui/toast';
 import { DeletionNoticeScreen } from '../account/deletion-notice-screen';
@@ -53,6 +54,9 @@ export const AccountLayout = observer(function AccountLayout(): ReactNode {
   const [account] = accounts;
   const [mountedUserId] = useState(account?.userId);
   useBackgroundSync(accounts);
+  useEffect(() => {
+    if (mountedUserId) cacheAppFiles();
+  }, [mountedUserId]);
   if (deletedEmail !== null) return <DeletionNoticeScreen email={deletedEmail} />;
   if (!account) return <Redirect href="/welcome" />;
   if (account.userId !== mountedUserId) return <NavigationReset />;

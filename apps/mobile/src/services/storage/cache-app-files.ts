@@ -1,0 +1,2 @@
+/** A phone build contains its files already. */
+export function cacheAppFiles(): void {}
