@@ -3,11 +3,11 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ErrorCode } from '../../services/app-error';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
-import { layout, useColors } from '../../ui/theme';
+import { layout, spacing, useColors } from '../../ui/theme';
 import { QuotaNote } from '../billing/quota-note';
 import type { Draft } from '../drafts/draft';
 import { useAnalysis } from './use-analysis';
@@ -59,14 +59,14 @@ export const AnalysisFooter = observer(function AnalysisFooter({
     return (
       <>
         <FailureMessage code={analysisErrorCode ?? 'unexpected'} />
-        <View style={layout.row}>
+        <View style={[layout.wrap, styles.actions]}>
           <Button
             label={t('analysis.enterManually')}
             variant="secondary"
             onPress={enterManually}
-            style={layout.fill}
+            style={styles.action}
           />
-          <Button label={t('common.retry')} {...startButtonProps} style={layout.fill} />
+          <Button label={t('common.retry')} {...startButtonProps} style={styles.action} />
         </View>
       </>
     );
@@ -77,4 +77,9 @@ export const AnalysisFooter = observer(function AnalysisFooter({
       <QuotaNote kind="analyses" />
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  actions: { rowGap: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

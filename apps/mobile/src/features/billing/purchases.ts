@@ -35,9 +35,13 @@ export async function buyPlan(
   context: PurchaseContext,
   plan: Plan,
 ): Promise<'verified' | 'pending' | 'unconfirmed'> {
-  // Nobody should pay while the purchase cannot be submitted.
-  requireToken(context.account);
-  const purchase = await context.billing.requestPurchase(plan, context.account.userId);
+  const { billing, account } = context;
+  // Nobody should pay while the purchase cannot be submitted, or while an earlier one awaits verification.
+  requireToken(account);
+  const unfinishedPurchase = (await billing.listPurchases()).find(
+    ({ accountId, isFinished }) => accountId === account.userId && !isFinished,
+  );
+  const purchase = unfinishedPurchase ?? (await billing.requestPurchase(plan, account.userId));
   if (!purchase) return 'pending';
   try {
     await submitPurchase(context, purchase);
