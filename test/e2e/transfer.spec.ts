@@ -41,7 +41,9 @@ test('exports the diary, and another account imports it once', async ({ app, cre
   await expect(otherApp.getButton(/^Import \d/)).toBeHidden();
 });
 
-test('previews a Cronometer export, and lists its skipped rows', async ({ app }) => {
+test('imports a Cronometer export, lists its skipped rows, and restores a meal on request', async ({
+  app,
+}) => {
   await app.openAsNewUser();
   await openImport(app);
   await chooseFile(app, await readFile(CRONOMETER_PATH));
@@ -62,6 +64,17 @@ test('previews a Cronometer export, and lists its skipped rows', async ({ app })
   await app.expectRingKcal('371');
   await app.pressButton('Previous day');
   await app.expectRingKcal('252');
+
+  await app.pressButton(/^Breakfast/);
+  await app.pressButton('Delete meal');
+  await app.pressButton('Delete');
+  await app.expectRingKcal('0');
+  await openImport(app);
+  await chooseFile(app, await readFile(CRONOMETER_PATH));
+  await expect(app.getButton('Choose another file')).toBeVisible();
+  await app.page.getByRole('switch', { name: 'Bring back 1 deleted meal' }).click();
+  await app.pressButton('Import 1 meal');
+  await expect(app.getText('1 meal imported')).toBeVisible();
 });
 
 test('explains an unusable file, and asks about an unknown column and the date order', async ({ app }) => {
