@@ -1,5 +1,5 @@
 import { createTestGoal } from '@meal-logging/domain/test';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppError } from '../src/services/app-error';
 import { pressButton, renderApp, seedAccount } from './render-app';
 import { createTestServices } from './test-services';
@@ -19,7 +19,9 @@ it('retries with the same key, shows details, and hides a set that a new diet ta
   expect(screen.getByText('180 g')).toBeOnTheScreen();
   await pressButton('Close');
 
-  await act(() => records.put('goal', createTestGoal({ dietTags: ['vegan'] })));
+  screen.unmount();
+  await records.put('goal', createTestGoal({ dietTags: ['vegan'] }));
+  renderApp(services, '/ideas');
   await screen.findByText('What sounds good?');
   await pressButton('Suggest a meal');
   await screen.findByText('Lentil soup with rice');

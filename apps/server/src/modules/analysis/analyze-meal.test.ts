@@ -144,6 +144,12 @@ describe('corrections', () => {
     ]);
   });
 
+  it('offers the correction as an alternative when the model repeats the replaced name', async () => {
+    expect((await analyzeReply([{ ...STEW, name: 'goulash' }], examples)).foods).toMatchObject([
+      { name: 'goulash', kcal: 180, isLearned: false, alternatives: [correctedFood] },
+    ]);
+  });
+
   it.each([
     ['an amount that the user corrected', 210, { grams: 320, kcal: 640 }],
     ['another amount', 80, { grams: 80, kcal: 160, fatG: 12 }],

@@ -22,7 +22,10 @@ function selectPortion(
   return !isRepeatedEstimate && foodEstimateSchema.isValidSync(scaledFood) ? scaledFood : correctedFood;
 }
 
-/** Gives each food that has a corrected name the user's spelling and nutrients. `corrections` is newest first. */
+/**
+ * Gives each food that has a corrected name the user's spelling and nutrients. A name that the user once replaced
+ * may be right this time, so the replacement is only an alternative. `corrections` is newest first.
+ */
 export function applyCorrections(
   foods: readonly RecognizedFood[],
   corrections: readonly Correction[],
@@ -30,13 +33,22 @@ export function applyCorrections(
 ): RecognizedFood[] {
   const getNameKey = (name: string): string =>
     (catalogIndex.findByName(name)?.food_name ?? name).toLowerCase();
-  const correctionKeys = corrections.map(({ food }) => getNameKey(food.name));
+  const keyedCorrections = corrections.map((correction) => ({
+    ...correction,
+    correctedKey: getNameKey(correction.food.name),
+    estimateKey: correction.estimate && getNameKey(correction.estimate.name),
+  }));
 
   return foods.map((food) => {
     const nameKey = getNameKey(food.name);
-    const matches = corrections.filter((_, index) => correctionKeys[index] === nameKey);
-    return matches[0]
-      ? { ...food, ...selectPortion(matches[0].food, food.grams, matches), isLearned: true }
-      : food;
+    const matches = keyedCorrections.filter(({ correctedKey }) => correctedKey === nameKey);
+    const replacement = keyedCorrections.find(
+      ({ correctedKey, estimateKey }) => estimateKey === nameKey && correctedKey !== nameKey,
+    );
+    return {
+      ...food,
+      ...(matches[0] && { ...selectPortion(matches[0].food, food.grams, matches), isLearned: true }),
+      alternatives: replacement ? [replacement.food] : [],
+    };
   });
 }

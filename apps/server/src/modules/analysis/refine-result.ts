@@ -42,11 +42,10 @@ function listAlternatives(
   name: string,
   catalogIndex: CatalogIndex,
 ): FoodEstimate[] {
-  const estimates =
-    alternatives.length > 0
-      ? alternatives
-      : findNearMatches(name, catalogIndex).map((row) => convertRowToEstimate(row));
-  return estimates.slice(0, MAX_ALTERNATIVE_COUNT);
+  const nearMatches = findNearMatches(name, catalogIndex)
+    .filter((row) => !alternatives.some((alternative) => alternative.name === row.food_name))
+    .map((row) => convertRowToEstimate(row));
+  return [...alternatives, ...nearMatches].slice(0, MAX_ALTERNATIVE_COUNT);
 }
 
 function refineFood(food: RecognizedFood, catalogIndex: CatalogIndex): RecognizedFood {

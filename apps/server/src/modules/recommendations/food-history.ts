@@ -18,6 +18,9 @@ export const CUISINE_NAMES: Partial<Record<string, string>> = {
   'southeast-asian': 'Southeast Asian',
 };
 
+/** A search costs far more than a lookup, so older foods match by exact name or alias only. */
+const MAX_SEARCHED_NAME_COUNT = 40;
+
 /** What the user ate in the last two days. */
 export interface FoodHistory {
   hasFood(food: CatalogFood): boolean;
@@ -37,7 +40,10 @@ export function createFoodHistory(
   catalogIndex: FoodIndex<CatalogFood>,
 ): FoodHistory {
   const foods = foodNames.flatMap(
-    (name) => catalogIndex.findByName(name) ?? catalogIndex.findBestMatch(name) ?? [],
+    (name, index) =>
+      catalogIndex.findByName(name) ??
+      (index < MAX_SEARCHED_NAME_COUNT ? catalogIndex.findBestMatch(name) : null) ??
+      [],
   );
   const phrases = [...new Set([...foodNames, ...foods.map((food) => food.food_name)].map(formatPhrase))];
   const cuisines = foods.map((food) => food.category).filter((category) => category in CUISINE_NAMES);
