@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { ApiErrorCode, QuotaKind } from '@meal-logging/domain';
+import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { string } from 'yup';
 import { ApiError } from '../../api-error.ts';
@@ -8,6 +9,7 @@ import { parseInput } from '../../http/parse-input.ts';
 import {
   chargeQuota,
   LEASE_DURATION_MS,
+  lockUser,
   releaseQuota,
   renewLease,
   reserveQuota,
@@ -75,6 +77,8 @@ export async function runMeteredRequest<Result>(
   } catch (error) {
     const hasReachedModel = !(error instanceof ApiError && FAILURE_CODES_BEFORE_MODEL.includes(error.code));
     await releaseQuota(dependencies, reservation, hasReachedModel).catch(logFailure);
+    // A write inside `run` violates a foreign key if the account was deleted meanwhile, which lockUser reports.
+    if (error instanceof DrizzleQueryError) await lockUser(dependencies.database, user.id);
     throw error;
   } finally {
     clearInterval(renewalTimer);

@@ -32,7 +32,10 @@ const RESULT_RETENTION_HOURS = 7 * 24;
 const MAX_UNCHARGED_ATTEMPTS_PER_HOUR = 30;
 
 /** Serialises a user's reservations and charges across replicas, and with the deletion of the account. */
-async function lockUser(transaction: QueryExecutor, userId: string): Promise<typeof users.$inferSelect> {
+export async function lockUser(
+  transaction: QueryExecutor,
+  userId: string,
+): Promise<typeof users.$inferSelect> {
   const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
   if (!user) throw new ApiError('account_deleted', 'the account was deleted during the request');
   return user;
