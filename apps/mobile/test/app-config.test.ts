@@ -23,6 +23,7 @@ it('the introspected config declares only the permissions that the app uses, and
   const usageDescriptions = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
   expect(Object.fromEntries(usageDescriptions)).toEqual({
     NSCameraUsageDescription: expect.stringContaining('meals'),
+    NSPhotoLibraryAddUsageDescription: expect.stringContaining('share'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('meals'),
   });
   expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('meallogging');

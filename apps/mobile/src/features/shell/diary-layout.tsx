@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BillingProvider } from '../billing/billing-provider';
 import { usePendingPhotoRecovery } from '../drafts/use-pending-photo-recovery';
+import { useFoodIndexPreload } from '../food-search/use-food-index';
 import { PetProvider } from '../pet/pet-provider';
 import { useNotifications } from '../reminders/use-notifications';
 import { useStackOptions } from './use-stack-options';
@@ -10,6 +11,7 @@ import { useStackOptions } from './use-stack-options';
 export function DiaryLayout(): ReactNode {
   usePendingPhotoRecovery();
   useNotifications();
+  useFoodIndexPreload();
   return (
     <BillingProvider>
       <PetProvider>

@@ -1,11 +1,9 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlDriver } from '../../database/sql-driver';
-import { acquireStorage } from './acquire-storage';
+import { openConnection } from './open-connection';
 
 /** Uses only the asynchronous API: the synchronous one truncates results on the web. */
 export async function openExpoSqlDriver(onBlocked: () => void): Promise<SqlDriver> {
-  await acquireStorage(onBlocked);
-  const connection = await openDatabaseAsync('records.db');
+  const connection = await openConnection('records.db', onBlocked);
   return {
     execute: (sql) => connection.execAsync(sql),
     async query(sql, parameters) {
