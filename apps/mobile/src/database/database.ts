@@ -11,6 +11,15 @@ export type Queries = SqliteRemoteDatabase;
 /** `outbox` is a new local write; `backup` is the progress of a push or an upload. */
 export type ChangeTopic = RecordType | 'outbox' | 'backup' | 'syncState' | 'draft' | `localValue:${string}`;
 
+const CONNECTION_PRAGMAS = [
+  // A meal takes more than half of a default 4 KB page, and in a browser each page is one slow file call.
+  'PRAGMA page_size = 32768',
+  'PRAGMA cache_size = -32768',
+  'PRAGMA temp_store = MEMORY',
+  // Otherwise the text of a deleted meal or account stays in the file's free pages.
+  'PRAGMA secure_delete = ON',
+];
+
 /** Serializes all access, because expo-sqlite on the web corrupts overlapping transactions. */
 export class Database {
   private readonly mutex = new Mutex();
@@ -25,8 +34,7 @@ export class Database {
   }
 
   static async open(driver: SqlDriver): Promise<Database> {
-    // Otherwise the text of a deleted meal or account stays in the file's free pages.
-    await driver.execute('PRAGMA secure_delete = ON');
+    await driver.execute(CONNECTION_PRAGMAS.join(';'));
     await applyMigrations(driver, MIGRATIONS);
     return new Database(driver);
   }
