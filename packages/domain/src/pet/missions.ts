@@ -36,6 +36,12 @@ function selectCountedRewards(rewards: readonly Reward[], kind: MissionKind): Re
   return countedRewards;
 }
 
+function createReward(missionKind: MissionKind, endDate: LocalDate, completedAt: string): Reward {
+  const startDate =
+    missionKind === 'streak' ? addLocalDays(endDate, 1 - MISSION_RULES.streak.target) : endDate;
+  return { missionKind, startDate, endDate, completedAt };
+}
+
 function findRewardForDate(rewards: readonly Reward[], date: LocalDate): Reward | undefined {
   return rewards.findLast(({ startDate, endDate }) => startDate <= date && date <= endDate);
 }
@@ -54,6 +60,12 @@ function countStreakDays(dates: ReadonlySet<LocalDate>, endDate: LocalDate): num
   let dayCount = 0;
   while (dates.has(addLocalDays(endDate, -dayCount))) dayCount += 1;
   return dayCount;
+}
+
+/** The inverse of a reward's record id. The id lacks `completedAt`, which becomes the start of `endDate` in UTC. */
+export function parseRewardId(id: string): Reward {
+  const [missionKind, endDate] = id.split(':') as [MissionKind, LocalDate];
+  return createReward(missionKind, endDate, `${endDate}T00:00:00.000Z`);
 }
 
 export function calculateXp(rewards: readonly Reward[]): number {
@@ -77,22 +89,14 @@ export function listDueRewards(
   const { daily, streak } = MISSION_RULES;
   const completedAt = now.toISOString();
   const completeDays = loggedDays.filter((day) => day.mealCount >= daily.target);
-  const dueRewards = [...collectUnrewardedDates(completeDays, rewards, 'daily')].map((date): Reward => ({
-    missionKind: 'daily',
-    startDate: date,
-    endDate: date,
-    completedAt,
-  }));
+  const dueRewards = [...collectUnrewardedDates(completeDays, rewards, 'daily')].map((date) =>
+    createReward('daily', date, completedAt),
+  );
 
   const streakDates = collectUnrewardedDates(loggedDays, rewards, 'streak');
   for (const endDate of [...streakDates].sort()) {
     if (countStreakDays(streakDates, endDate) < streak.target) continue;
-    dueRewards.push({
-      missionKind: 'streak',
-      startDate: addLocalDays(endDate, 1 - streak.target),
-      endDate,
-      completedAt,
-    });
+    dueRewards.push(createReward('streak', endDate, completedAt));
     // The next streak starts after this one.
     streakDates.delete(endDate);
   }

@@ -2,12 +2,14 @@ import { addLocalDays, formatLocalDate, SINGLETON_RECORD_ID, type LocalDate } fr
 import { calculateFirstLogDate, listDueRewards, type LoggedDay, type Reward } from '@meal-logging/domain/pet';
 import type { Repositories } from '../../database/repositories';
 import type { LoggedDayRepository } from './logged-day-repository';
+import type { RewardRepository } from './reward-repository';
 
 /** Days further from today earn no new rewards, which bounds the meals that one save has to read. */
 const REWARD_WINDOW_DAYS = 120;
 
 export interface PetRepositories extends Pick<Repositories, 'records' | 'backup'> {
   loggedDays: LoggedDayRepository;
+  rewards: RewardRepository;
 }
 
 /** The stored data that stamps, missions and the pet are derived from. */
@@ -19,17 +21,15 @@ export interface PetProgress {
 }
 
 export async function loadPetProgress(
-  { records, loggedDays }: PetRepositories,
+  { records, loggedDays, rewards }: PetRepositories,
   now: Date,
 ): Promise<PetProgress> {
   const today = formatLocalDate(now);
+  const startDate = addLocalDays(today, -REWARD_WINDOW_DAYS);
   return {
     // A meal logged in a time zone further east can be dated after today.
-    loggedDays: await loggedDays.list({
-      startDate: addLocalDays(today, -REWARD_WINDOW_DAYS),
-      endDate: addLocalDays(today, 2),
-    }),
-    rewards: await records.list('reward'),
+    loggedDays: await loggedDays.list({ startDate, endDate: addLocalDays(today, 2) }),
+    rewards: await rewards.list(startDate),
     firstLogDate: (await records.find('firstLog', SINGLETON_RECORD_ID))?.firstLogDate ?? null,
     selectedAccessoryIds: (await records.find('pet', SINGLETON_RECORD_ID))?.accessories ?? null,
   };

@@ -7,6 +7,7 @@ import { useIsDiaryComplete } from '../backup/use-is-diary-complete';
 import { useAccount, useSessionStore } from '../session/session-context';
 import { useToday } from '../session/use-today';
 import { PetStore } from './pet-store';
+import { RewardRepository } from './reward-repository';
 import { useLoggedDayRepository } from './use-logged-day-repository';
 
 const PET_TOPICS: readonly ChangeTopic[] = ['meal', 'reward', 'firstLog', 'pet'];
@@ -16,11 +17,17 @@ export { usePetStore };
 
 export function PetProvider({ children }: { children: ReactNode }): ReactNode {
   const { database } = useSessionStore();
-  const { records, backup } = useAccount().repositories;
+  const { userId, repositories } = useAccount();
   const loggedDays = useLoggedDayRepository();
   const isDiaryComplete = useIsDiaryComplete();
   const today = useToday();
-  const [store] = useState(() => new PetStore({ records, backup, loggedDays }, () => new Date()));
+  const [store] = useState(
+    () =>
+      new PetStore(
+        { ...repositories, loggedDays, rewards: new RewardRepository(database, userId) },
+        () => new Date(),
+      ),
+  );
   const refreshProgress = useCallback(() => void store.refreshProgress().catch(console.warn), [store]);
 
   useEffect(refreshProgress, [refreshProgress, today, isDiaryComplete]);

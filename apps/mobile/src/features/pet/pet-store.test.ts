@@ -6,6 +6,7 @@ import { Database } from '../../database/database';
 import { RecordRepository } from '../../database/record-repository';
 import { LoggedDayRepository } from './logged-day-repository';
 import { PetStore } from './pet-store';
+import { RewardRepository } from './reward-repository';
 
 beforeEach(() => vi.stubEnv('TZ', 'UTC'));
 afterEach(() => vi.unstubAllEnvs());
@@ -15,6 +16,7 @@ async function createStore(meals, instant = '2026-06-10T18:00:00Z') {
   const database = await Database.open(driver);
   const records = new RecordRepository(database, 'user-a');
   const loggedDays = new LoggedDayRepository(database, 'user-a');
+  const rewards = new RewardRepository(database, 'user-a');
   const backup = { isDiaryComplete: async () => true };
   await records.putAll('meal', meals);
   return {
@@ -23,7 +25,7 @@ async function createStore(meals, instant = '2026-06-10T18:00:00Z') {
     database,
     records,
     loggedDays,
-    store: new PetStore({ records, backup, loggedDays }, () => new Date(instant)),
+    store: new PetStore({ records, backup, loggedDays, rewards }, () => new Date(instant)),
   };
 }
 
@@ -58,6 +60,25 @@ it('takes no reward back after a deletion, and grants none again after re-adding
   await store.refreshProgress();
   expect([store.xp, listEarnedStamps(store)]).toEqual([70, [1, 2, 3]]);
   expect(await records.list('reward')).toHaveLength(2);
+});
+
+it('counts rewards from before the 120-day window, and overlapping ones once', async () => {
+  const { store, records } = await createStore([]);
+  const periods = [
+    ['daily', '2026-02-09', '2026-02-09'],
+    ['daily', '2026-02-10', '2026-02-10'],
+    ['streak', '2020-01-01', '2020-01-03'],
+    ['streak', '2020-01-03', '2020-01-05'],
+    ['streak', '2026-02-07', '2026-02-09'],
+    ['streak', '2026-02-08', '2026-02-10'],
+  ];
+  const completedAt = '2026-02-10T12:00:00.000Z';
+  await records.putAll(
+    'reward',
+    periods.map(([missionKind, startDate, endDate]) => ({ missionKind, startDate, endDate, completedAt })),
+  );
+  await store.refreshProgress();
+  expect(store.xp).toBe(140);
 });
 
 it('starts the first week from the meal that was saved first, however old it is', async () => {

@@ -25,7 +25,6 @@ export function useIncrementAnimation(count: number, durationMs: number): Animat
       easing: Easing.linear,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
-    return () => progress.setValue(1);
   }, [count, durationMs, isFocused, isMotionReduced, progress]);
 
   return progress;

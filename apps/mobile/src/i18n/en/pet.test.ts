@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
-import { pet } from './pet';
-import { reminders } from './reminders';
+import { en } from '.';
+
+const { pet, reminders } = en;
 
 it('gives the pet at least 40 distinct lines, none about calories, weight or a missed day', () => {
   const lines = [...Object.values(pet.lines).flat(), ...Object.values(pet.reportComments)];
