@@ -33,6 +33,8 @@ export default defineConfig(
     settings: { 'import/resolver': { typescript: { project: import.meta.dirname } } },
     rules: {
       'no-empty': 'error',
+      // Playwright requires an object pattern as the first parameter of a fixture.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // tsc reports these, and the rules parse every imported package to do the same.
       'import/namespace': 'off',
       'import/default': 'off',

@@ -5,12 +5,21 @@ const UNCOMPILED_PACKAGES = [
   'lucide-react-native',
   'mobx',
   'nanoevents',
+  'uuid',
+  'fflate',
 ];
 
 function createProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, options] = preset.transform['\\.[jt]sx?$'];
-  const babelTransform = [transformer, { ...options, presets: ['babel-preset-expo'] }];
+  const babelTransform = [
+    transformer,
+    {
+      ...options,
+      presets: ['babel-preset-expo'],
+      plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+    },
+  ];
   return {
     ...preset,
     testMatch: ['**/*.test.tsx'],

@@ -6,7 +6,7 @@ export const OUNCE_UNIT: PortionUnit = { name: 'oz', grams: 28.349523125 };
 /** The density of water, used for a food that has no `ml` unit of its own. */
 const DEFAULT_MILLILITER_UNIT: PortionUnit = { name: 'ml', grams: 1 };
 
-const MAX_HOUSEHOLD_COUNT = 12;
+const MAX_USUAL_UNIT_COUNT = 30;
 
 const STANDARD_UNITS = [GRAM_UNIT, OUNCE_UNIT, DEFAULT_MILLILITER_UNIT];
 
@@ -24,18 +24,36 @@ export function listPortionUnits(units: readonly PortionUnit[]): PortionUnit[] {
   ];
 }
 
-/** Expresses the weight in the coarsest steps of a household unit that come within 10% of it, or returns null. */
+interface HouseholdMeasure {
+  count: number;
+  unit: PortionUnit;
+}
+
+/** Returns the roundest count within 13% of `exactCount`: quarters below 2, halves below 4, otherwise whole. */
+function roundCount(exactCount: number): number | undefined {
+  return [1, 0.5, 0.25]
+    .filter((step) => step === 1 || exactCount < step * 8)
+    .map((step) => Math.round(exactCount / step) * step)
+    .find((count) => Math.abs(count - exactCount) <= exactCount * 0.13);
+}
+
+/** Expresses the weight in the food's usual unit, unless one or two of another unit fit better. */
 export function findHouseholdMeasure({
   grams,
   units = [],
-}: Pick<FoodPortion, 'grams' | 'units'>): { count: number; unit: PortionUnit } | null {
+}: Pick<FoodPortion, 'grams' | 'units'>): HouseholdMeasure | null {
   if (grams === null) return null;
-  for (const step of [1, 0.5, 0.25]) {
-    for (const unit of units) {
-      const count = Math.round(grams / unit.grams / step) * step;
-      const isClose = Math.abs(count * unit.grams - grams) <= grams * 0.1;
-      if (isClose && count <= MAX_HOUSEHOLD_COUNT && !isStandardUnit(unit)) return { count, unit };
-    }
-  }
-  return null;
+  const measures = units
+    .filter((unit) => !isStandardUnit(unit))
+    .flatMap((unit, index) => {
+      const count = roundCount(grams / unit.grams);
+      return count !== undefined && count <= (index === 0 ? MAX_USUAL_UNIT_COUNT : 2)
+        ? [{ count, unit }]
+        : [];
+    });
+  return (
+    measures.find(({ count, unit }) => count * unit.grams === grams && Number.isInteger(count)) ??
+    measures[0] ??
+    null
+  );
 }
