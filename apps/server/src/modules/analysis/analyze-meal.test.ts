@@ -78,6 +78,7 @@ it.each([
     { ...NO_MARKER, confidence: null, kcal: 180 },
   ],
   [{ x: null }, NO_MARKER],
+  [{ x: 0, y: 0 }, NO_MARKER],
   [{ photoIndex: 2 }, NO_MARKER],
   [{ photoIndex: 0.5 }, NO_MARKER],
   [

@@ -34,9 +34,9 @@ function parseMarker(food: ReplyFood, photoCount: number): Pick<RecognizedFood, 
   const x = parseCoordinate(food.x);
   const y = parseCoordinate(food.y);
   const isExistingPhoto = Number.isInteger(photoIndex) && photoIndex >= 0 && photoIndex < photoCount;
-  return isExistingPhoto && x !== null && y !== null
-    ? { photoIndex, x, y }
-    : { photoIndex: null, x: null, y: null };
+  // The schema requires a position, so a model that cannot locate foods puts them all at the origin.
+  const hasPosition = x !== null && y !== null && (x > 0 || y > 0);
+  return isExistingPhoto && hasPosition ? { photoIndex, x, y } : { photoIndex: null, x: null, y: null };
 }
 
 function sanitizeName(name: string): string {
