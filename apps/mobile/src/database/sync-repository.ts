@@ -25,15 +25,17 @@ export async function updateSyncState(
 }
 
 /**
- * Also replaces an existing `deviceId`, unless a mutation may have been sent under it. A phone that is restored from
- * a system backup repeats old sequences, which the server would ignore under the old id.
+ * Stores `deviceId` and returns true, unless a pending mutation may have been sent under the previous one. A phone
+ * that is restored from a system backup repeats old sequences, which the server would ignore under the old id.
  */
-export async function initializeSyncState(queries: Queries, userId: string, deviceId: string): Promise<void> {
-  await queries
-    .insert(syncStatesTable)
-    .values({ userId, deviceId, pullProgress: 'none' })
-    .onConflictDoNothing();
-  if (!(await hasPushableEntries(queries, userId))) await updateSyncState(queries, userId, { deviceId });
+export async function renewDeviceId(queries: Queries, userId: string, deviceId: string): Promise<boolean> {
+  if (!(await findSyncState(queries, userId))) {
+    await queries.insert(syncStatesTable).values({ userId, deviceId, pullProgress: 'none' });
+    return true;
+  }
+  if (await hasPushableEntries(queries, userId)) return false;
+  await updateSyncState(queries, userId, { deviceId });
+  return true;
 }
 
 export async function hasPushableEntries(queries: Queries, userId: string): Promise<boolean> {

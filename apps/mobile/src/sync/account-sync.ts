@@ -1,6 +1,6 @@
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { PhotoUploadRepository } from '../database/photo-upload-repository';
-import { clearRejections, initializeSyncState } from '../database/sync-repository';
+import { clearRejections, renewDeviceId } from '../database/sync-repository';
 import { getErrorCode, type ErrorCode } from '../services/app-error';
 import { coalesceCalls } from './coalesce-calls';
 import type { SyncContext } from './sync-context';
@@ -30,7 +30,7 @@ export class AccountSync {
   private readonly timers = new Map<TimerName, ReturnType<typeof setTimeout>>();
   private schedulerCount = 0;
   private failureCount = 0;
-  private isInitialized = false;
+  private isDeviceIdRenewed = false;
   private isRetryRequested = false;
 
   constructor(context: Omit<SyncContext, 'signal'>) {
@@ -106,11 +106,10 @@ export class AccountSync {
 
   private async prepareRun(): Promise<void> {
     const { database, services, userId } = this.context;
-    if (!this.isInitialized) {
-      await writeUnlessAborted(this.context, (queries) =>
-        initializeSyncState(queries, userId, services.createId()),
+    if (!this.isDeviceIdRenewed) {
+      this.isDeviceIdRenewed = await writeUnlessAborted(this.context, (queries) =>
+        renewDeviceId(queries, userId, services.createId()),
       );
-      this.isInitialized = true;
     }
     if (!this.isRetryRequested) return;
     this.isRetryRequested = false;

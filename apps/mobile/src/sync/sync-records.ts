@@ -104,7 +104,7 @@ async function syncPage(context: SyncContext, isFirstPage: boolean): Promise<Pag
   return { isDone, topics };
 }
 
-/** Pushes and pulls until neither side has anything left. Requires `initializeSyncState`. */
+/** Pushes and pulls until neither side has anything left. Requires the sync state that `renewDeviceId` creates. */
 export async function syncRecords(context: SyncContext): Promise<void> {
   const pendingTopics = new Set<ChangeTopic>();
   let notifiedAtMs = -Infinity;
