@@ -1,4 +1,4 @@
-Meatloaf: {kind: dish, commonness: 3, serving: 150, units: {slice: 100}, aliases: [meat loaf], appearance: thick slices of baked ground meat with a red glaze,
+Meatloaf: {kind: dish, commonness: 3, serving: 150, units: {slice: 100, whole: 900}, aliases: [meat loaf], appearance: thick slices of baked ground meat with a red glaze,
   recipe: {Raw ground beef: 125, Breadcrumbs: 14, Raw egg: 14, Onion: 18, Ketchup: 14}, cookedWeight: 150, servedWith: [Mashed potatoes, Green beans]}
 Meatballs: {kind: dish, commonness: 3, serving: 140, units: {meatball: 28}, aliases: [beef meatballs, 미트볼], appearance: browned round balls of meat,
   recipe: {Raw ground beef: 130, Breadcrumbs: 14, Raw egg: 14, Onion: 12, Vegetable oil: 3}, cookedWeight: 140}
@@ -34,11 +34,11 @@ Chicken in cream sauce: {kind: dish, commonness: 3, serving: 250, units: {plate:
   recipe: {Raw chicken breast: 165, Heavy cream: 45, Raw mushrooms: 55, Chicken stock: 35, Butter: 6}, cookedWeight: 250, servedWith: [White rice]}
 Stuffed chicken breast: {kind: dish, commonness: 2, serving: 190, units: {piece: 190}, aliases: [chicken kiev, chicken cordon bleu], appearance: breaded rolled chicken with a molten filling,
   recipe: {Raw chicken breast: 150, Ham: 20, Swiss cheese: 20, Breadcrumbs: 18, Raw egg: 10, Vegetable oil: 10}, cookedWeight: 190}
-Tuna casserole: {kind: dish, commonness: 2, serving: 300, units: {cup: 225}, aliases: [tuna pasta bake, tuna noodle casserole], appearance: baked creamy pasta with tuna and a browned top,
+Tuna casserole: {kind: dish, commonness: 2, serving: 300, units: {cup: 225, whole: 1800}, aliases: [tuna pasta bake, tuna noodle casserole], appearance: baked creamy pasta with tuna and a browned top,
   recipe: {Pasta: 140, Canned tuna: 55, White sauce: 75, Peas: 20, Cheddar cheese: 18}, cookedWeight: 300}
-Green bean casserole: {kind: dish, commonness: 1, serving: 130, units: {cup: 230}, appearance: green beans in cream under fried onions,
+Green bean casserole: {kind: dish, commonness: 1, serving: 130, units: {cup: 230, whole: 780}, appearance: green beans in cream under fried onions,
   recipe: {Green beans: 80, Mushroom soup: 45, Onion rings: 12}, cookedWeight: 130}
-Scalloped potatoes: {kind: dish, commonness: 2, serving: 180, units: {cup: 245}, aliases: [potato gratin, dauphinoise potatoes], appearance: layered sliced potatoes in browned cream,
+Scalloped potatoes: {kind: dish, commonness: 2, serving: 180, units: {cup: 245, whole: 1080}, aliases: [potato gratin, dauphinoise potatoes], appearance: layered sliced potatoes in browned cream,
   recipe: {Raw potato: 145, Heavy cream: 30, Milk: 30, Cheddar cheese: 12}, cookedWeight: 180}
 Stuffed peppers: {kind: dish, commonness: 2, serving: 250, units: {pepper: 250}, appearance: whole bell peppers filled with rice and meat,
   recipe: {Bell pepper: 120, Raw ground beef: 65, White rice: 50, Tomato sauce: 35, Cheddar cheese: 12}, cookedWeight: 250}

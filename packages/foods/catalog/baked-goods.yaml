@@ -18,7 +18,7 @@ Bran muffin: {kind: item, commonness: 1, serving: 110, units: {muffin: 110}, app
   usda: 'Muffin, oat bran', contains: [dairy, egg, gluten]}
 Scone: {kind: item, commonness: 3, serving: 70, units: {scone: 70}, aliases: [fruit scone], appearance: crumbly golden round or wedge,
   usda: Scone, contains: [dairy, egg, gluten], servedWith: [Jam]}
-Banana bread: {kind: item, commonness: 3, serving: 65, units: {slice: 65}, aliases: [banana loaf], appearance: moist brown speckled loaf slices,
+Banana bread: {kind: item, commonness: 3, serving: 65, units: {slice: 65, whole: 650}, aliases: [banana loaf], appearance: moist brown speckled loaf slices,
   recipe: {Banana: 28, Flour: 18, Sugar: 11, Butter: 7, Raw egg: 8}, cookedWeight: 65}
 Glazed doughnut: {kind: item, commonness: 4, serving: 60, units: {doughnut: 60}, aliases: [doughnut, donut, glazed donut, 도넛], appearance: ring doughnut with a shiny glaze or sprinkles,
   usda: 'Doughnut, yeast type', contains: [dairy, egg, gluten], servedWith: [Black coffee]}

@@ -36,7 +36,7 @@ Vegetable omelette: {kind: dish, commonness: 3, serving: 200, units: {omelette: 
   recipe: {Omelette: 130, Bell pepper: 30, Raw mushrooms: 30, Spinach: 15, Onion: 10, Vegetable oil: 3}, cookedWeight: 200, servedWith: [Toast]}
 Ham and cheese omelette: {kind: dish, commonness: 2, serving: 190, units: {omelette: 190}, aliases: [denver omelet], appearance: omelette with diced ham and cheese,
   recipe: {Omelette: 130, Ham: 35, Cheddar cheese: 25}, cookedWeight: 190, servedWith: [Toast]}
-Frittata: {kind: dish, commonness: 2, serving: 150, units: {slice: 150}, aliases: [egg bake, egg muffins], appearance: thick baked egg wedge with vegetables,
+Frittata: {kind: dish, commonness: 2, serving: 150, units: {slice: 150, whole: 600}, aliases: [egg bake], appearance: thick baked egg wedge with vegetables,
   recipe: {Raw egg: 90, Boiled potatoes: 25, Spinach: 20, Bell pepper: 15, Cheddar cheese: 12, Olive oil: 4}, cookedWeight: 150, servedWith: [Garden salad]}
 Eggs Benedict: {kind: dish, commonness: 3, serving: 270, units: {plate: 270, half: 135}, aliases: [eggs royale, eggs florentine], appearance: poached eggs on muffins under yellow hollandaise,
   recipe: {English muffin: 57, Poached egg: 100, Back bacon: 50, Hollandaise sauce: 63}, cookedWeight: 270, servedWith: [Home fries]}

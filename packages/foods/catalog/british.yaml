@@ -1,6 +1,6 @@
 Fish and chips: {kind: dish, commonness: 3, serving: 400, units: {portion: 400}, appearance: a large battered fish fillet on thick chips,
   recipe: {Fried fish: 180, Thick-cut chips: 220}, cookedWeight: 400, servedWith: [Mushy peas, Tartar sauce]}
-Shepherd's pie: {kind: dish, commonness: 3, serving: 350, units: {portion: 350, cup: 240}, appearance: browned mashed potato over minced meat and peas,
+Shepherd's pie: {kind: dish, commonness: 3, serving: 350, units: {portion: 350, cup: 240, whole: 1750}, appearance: browned mashed potato over minced meat and peas,
   recipe: {Raw ground lamb: 85, Mashed potatoes: 175, Carrot: 30, Peas: 20, Onion: 25, Gravy: 45}, cookedWeight: 350, servedWith: [Peas]}
 Cottage pie: {kind: dish, commonness: 2, serving: 350, units: {portion: 350, cup: 240}, appearance: null,
   recipe: {Raw ground beef: 100, Mashed potatoes: 175, Carrot: 30, Onion: 25, Gravy: 50}, cookedWeight: 350, servedWith: [Peas]}
@@ -28,5 +28,5 @@ Bubble and squeak: {kind: dish, commonness: 1, serving: 180, units: {cup: 200}, 
   recipe: {Boiled potatoes: 115, Cooked cabbage: 70, Vegetable oil: 12}, cookedWeight: 180}
 Coronation chicken: {kind: dish, commonness: 1, serving: 120, units: {cup: 220}, appearance: chicken in creamy yellow curry mayonnaise,
   recipe: {Shredded chicken: 72, Mayonnaise: 34, Mango chutney: 8, Raisins: 5, Curry powder: 1}, cookedWeight: 120}
-Victoria sponge: {kind: dish, commonness: 2, serving: 90, units: {slice: 90}, appearance: two golden sponge layers with jam and cream between,
+Victoria sponge: {kind: dish, commonness: 2, serving: 90, units: {slice: 90, whole: 900}, appearance: two golden sponge layers with jam and cream between,
   recipe: {Pound cake: 66, Jam: 14, Heavy cream: 10}, cookedWeight: 90, servedWith: [Tea with milk]}

@@ -72,7 +72,7 @@ Italian dressing: {kind: item, commonness: 2, serving: 30, units: {tbsp: 15}, ap
   usda: 'Italian dressing, made with vinegar and oil', contains: []}
 Blue cheese dressing: {kind: item, commonness: 2, serving: 30, units: {tbsp: 15}, appearance: null,
   usda: Blue or roquefort cheese dressing, contains: [dairy, egg]}
-Thousand Island dressing: {kind: item, commonness: 2, serving: 30, units: {tbsp: 15}, aliases: [burger sauce, marie rose sauce], appearance: null,
+Thousand Island dressing: {kind: item, commonness: 2, serving: 30, units: {tbsp: 15}, aliases: [1000 island, burger sauce, marie rose sauce], appearance: null,
   usda: Thousand Island dressing, contains: [egg]}
 Honey mustard: {kind: item, commonness: 2, serving: 30, units: {tbsp: 15}, appearance: null,
   usda: Honey mustard dressing, contains: [egg, honey]}

@@ -16,7 +16,7 @@ Duck confit: {kind: dish, commonness: 1, serving: 150, units: {leg: 150}, aliase
   recipe: {Roast duck: 150}, cookedWeight: 150, servedWith: [Roast potatoes]}
 Steak tartare: {kind: dish, commonness: 1, serving: 170, units: {portion: 170}, aliases: [beef tartare], appearance: round mound of raw chopped beef with a yolk,
   recipe: {Raw beef: 130, Egg yolk: 17, Onion: 12, Olive oil: 6, Mustard: 5}, cookedWeight: 170, servedWith: [French fries]}
-Bouillabaisse: {kind: dish, commonness: 2, serving: 400, units: {bowl: 400}, aliases: [fish stew, fish soup, cioppino], appearance: fish and shellfish in orange-red broth,
+Bouillabaisse: {kind: dish, commonness: 2, serving: 400, units: {bowl: 400}, aliases: [fish stew, cioppino], appearance: fish and shellfish in orange-red broth,
   recipe: {Raw white fish: 110, Mussels: 30, Raw shrimp: 40, Canned tomatoes: 70, Fish stock: 160, Olive oil: 10}, cookedWeight: 400, servedWith: [Baguette]}
 Escargots: {kind: dish, commonness: 1, serving: 60, units: {snail: 10}, aliases: [snails], appearance: snail shells with green garlic butter,
   usda: Escargot, contains: [fish, dairy], servedWith: [Baguette]}
@@ -72,7 +72,7 @@ Meat patties: {kind: dish, commonness: 2, serving: 160, units: {patty: 80}, alia
   recipe: {Raw ground pork: 70, Raw ground beef: 70, White bread: 20, Raw egg: 12, Onion: 18, Vegetable oil: 6}, cookedWeight: 160, servedWith: [Mashed potatoes]}
 Swedish meatballs: {kind: dish, commonness: 2, serving: 200, units: {meatball: 25}, aliases: [kottbullar], appearance: small meatballs in creamy brown gravy,
   recipe: {Meatballs: 130, Gravy: 50, Heavy cream: 20}, cookedWeight: 200, servedWith: [Mashed potatoes]}
-Moussaka: {kind: dish, commonness: 2, serving: 320, units: {piece: 320}, appearance: layered eggplant and meat under browned béchamel,
+Moussaka: {kind: dish, commonness: 2, serving: 320, units: {piece: 320, whole: 1920}, appearance: layered eggplant and meat under browned béchamel,
   recipe: {Raw eggplant: 130, Raw ground lamb: 75, White sauce: 80, Canned tomatoes: 55, Olive oil: 11, Parmesan: 8, Raw egg: 10}, cookedWeight: 320, servedWith: [Greek salad]}
 Souvlaki: {kind: dish, commonness: 2, serving: 160, units: {skewer: 80}, aliases: [pork skewers], appearance: grilled cubes of pork on wooden skewers,
   recipe: {Raw pork shoulder: 200, Olive oil: 5, Lemon juice: 6}, cookedWeight: 160, servedWith: [Pita, Tzatziki]}

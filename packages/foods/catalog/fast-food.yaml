@@ -72,3 +72,5 @@ Mozzarella sticks: {kind: item, commonness: 2, serving: 120, units: {stick: 30},
   usda: 'Mozzarella sticks, breaded, baked, or fried', contains: [dairy, egg, gluten], servedWith: [Tomato sauce]}
 Big Mac: {kind: dish, commonness: 3, serving: 219, units: {burger: 219}, appearance: null,
   usda: "McDONALD'S, BIG MAC", contains: [meat, dairy, egg, gluten], servedWith: [French fries, Cola]}
+Quarter Pounder: {kind: dish, commonness: 2, serving: 199, units: {burger: 199}, aliases: [quarter pounder with cheese], appearance: null,
+  usda: "McDONALD'S, QUARTER POUNDER with Cheese", contains: [meat, dairy, gluten], servedWith: [French fries, Cola]}

@@ -40,9 +40,9 @@ Egg noodles: {kind: item, commonness: 3, serving: 160, units: {cup: 160, bowl: 2
   usda: 'Noodles, egg, enriched, cooked', contains: [egg, gluten]}
 Rice noodles: {kind: item, commonness: 3, serving: 176, units: {cup: 176}, aliases: [rice vermicelli], appearance: plain thin white noodles,
   usda: 'Rice noodles, cooked', contains: []}
-White bread: {kind: item, commonness: 5, serving: 30, units: {slice: 30}, aliases: [bread, sliced bread, sandwich bread, 식빵, 빵], appearance: soft white square slices with a tan crust,
+White bread: {kind: item, commonness: 5, serving: 30, units: {slice: 30, whole: 600}, aliases: [bread, sliced bread, sandwich bread, 식빵, 빵], appearance: soft white square slices with a tan crust,
   usda: 'Bread, white, commercially prepared (includes soft bread crumbs)', contains: [gluten], servedWith: [Butter]}
-Whole wheat bread: {kind: item, commonness: 4, serving: 34, units: {slice: 34}, aliases: [wholemeal bread, brown bread, wheat bread, whole grain bread], appearance: brown square bread slices,
+Whole wheat bread: {kind: item, commonness: 4, serving: 34, units: {slice: 34, whole: 646}, aliases: [wholemeal bread, brown bread, wheat bread, whole grain bread], appearance: brown square bread slices,
   usda: 'Bread, whole-wheat, commercially prepared', contains: [gluten], servedWith: [Butter]}
 Toast: {kind: item, commonness: 5, serving: 27, units: {slice: 27}, aliases: [white toast, toasted bread], appearance: golden-brown toasted bread slices,
   usda: 'Bread, white, commercially prepared, toasted', contains: [gluten], servedWith: [Butter, Jam]}
@@ -50,11 +50,11 @@ Whole wheat toast: {kind: item, commonness: 4, serving: 29, units: {slice: 29}, 
   usda: 'Bread, whole-wheat, commercially prepared, toasted', contains: [gluten], servedWith: [Butter]}
 Buttered toast: {kind: item, commonness: 4, serving: 33, units: {slice: 33}, aliases: [toast with butter], appearance: golden toast with melted butter,
   recipe: {Toast: 27, Butter: 6}, cookedWeight: 33, servedWith: [Jam]}
-Multigrain bread: {kind: item, commonness: 3, serving: 38, units: {slice: 38}, aliases: [seeded bread, granary bread], appearance: brown bread slices flecked with seeds,
+Multigrain bread: {kind: item, commonness: 3, serving: 38, units: {slice: 38, whole: 646}, aliases: [seeded bread, granary bread], appearance: brown bread slices flecked with seeds,
   usda: 'Bread, multigrain', contains: [gluten]}
-Sourdough bread: {kind: item, commonness: 4, serving: 50, units: {slice: 50}, aliases: [sourdough, sourdough toast], appearance: crusty oval slices with an open crumb,
+Sourdough bread: {kind: item, commonness: 4, serving: 50, units: {slice: 50, whole: 750}, aliases: [sourdough, sourdough toast], appearance: crusty oval slices with an open crumb,
   usda: 'Bread, sour dough', contains: [gluten], servedWith: [Butter]}
-Rye bread: {kind: item, commonness: 3, serving: 32, units: {slice: 32}, aliases: [pumpernickel, dark bread], appearance: dense dark brown slices,
+Rye bread: {kind: item, commonness: 3, serving: 32, units: {slice: 32, whole: 640}, aliases: [pumpernickel, dark bread], appearance: dense dark brown slices,
   usda: 'Bread, rye', contains: [gluten]}
 Baguette: {kind: item, commonness: 4, serving: 60, units: {slice: 25, whole: 250}, aliases: [french bread, crusty bread], appearance: long crusty golden loaf or its oval slices,
   usda: 'Bread, french or vienna (includes sourdough)', contains: [gluten], servedWith: [Butter]}
@@ -66,9 +66,9 @@ Bread roll: {kind: item, commonness: 4, serving: 43, units: {roll: 43}, aliases:
   usda: 'Rolls, dinner, plain, commercially prepared (includes brown-and-serve)', contains: [dairy, gluten], servedWith: [Butter]}
 Burger bun: {kind: item, commonness: 2, serving: 52, units: {bun: 52}, aliases: [hamburger bun, hot dog bun], appearance: null,
   usda: 'Rolls, hamburger or hotdog, plain', contains: [gluten]}
-Brioche: {kind: item, commonness: 2, serving: 40, units: {slice: 40}, appearance: glossy golden bread with a soft yellow crumb,
+Brioche: {kind: item, commonness: 2, serving: 40, units: {slice: 40, whole: 440}, appearance: glossy golden bread with a soft yellow crumb,
   usda: Brioche, contains: [dairy, egg, gluten]}
-Challah: {kind: item, commonness: 1, serving: 40, units: {slice: 40}, appearance: shiny braided loaf,
+Challah: {kind: item, commonness: 1, serving: 40, units: {slice: 40, whole: 600}, appearance: shiny braided loaf,
   usda: 'Bread, egg, Challah', contains: [egg, gluten]}
 Gluten-free bread: {kind: item, commonness: 2, serving: 32, units: {slice: 32}, appearance: null,
   usda: 'Bread, gluten free', contains: [egg]}

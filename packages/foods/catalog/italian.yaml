@@ -10,7 +10,7 @@ Spaghetti carbonara: {kind: dish, commonness: 4, serving: 330, units: {plate: 33
   recipe: {Pasta: 225, Bacon: 30, Raw egg: 50, Parmesan: 22, Olive oil: 4}, cookedWeight: 330}
 Fettuccine Alfredo: {kind: dish, commonness: 3, serving: 320, units: {plate: 320, cup: 230}, aliases: [alfredo pasta, creamy pasta, pasta with cream sauce], appearance: flat noodles in white cream sauce,
   recipe: {Pasta: 215, Heavy cream: 55, Butter: 12, Parmesan: 22}, cookedWeight: 320}
-Chicken Alfredo: {kind: dish, commonness: 3, serving: 400, units: {plate: 400, cup: 230}, aliases: [chicken pasta], appearance: creamy white pasta with sliced chicken,
+Chicken Alfredo: {kind: dish, commonness: 3, serving: 400, units: {plate: 400, cup: 230}, appearance: creamy white pasta with sliced chicken,
   recipe: {Fettuccine Alfredo: 305, Chicken breast: 95}, cookedWeight: 400}
 Pesto pasta: {kind: dish, commonness: 3, serving: 280, units: {plate: 280, cup: 200}, aliases: [pasta with pesto], appearance: pasta coated in green sauce,
   recipe: {Pasta: 232, Pesto: 40, Parmesan: 8}, cookedWeight: 280}
@@ -30,11 +30,11 @@ Pasta primavera: {kind: dish, commonness: 2, serving: 360, units: {plate: 360}, 
   recipe: {Pasta: 200, Broccoli: 45, Zucchini: 45, Cherry tomatoes: 48, Olive oil: 13, Parmesan: 9}, cookedWeight: 360}
 Mushroom pasta: {kind: dish, commonness: 2, serving: 340, units: {plate: 340}, appearance: ribbon pasta with mushrooms in cream,
   recipe: {Pasta: 210, Mushrooms: 80, Heavy cream: 40, Parmesan: 10}, cookedWeight: 340}
-Lasagna: {kind: dish, commonness: 4, serving: 320, units: {piece: 320}, aliases: [lasagne, beef lasagna, 라자냐], appearance: 'a square of layered pasta, meat sauce and browned cheese',
+Lasagna: {kind: dish, commonness: 4, serving: 320, units: {piece: 320, whole: 1920}, aliases: [lasagne, beef lasagna, 라자냐], appearance: 'a square of layered pasta, meat sauce and browned cheese',
   recipe: {Pasta: 90, Bolognese sauce: 140, White sauce: 70, Mozzarella: 30, Parmesan: 7}, cookedWeight: 320, servedWith: [Garden salad, Garlic bread]}
-Vegetable lasagna: {kind: dish, commonness: 2, serving: 320, units: {piece: 320}, aliases: [vegetable lasagne, spinach lasagna], appearance: 'layered pasta with spinach, vegetables and cheese',
+Vegetable lasagna: {kind: dish, commonness: 2, serving: 320, units: {piece: 320, whole: 1920}, aliases: [vegetable lasagne, spinach lasagna], appearance: 'layered pasta with spinach, vegetables and cheese',
   recipe: {Pasta: 90, Roasted vegetables: 80, Tomato sauce: 70, White sauce: 65, Mozzarella: 30}, cookedWeight: 320, servedWith: [Garden salad]}
-Baked ziti: {kind: dish, commonness: 2, serving: 320, units: {cup: 230}, aliases: [pasta bake], appearance: pasta tubes baked under melted cheese,
+Baked ziti: {kind: dish, commonness: 2, serving: 320, units: {cup: 230, whole: 1920}, aliases: [pasta bake], appearance: pasta tubes baked under melted cheese,
   recipe: {Pasta: 160, Tomato sauce: 105, Ricotta: 30, Mozzarella: 38}, cookedWeight: 320}
 Ravioli: {kind: dish, commonness: 3, serving: 280, units: {plate: 280, piece: 22}, appearance: square filled pasta pillows in sauce,
   recipe: {Pasta: 125, Ricotta: 60, Raw egg: 8, Parmesan: 10, Tomato sauce: 75, Olive oil: 4}, cookedWeight: 280}

@@ -1,0 +1,1 @@
+export { getWordStem, splitSearchWords } from './search-words.ts';
