@@ -35,6 +35,8 @@ export interface EmbeddedModelOptions {
   modelDirectory?: string;
   /** The value of HF_ENDPOINT. Defaults to https://huggingface.co. */
   hubEndpoint?: string;
+  /** For evaluation: stores the encoders' outputs here, about 5 MB per image, and reuses them. */
+  encoderCacheDirectory?: string;
   logger: { info(message: string): void; warn(message: string): void };
 }
 

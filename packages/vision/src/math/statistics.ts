@@ -35,11 +35,18 @@ export function findTopIndices(values: ArrayLike<number>, count: number): number
 }
 
 export function findMaxIndex(values: ArrayLike<number>): number {
-  return findTopIndices(values, 1)[0]!;
+  let maxIndex = 0;
+  for (let index = 1; index < values.length; index++)
+    if (values[index]! > values[maxIndex]!) maxIndex = index;
+  return maxIndex;
+}
+
+export function findMax(values: ArrayLike<number>): number {
+  return values[findMaxIndex(values)] ?? -Infinity;
 }
 
 export function calculateSoftmax(logits: Float32Array): Float32Array {
-  const maxLogit = logits[findMaxIndex(logits)]!;
+  const maxLogit = findMax(logits);
   const weights = logits.map((logit) => Math.exp(logit - maxLogit));
   const total = calculateSum(weights);
   return weights.map((weight) => weight / total);

@@ -84,13 +84,21 @@ export class GraphBuilder {
 
   /** `input` has one row per token. */
   addLinear(input: string, prefix: string): string {
-    const parameters = [this.addWeight(`${prefix}.weight`), this.addWeight(`${prefix}.bias`)];
-    return this.addNode('Gemm', [input, ...parameters], { transB: 1 });
+    return this.addNode('Gemm', [input, ...this.addParameters(prefix)], { transB: 1 });
+  }
+
+  /** Adds the input `pixels`, and returns one row of `width` values per patch. */
+  addPatchProjection(prefix: string, patchSize: number, width: number): string {
+    const planes = this.addNode('Conv', [this.addInput('pixels'), ...this.addParameters(prefix)], {
+      strides: [patchSize, patchSize],
+    });
+    return this.addNode('Transpose', [this.addReshape(planes, [width, -1])]);
   }
 
   addLayerNorm(input: string, prefix: string): string {
-    const parameters = [this.addWeight(`${prefix}.weight`), this.addWeight(`${prefix}.bias`)];
-    return this.addNode('LayerNormalization', [input, ...parameters], { epsilon: { float: 1e-6 } });
+    return this.addNode('LayerNormalization', [input, ...this.addParameters(prefix)], {
+      epsilon: { float: 1e-6 },
+    });
   }
 
   createSession(outputs: Record<string, string>): Promise<InferenceSession> {
@@ -120,6 +128,10 @@ export class GraphBuilder {
         },
       },
     });
+  }
+
+  private addParameters(prefix: string): string[] {
+    return [this.addWeight(`${prefix}.weight`), this.addWeight(`${prefix}.bias`)];
   }
 
   private addInitializer(tensor: MessageInitShape<typeof TensorProtoSchema>): string {

@@ -1,9 +1,10 @@
+import { Tensor } from 'onnxruntime-node';
 import { expect, it } from 'vitest';
 import { readModelOptions } from '../weights/environment-options.ts';
-import { VISION_WEIGHTS } from '../weights/model-files.ts';
-import { loadWeights } from '../weights/safetensors.ts';
+import { loadVisionWeights } from '../weights/safetensors.ts';
+import { createEncoderSession, SIGLIP_GRID_SIZE } from './siglip-graphs.ts';
 import { loadTextEncoder } from './text-encoder.ts';
-import { createVisionNetwork, INPUT_SIZE, PATCH_COUNT } from './vision-network.ts';
+import { createVisionNetwork, INPUT_SIZE } from './vision-network.ts';
 
 const options = readModelOptions(process.env);
 
@@ -14,11 +15,15 @@ function expectLeadingValues(embedding: Float32Array | undefined, expected: numb
 }
 
 it('computes the image embedding that PyTorch computes', async () => {
-  const network = await createVisionNetwork(await loadWeights(VISION_WEIGHTS, options));
+  const weights = await loadVisionWeights(options);
   const pixels = Float32Array.from({ length: 3 * INPUT_SIZE ** 2 }, (_, index) => Math.sin(index / 100));
-  const [embedding] = await network.poolPatches(await network.encodePatches(pixels), [
-    new Float32Array(PATCH_COUNT).fill(1),
-  ]);
+  const encoder = await createEncoderSession(weights.siglip);
+  const { keys, values } = await encoder.run({ pixels: new Tensor(pixels, [1, 3, INPUT_SIZE, INPUT_SIZE]) });
+  const { poolPatches } = await createVisionNetwork(weights);
+  const [embedding] = await poolPatches(
+    { keys: keys!.data as Float32Array, values: values!.data as Float32Array },
+    [new Float32Array(SIGLIP_GRID_SIZE ** 2).fill(1)],
+  );
   expectLeadingValues(embedding, [0.0024, 0.0012, -0.0086, -0.024]);
 });
 

@@ -9,21 +9,20 @@ export function addMlp(graph: GraphBuilder, input: string, prefix: string): stri
   return graph.addLinear(hidden, `${prefix}.fc2`);
 }
 
-/** Adds the pre-norm transformer that both towers use, and returns the output of each layer. */
+/** Adds the pre-norm transformer that both towers use. `batchShape` is the sequence count and the token count. */
 export function addEncoderLayers(
   graph: GraphBuilder,
   input: string,
   tower: 'vision_model' | 'text_model',
-  tokenCount: number,
-): string[] {
+  batchShape: [number, number],
+): string {
   let hidden = input;
-  return Array.from({ length: LAYER_COUNT }, (_, layerIndex) => {
+  for (let layerIndex = 0; layerIndex < LAYER_COUNT; layerIndex++) {
     const prefix = `${tower}.encoder.layers.${layerIndex}`;
     const normalized = graph.addLayerNorm(hidden, `${prefix}.layer_norm1`);
     const projections = ['q_proj', 'k_proj', 'v_proj'].map((name) =>
       graph.addReshape(graph.addLinear(normalized, `${prefix}.self_attn.${name}`), [
-        -1,
-        tokenCount,
+        ...batchShape,
         EMBEDDING_SIZE,
       ]),
     );
@@ -34,6 +33,6 @@ export function addEncoderLayers(
     hidden = graph.addNode('Add', [hidden, graph.addLinear(attention, `${prefix}.self_attn.out_proj`)]);
     const mlpInput = graph.addLayerNorm(hidden, `${prefix}.layer_norm2`);
     hidden = graph.addNode('Add', [hidden, addMlp(graph, mlpInput, `${prefix}.mlp`)]);
-    return hidden;
-  });
+  }
+  return hidden;
 }

@@ -26,7 +26,7 @@ export async function loadTextEncoder(options: EmbeddedModelOptions): Promise<Te
   ]);
   const positions = graph.addWeight('text_model.embeddings.position_embedding.weight');
   const input = graph.addReshape(graph.addNode('Add', [tokens, positions]), [-1, EMBEDDING_SIZE]);
-  const output = addEncoderLayers(graph, input, 'text_model', TOKEN_COUNT).at(-1)!;
+  const output = addEncoderLayers(graph, input, 'text_model', [-1, TOKEN_COUNT]);
   const sequences = graph.addReshape(output, [-1, TOKEN_COUNT, EMBEDDING_SIZE]);
   const lastTokens = graph.addNode('Gather', [sequences, graph.addIntegers([TOKEN_COUNT - 1])], { axis: 1 });
   const pooled = graph.addLayerNorm(

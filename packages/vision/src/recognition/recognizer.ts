@@ -1,65 +1,99 @@
-import { convertRowToEstimate } from '@meal-logging/foods';
-import { calculateSoftmax, findMaxIndex, findTopIndices } from '../math/statistics.ts';
-import { normalizeVector, sumVectors } from '../math/vectors.ts';
+import { MAX_FOOD_COUNT, MAX_SUGGESTION_COUNT } from '@meal-logging/domain';
 import type { VisionNetwork } from '../network/vision-network.ts';
-import type { RecognitionRequest, RecognitionResult, RecognizedFood, RgbImage } from '../types.ts';
+import type { SegmentedPhoto } from '../segmentation/segment-photo.ts';
+import type {
+  CorrectionExample,
+  RecognitionRequest,
+  RecognitionResult,
+  RecognizedFood,
+  RgbImage,
+} from '../types.ts';
 import type { Vocabulary } from '../vocabulary/vocabulary.ts';
-import { clusterPatches } from './cluster-patches.ts';
-import { createImageView } from './image-view.ts';
-import { createMask, findBoundingBox, findMarker, WHOLE_IMAGE } from './patch-grid.ts';
+import { applyMentions } from './apply-mentions.ts';
+import { combinePhotos, type PhotoResult } from './combine-photos.ts';
+import { applyCorrection } from './corrections.ts';
+import { groupRegions } from './group-regions.ts';
+import { excludeNames, readHints, selectExamples, type Hints } from './hints.ts';
+import { nameGroup } from './name-group.ts';
+import { estimateVolumes } from './portions.ts';
+import { createUnmarkedFood, mergeEqualNames } from './recognized-food.ts';
+import { showsFood } from './scene.ts';
 
-export const MAX_PASSES_PER_IMAGE = 3;
-const MIN_FOOD_SIMILARITY = 0.1;
+/** A smaller share of the photo's food is usually a garnish or the edge of another plate, so it is only suggested. */
+const MIN_COUNTED_SHARE = 0.035;
 
-export type Recognizer = (request: RecognitionRequest) => Promise<RecognitionResult>;
-
-function isSameFood(left: RecognizedFood, right: RecognizedFood): boolean {
-  return [left, ...left.alternatives].some(({ name }) => name === right.name);
+interface RecognizerDependencies extends Pick<VisionNetwork, 'multiplyRows'> {
+  vocabulary: Vocabulary;
+  segmentPhoto(image: RgbImage): Promise<SegmentedPhoto>;
 }
 
-export function createRecognizer(network: VisionNetwork, vocabulary: Vocabulary): Recognizer {
-  async function recognizeImage(image: RgbImage, photoIndex: number): Promise<RecognitionResult> {
-    const wholeView = await createImageView(network, vocabulary, image, WHOLE_IMAGE);
-    const view = await createImageView(network, vocabulary, image, findBoundingBox(wholeView.foodPatches));
-    const regions = clusterPatches(view.foodPatches, view.patchSimilarities, 6)
-      .filter((patches) => patches.length >= 0.07 * view.foodPatches.length)
-      .sort((left, right) => right.length - left.length);
-    const embeddings = [
-      normalizeVector(sumVectors([wholeView.embedding, view.embedding])),
-      ...(await network.poolPatches(view.encoding, regions.map(createMask))),
-    ];
-    const similarities = await network.multiplyRows(embeddings, vocabulary.foodMatrix);
-    const photoScores = similarities[0]!;
-    const dishIndex = findMaxIndex(photoScores);
-    if (photoScores[dishIndex]! < MIN_FOOD_SIMILARITY) return { foods: [], suggestions: [] };
-    const [dish, ...parts] = [view.foodPatches, ...regions].map((patches, index): RecognizedFood => {
-      const scores = sumVectors([similarities[index]!, photoScores], [0.8 * 112, 0.2 * 112]);
-      const [best, ...alternatives] = findTopIndices(scores, 4).map((foodIndex) =>
-        convertRowToEstimate(vocabulary.foods[foodIndex]!),
-      );
-      const confidence = Math.max(...calculateSoftmax(scores));
-      return {
-        ...best!,
-        ...findMarker(patches, view.box),
-        photoIndex,
-        alternatives,
-        confidence,
-        isLearned: false,
-        embedding: embeddings[index]!,
-      };
-    });
-    return vocabulary.foods[dishIndex]!.kind === 'item'
-      ? { foods: parts, suggestions: [] }
-      : { foods: [dish!], suggestions: parts };
-  }
+/** Returns null when the photo shows no food. */
+async function recognizePhoto(
+  { vocabulary, multiplyRows }: RecognizerDependencies,
+  photo: SegmentedPhoto,
+  { photoIndex, hints, examples }: { photoIndex: number; hints: Hints; examples: CorrectionExample[] },
+): Promise<PhotoResult | null> {
+  const { foods, foodMatrix } = vocabulary;
+  const similarities = await multiplyRows(
+    [...photo.regions.map(({ embedding }) => embedding), photo.mealEmbedding],
+    foodMatrix,
+  );
+  const mealSimilarities = similarities.at(-1)!;
+  if (!showsFood(vocabulary, photo, mealSimilarities)) return null;
 
-  return async ({ images }) => {
-    const results: RecognitionResult[] = [];
-    for (const [photoIndex, image] of images.entries()) results.push(await recognizeImage(image, photoIndex));
-    const foods = results.flatMap((result) => result.foods);
-    const suggestions = results.flatMap((result) => result.suggestions);
-    const isFirst = (food: RecognizedFood): boolean =>
-      [...foods, ...suggestions].find((other) => isSameFood(other, food)) === food;
-    return { foods: foods.filter(isFirst), suggestions: suggestions.filter(isFirst).slice(0, 4) };
+  const regions = photo.regions.map((region, index) => ({ ...region, similarities: similarities[index]! }));
+  const groups = groupRegions(regions, { foods, mealSimilarities, priors: hints.priors });
+  const volumes = estimateVolumes(vocabulary, photo, groups);
+  const result: PhotoResult = { photo, foods: [], suggestions: [] };
+  for (const [index, group] of groups.entries()) {
+    const allowedGroup = excludeNames(vocabulary, hints, group, groups);
+    const food = { ...nameGroup(foods, photo, allowedGroup ?? group, volumes[index]!), photoIndex };
+    const correctedFood = applyCorrection(food, selectExamples(examples, hints, food.name));
+    const isCounted = correctedFood.isLearned || (allowedGroup !== null && group.share >= MIN_COUNTED_SHARE);
+    (isCounted ? result.foods : result.suggestions).push(correctedFood);
+  }
+  return { ...result, foods: mergeEqualNames(result.foods) };
+}
+
+function listAccompaniments(
+  { catalogIndex }: Vocabulary,
+  foods: readonly RecognizedFood[],
+): RecognizedFood[] {
+  return foods
+    .flatMap(({ name }) => catalogIndex.findByName(name)?.servedWith ?? [])
+    .flatMap((name) => catalogIndex.findByName(name) ?? [])
+    .map(createUnmarkedFood);
+}
+
+export function createRecognizer(
+  dependencies: RecognizerDependencies,
+): (request: RecognitionRequest) => Promise<RecognitionResult> {
+  const { vocabulary, segmentPhoto } = dependencies;
+  return async ({ images, examples, ...analysisHints }) => {
+    const hints = readHints(vocabulary, analysisHints);
+    const results: PhotoResult[] = [];
+    for (const [photoIndex, image] of images.entries()) {
+      const result = await recognizePhoto(dependencies, await segmentPhoto(image), {
+        photoIndex,
+        hints,
+        examples,
+      });
+      if (result) results.push(result);
+    }
+    const meal = combinePhotos(results);
+    if (results.length === 0) return meal;
+    // A note that excludes everything in the photos must not turn them into "no food".
+    if (meal.foods.length === 0) meal.foods = meal.suggestions.slice(0, 1);
+
+    const { foods, suggestions } = applyMentions(meal, hints.mentions, vocabulary.catalogIndex);
+    const candidates = [...suggestions, ...listAccompaniments(vocabulary, foods)];
+    const hasNewName = (food: RecognizedFood): boolean =>
+      [...foods, ...candidates].find(({ name }) => name === food.name) === food;
+    return {
+      foods: foods.slice(0, MAX_FOOD_COUNT),
+      suggestions: candidates
+        .filter((food) => !foods.includes(food) && hasNewName(food))
+        .slice(0, MAX_SUGGESTION_COUNT),
+    };
   };
 }

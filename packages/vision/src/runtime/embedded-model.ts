@@ -1,6 +1,5 @@
 import type { EmbeddedModel, EmbeddedModelOptions } from '../types.ts';
-import { VISION_WEIGHTS } from '../weights/model-files.ts';
-import { loadWeights } from '../weights/safetensors.ts';
+import { loadVisionWeights } from '../weights/safetensors.ts';
 import { startModelWorker } from './model-worker.ts';
 import { superviseModel } from './supervise-model.ts';
 
@@ -13,6 +12,9 @@ export function createEmbeddedModel(options: EmbeddedModelOptions): EmbeddedMode
     logger: options.logger,
     retryDelayMs: RETRY_DELAY_MS,
     startWorker: async (signal) =>
-      startModelWorker(WORKER_ENTRY_URL, await loadWeights(VISION_WEIGHTS, options, signal)),
+      startModelWorker(WORKER_ENTRY_URL, {
+        weights: await loadVisionWeights(options, signal),
+        encoderCacheDirectory: options.encoderCacheDirectory,
+      }),
   });
 }

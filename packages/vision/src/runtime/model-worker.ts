@@ -2,7 +2,7 @@ import { Worker } from 'node:worker_threads';
 // The main thread must keep libvips loaded, or the process crashes when the worker that uses it ends.
 import 'sharp';
 import { ModelError, type RecognitionRequest, type RecognitionResult } from '../types.ts';
-import type { WorkerReply, WorkerRequest } from './worker-messages.ts';
+import type { WorkerData, WorkerReply, WorkerRequest } from './worker-messages.ts';
 
 export interface ModelWorker {
   /** The worker's estimate of the time that one image takes. */
@@ -16,7 +16,7 @@ export interface ModelWorker {
 }
 
 /** Resolves once the thread at `entryUrl` has loaded the model. */
-export async function startModelWorker(entryUrl: URL, workerData: unknown): Promise<ModelWorker> {
+export async function startModelWorker(entryUrl: URL, workerData: WorkerData): Promise<ModelWorker> {
   const worker = new Worker(entryUrl, { workerData, execArgv: [] });
   let exitError: ModelError | undefined;
   let handleReply: (reply: WorkerReply) => void;

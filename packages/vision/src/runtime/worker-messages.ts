@@ -1,4 +1,10 @@
 import type { RecognitionRequest, RecognitionResult } from '../types.ts';
+import type { VisionWeights } from '../weights/safetensors.ts';
+
+export interface WorkerData {
+  weights: VisionWeights;
+  encoderCacheDirectory?: string;
+}
 
 export type WorkerRequest = { type: 'recognize'; request: RecognitionRequest } | { type: 'close' };
 

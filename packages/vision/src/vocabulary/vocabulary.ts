@@ -1,8 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import type { CatalogFood } from '@meal-logging/foods';
-import { loadCatalog } from '@meal-logging/foods/node';
+import { createFoodIndex, type CatalogFood, type FoodIndex } from '@meal-logging/foods';
 import { joinRows, normalizeVector, sumVectors } from '../math/vectors.ts';
-import { BACKGROUND_PROMPTS, listFoodPrompts } from './prompts.ts';
+import {
+  createPrompt,
+  listFoodPrompts,
+  listWholePrompts,
+  SCENE_SUBJECTS,
+  selectVisibleFoods,
+  type Scene,
+} from './prompts.ts';
 import {
   getPromptKey,
   parseTextEmbeddings,
@@ -10,27 +16,47 @@ import {
   type TextEmbeddings,
 } from './text-embeddings.ts';
 
+/** The weights of the prompts of `listFoodPrompts`. */
+const PROMPT_WEIGHTS = [2, 1];
+
+export interface VocabularyFood extends CatalogFood {
+  embedding: Float32Array;
+  /** Points from a slice of the food to the whole of it. Null for a food without a whole unit. */
+  wholeDirection: Float32Array | null;
+}
+
 export interface Vocabulary {
-  foods: CatalogFood[];
-  /** One unit row per food. */
+  foods: VocabularyFood[];
+  /** The embeddings of `foods`, row by row. */
   foodMatrix: Float32Array;
-  backgroundMatrix: Float32Array;
+  sceneEmbeddings: Record<Scene, Float32Array[]>;
+  /** The whole catalog, with the foods that a photo cannot show. */
+  catalogIndex: FoodIndex<CatalogFood>;
 }
 
 /** A food whose prompts have no embeddings is left out. */
-export function createVocabulary(catalog: CatalogFood[], embeddings: TextEmbeddings): Vocabulary {
+export function createVocabulary(catalog: CatalogFood[], textEmbeddings: TextEmbeddings): Vocabulary {
   const getEmbeddings = (prompts: string[]): Float32Array[] =>
-    prompts.flatMap((prompt) => embeddings.get(getPromptKey(prompt)) ?? []);
-  const foods = catalog.filter((food) => getEmbeddings(listFoodPrompts(food)).length > 0);
+    prompts.flatMap((prompt) => textEmbeddings.get(getPromptKey(prompt)) ?? []);
+  const foods = selectVisibleFoods(catalog).flatMap((food): VocabularyFood[] => {
+    const embeddings = getEmbeddings(listFoodPrompts(food));
+    if (embeddings.length === 0) return [];
+    const wholeEmbeddings = getEmbeddings(listWholePrompts(food));
+    const wholeDirection = wholeEmbeddings.length === 2 ? sumVectors(wholeEmbeddings, [1, -1]) : null;
+    return [{ ...food, embedding: normalizeVector(sumVectors(embeddings, PROMPT_WEIGHTS)), wholeDirection }];
+  });
+  const sceneEntries = Object.entries(SCENE_SUBJECTS).map(([scene, subjects]) => [
+    scene,
+    getEmbeddings(subjects.map(createPrompt)),
+  ]);
   return {
     foods,
-    foodMatrix: joinRows(
-      foods.map((food) => normalizeVector(sumVectors(getEmbeddings(listFoodPrompts(food))))),
-    ),
-    backgroundMatrix: joinRows(getEmbeddings(BACKGROUND_PROMPTS)),
+    foodMatrix: joinRows(foods.map(({ embedding }) => embedding)),
+    sceneEmbeddings: Object.fromEntries(sceneEntries),
+    catalogIndex: createFoodIndex(catalog),
   };
 }
 
-export async function loadVocabulary(): Promise<Vocabulary> {
-  return createVocabulary(await loadCatalog(), parseTextEmbeddings(await readFile(TEXT_EMBEDDINGS_URL)));
+export async function loadVocabulary(catalog: CatalogFood[]): Promise<Vocabulary> {
+  return createVocabulary(catalog, parseTextEmbeddings(await readFile(TEXT_EMBEDDINGS_URL)));
 }

@@ -27,6 +27,13 @@ export const VISION_WEIGHTS: ModelFile = {
   sha256: '6fe38e4e77df5f63da0f0ab0b38bacd10f13122921b8c28c7d2926ad9701c3d9',
 };
 
+export const DINO_WEIGHTS: ModelFile = {
+  fileName: 'dinov2-small.weights',
+  hubPath: 'facebook/dinov2-small/resolve/ed25f3a31f01632728cabb09d1542f84ab7b0056/model.safetensors',
+  byteRanges: [{ start: 0, end: 88_249_960 }],
+  sha256: 'ae1e99fcefd534ed978cdeb8326f08030c96e28b7a81ffcbc98a857c84d14be1',
+};
+
 /** Only `foods:build` and `test:model` need the text tower. */
 export const TEXT_WEIGHTS: ModelFile = {
   fileName: 'siglip2-base-text.weights',

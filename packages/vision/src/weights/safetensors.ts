@@ -2,7 +2,7 @@ import { open } from 'node:fs/promises';
 import path from 'node:path';
 import type { EmbeddedModelOptions } from '../types.ts';
 import { ensureModelFile } from './download.ts';
-import type { ModelFile } from './model-files.ts';
+import { DINO_WEIGHTS, VISION_WEIGHTS, type ModelFile } from './model-files.ts';
 
 export interface Weights {
   file: ModelFile;
@@ -32,4 +32,16 @@ export async function loadWeights(
   } finally {
     await handle.close();
   }
+}
+
+export type VisionWeights = Record<'siglip' | 'dino', Weights>;
+
+export async function loadVisionWeights(
+  options: EmbeddedModelOptions,
+  signal?: AbortSignal,
+): Promise<VisionWeights> {
+  return {
+    siglip: await loadWeights(VISION_WEIGHTS, options, signal),
+    dino: await loadWeights(DINO_WEIGHTS, options, signal),
+  };
 }

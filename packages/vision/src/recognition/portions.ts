@@ -1,0 +1,103 @@
+import { MAX_GRAMS, MIN_GRAMS } from '@meal-logging/domain';
+import { isMeasureUnit } from '@meal-logging/foods';
+import { calculateSoftmax, calculateSum, clampValue } from '../math/statistics.ts';
+import { calculateDotProduct, sumVectors } from '../math/vectors.ts';
+import { measureContact } from '../segmentation/patch-grid.ts';
+import type { SegmentedPhoto } from '../segmentation/segment-photo.ts';
+import { measureContainerArea } from '../segmentation/surface-map.ts';
+import { findWholeUnit, type Container } from '../vocabulary/prompts.ts';
+import type { Vocabulary, VocabularyFood } from '../vocabulary/vocabulary.ts';
+import type { FoodGroup } from './group-regions.ts';
+import { calculateSceneSimilarity } from './scene.ts';
+
+export interface VolumeEstimate {
+  milliliters: number;
+  /** From 0 to 1: its weight against the food's typical serving. */
+  reliability: number;
+}
+
+/** The volume of food that covers half of each container, and how far the container must lead to be believed. */
+const CONTAINERS: Record<Container, VolumeEstimate & { margin: number }> = {
+  plate: { milliliters: 390, reliability: 0.7, margin: 0 },
+  bowl: { milliliters: 360, reliability: 0.6, margin: 0 },
+  smallBowl: { milliliters: 190, reliability: 0.6, margin: 0 },
+  pan: { milliliters: 900, reliability: 0.8, margin: 0.015 },
+  table: { milliliters: 900, reliability: 0.35, margin: 0 },
+  none: { milliliters: 300, reliability: 0.15, margin: 0.01 },
+};
+const CONTAINER_LOGIT_SCALE = 200;
+const MAX_COVERAGE = 0.8;
+/** A heap grows in height as it grows in width. */
+const HEAP_EXPONENT = 1.5;
+const DEFAULT_GRAMS_PER_MILLILITER = 0.7;
+const MAX_SERVINGS = 5;
+/** Less than this fraction of a piece is a cut of it, such as apple slices. */
+const MIN_COUNTED_FRACTION = 0.7;
+const MIN_WHOLE_SIMILARITY = 0.009;
+const HELPING_UNIT_PATTERN = /^(bowl|plate|portion|serving|side dish|pot|glass|mug|jar|bag|handful)$/;
+
+/** Compares areas with the container's, never with the photo's, so the camera's distance cancels out. */
+export function estimateVolumes(
+  vocabulary: Vocabulary,
+  photo: SegmentedPhoto,
+  groups: FoodGroup[],
+): VolumeEstimate[] {
+  const containers = Object.keys(CONTAINERS) as Container[];
+  const probabilities = calculateSoftmax(
+    Float32Array.from(
+      containers,
+      (name) =>
+        CONTAINER_LOGIT_SCALE *
+        (calculateSceneSimilarity(vocabulary, name, photo.sceneEmbedding) - CONTAINERS[name].margin),
+    ),
+  );
+  const foodArea = calculateSum(photo.regions.map(({ area }) => area));
+  const coverage = Math.min(MAX_COVERAGE, foodArea / measureContainerArea(photo.overview));
+
+  return groups.map((group) => {
+    const otherPatches = groups.flatMap((other) => (other === group ? [] : other.patches));
+    const isSeparate = group !== groups[0] && measureContact(group.patches, otherPatches) < 0.3;
+    // A plate holds separate heaps, but a food apart from a bowl or pan is in a dish of its own.
+    const estimates = containers.map((name) => CONTAINERS[isSeparate && name !== 'plate' ? 'table' : name]);
+    const calculateExpectation = (getValue: (estimate: VolumeEstimate) => number): number =>
+      calculateSum(estimates.map((estimate, index) => probabilities[index]! * getValue(estimate)));
+    const halfCoveredVolume = Math.exp(calculateExpectation(({ milliliters }) => Math.log(milliliters)));
+    return {
+      milliliters: halfCoveredVolume * (2 * coverage) ** HEAP_EXPONENT * group.share,
+      reliability: calculateExpectation(({ reliability }) => reliability),
+    };
+  });
+}
+
+export function convertVolumeToGrams(
+  food: VocabularyFood,
+  { milliliters, reliability }: VolumeEstimate,
+): number {
+  if (food.kind === 'drink') return food.serving_weight_grams;
+  const density = food.units.find(({ name }) => name === 'ml')?.grams ?? DEFAULT_GRAMS_PER_MILLILITER;
+  const servings = ((milliliters * density) / food.serving_weight_grams) ** reliability;
+  return food.serving_weight_grams * Math.min(MAX_SERVINGS, servings);
+}
+
+/** Rounds to a whole count of a food that is counted, and to 5 g otherwise. */
+export function roundPortion({ units: [unit] }: VocabularyFood, grams: number): number {
+  const isCounted =
+    unit &&
+    !isMeasureUnit(unit.name) &&
+    !HELPING_UNIT_PATTERN.test(unit.name) &&
+    grams >= MIN_COUNTED_FRACTION * unit.grams;
+  const step = isCounted ? unit.grams : grams < 20 ? 1 : 5;
+  return clampValue(Math.round(grams / step) * step, MIN_GRAMS, MAX_GRAMS);
+}
+
+/** Returns the weight of a whole pizza, cake or loaf when the photo shows one and not a slice. */
+export function findWholeGrams(
+  food: VocabularyFood,
+  group: FoodGroup,
+  photo: SegmentedPhoto,
+): number | undefined {
+  const embedding = sumVectors([group.embedding, photo.mealEmbedding], [0.5, 0.5]);
+  const isWhole =
+    food.wholeDirection && calculateDotProduct(embedding, food.wholeDirection) > MIN_WHOLE_SIMILARITY;
+  return isWhole ? findWholeUnit(food)?.grams : undefined;
+}
