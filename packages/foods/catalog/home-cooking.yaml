@@ -22,7 +22,7 @@ Tofu soup: {kind: dish, commonness: 2, serving: 350, units: {bowl: 350, cup: 245
   recipe: {Silken tofu: 120, Bok choy: 40, Raw mushrooms: 25, Sesame oil: 4, Soy sauce: 6}, cookedWeight: 350}
 Potato and meat casserole: {kind: dish, commonness: 2, serving: 300, units: {portion: 300, whole: 1800}, aliases: [hotdish], appearance: layers of potato and minced meat under browned cheese,
   recipe: {Boiled potatoes: 160, Ground beef: 70, White sauce: 50, Cheddar cheese: 22}, cookedWeight: 300}
-Vegetable gratin: {kind: dish, commonness: 2, serving: 250, units: {portion: 250, whole: 1500}, aliases: [vegetable casserole, vegetable bake], appearance: green vegetables under melted cheese in a baking dish,
+Vegetable gratin: {kind: dish, commonness: 2, serving: 250, units: {portion: 250, whole: 1500}, aliases: [vegetable bake], appearance: green vegetables under melted cheese in a baking dish,
   recipe: {Broccoli: 90, Zucchini: 80, White sauce: 70, Cheddar cheese: 25}, cookedWeight: 250}
 Ground beef skillet: {kind: dish, commonness: 2, serving: 280, units: {portion: 280, cup: 220}, aliases: [savoury mince], appearance: crumbled beef with diced vegetables,
   recipe: {Ground beef: 130, Bell pepper: 55, Onion: 40, Canned tomatoes: 75, Olive oil: 4}, cookedWeight: 280, servedWith: [White rice]}
@@ -38,7 +38,7 @@ Chicken pasta: {kind: dish, commonness: 3, serving: 350, units: {plate: 350, cup
   recipe: {Pasta: 195, Chicken breast: 75, Tomato sauce: 55, Heavy cream: 18, Parmesan: 7}, cookedWeight: 350}
 Baked fish with vegetables: {kind: dish, commonness: 2, serving: 300, units: {portion: 300}, appearance: fish fillets with lemon and tomatoes in a baking dish,
   recipe: {White fish: 160, Roasted vegetables: 135, Olive oil: 5}, cookedWeight: 300}
-Vegetable fritters: {kind: dish, commonness: 2, serving: 150, units: {piece: 50}, aliases: [zucchini fritters, corn fritters], appearance: flat golden patties flecked with green,
+Vegetable fritters: {kind: dish, commonness: 2, serving: 150, units: {piece: 50}, aliases: [zucchini fritters], appearance: flat golden patties flecked with green,
   recipe: {Zucchini: 140, Flour: 25, Raw egg: 28, Vegetable oil: 12}, cookedWeight: 150}
 Stuffed eggplant: {kind: dish, commonness: 2, serving: 260, units: {half: 260}, aliases: [karniyarik], appearance: halved eggplant filled with minced meat,
   recipe: {Raw eggplant: 200, Ground beef: 55, Tomato sauce: 50, Olive oil: 12}, cookedWeight: 260}

@@ -56,7 +56,13 @@ export const CATALOG = [
   createFood('Tofu', 140, 200),
   createFood('Broccoli', 90, 30),
   createFood('Butter', 10, 72, { units: [{ name: 'tbsp', grams: 14 }] }),
-  createFood('Dumplings', 148, 300, { units: [{ name: 'dumpling', grams: 37 }] }),
+  createFood('Dumplings', 148, 300, {
+    units: [{ name: 'dumpling', grams: 37 }],
+    ingredients: [
+      { name: 'Broccoli', grams: 20 },
+      { name: 'Raw chicken', grams: 80 },
+    ],
+  }),
   createFood('Pizza', 214, 570, {
     units: [
       { name: 'slice', grams: 107 },

@@ -50,11 +50,16 @@ export function applyMentions(
   mentions: readonly Mention[],
   catalogIndex: FoodIndex,
 ): RecognitionResult {
-  const foods = [...result.foods];
+  let foods = [...result.foods];
   const addedFoods: RecognizedFood[] = [];
   const suggestions: RecognizedFood[] = [];
   for (const mention of mentions) {
     const { row, amount } = mention;
+    if (mention.query === '' && amount?.unit === null) {
+      // `I ate half` is half of everything. A bare number in a sentence (`dinner at 7`) is not an amount.
+      if (amount.quantity < 1) foods = foods.map((food) => resizeFood(food, food.grams * amount.quantity));
+      if (amount.quantity < 1 || !mention.isWholeNote) continue;
+    }
     const index = findMentionedIndex(foods, mention);
     const food = foods[index];
     if (food) {

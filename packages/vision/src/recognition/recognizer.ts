@@ -1,4 +1,5 @@
 import { MAX_FOOD_COUNT, MAX_SUGGESTION_COUNT } from '@meal-logging/domain';
+import { sumVectors } from '../math/vectors.ts';
 import type { VisionNetwork } from '../network/vision-network.ts';
 import type { SegmentedPhoto } from '../segmentation/segment-photo.ts';
 import type {
@@ -13,7 +14,7 @@ import { applyMentions } from './apply-mentions.ts';
 import { combinePhotos, type PhotoResult } from './combine-photos.ts';
 import { applyCorrection } from './corrections.ts';
 import { groupRegions } from './group-regions.ts';
-import { excludeNames, readHints, selectExamples, type Hints } from './hints.ts';
+import { calculateNoteBonuses, excludeNames, readHints, selectExamples, type Hints } from './hints.ts';
 import { nameGroup } from './name-group.ts';
 import { estimateVolumes } from './portions.ts';
 import { createUnmarkedFood, mergeEqualNames } from './recognized-food.ts';
@@ -42,11 +43,19 @@ async function recognizePhoto(
   if (!showsFood(vocabulary, photo, mealSimilarities)) return null;
 
   const regions = photo.regions.map((region, index) => ({ ...region, similarities: similarities[index]! }));
-  const groups = groupRegions(regions, { foods, mealSimilarities, priors: hints.priors });
+  let groups = groupRegions(regions, { foods, mealSimilarities, priors: hints.priors });
+  const noteBonuses = calculateNoteBonuses(vocabulary, hints, groups);
+  if (noteBonuses.some(Boolean)) {
+    groups = groupRegions(regions, {
+      foods,
+      mealSimilarities,
+      priors: sumVectors([hints.priors, noteBonuses]),
+    });
+  }
   const volumes = estimateVolumes(vocabulary, photo, groups);
   const result: PhotoResult = { photo, foods: [], suggestions: [] };
   for (const [index, group] of groups.entries()) {
-    const allowedGroup = excludeNames(vocabulary, hints, group, groups);
+    const allowedGroup = excludeNames(group, hints, noteBonuses);
     const food = { ...nameGroup(foods, photo, allowedGroup ?? group, volumes[index]!), photoIndex };
     const correctedFood = applyCorrection(food, selectExamples(examples, hints, food.name));
     const isCounted = correctedFood.isLearned || (allowedGroup !== null && group.share >= MIN_COUNTED_SHARE);

@@ -5,7 +5,7 @@ import type { Scene } from '../vocabulary/prompts.ts';
 import type { Vocabulary } from '../vocabulary/vocabulary.ts';
 
 /** How far the best food must lead the best other subject when the surface classifier sees no food, and when it does. */
-const MARGIN_WITHOUT_FOOD_SURFACE = 0.035;
+const MARGIN_WITHOUT_FOOD_SURFACE = 0.02;
 const MARGIN_WITH_FOOD_SURFACE = -0.012;
 
 export function calculateSceneSimilarity(

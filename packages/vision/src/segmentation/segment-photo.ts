@@ -1,3 +1,4 @@
+import { findMax } from '../math/statistics.ts';
 import { joinRows, normalizeVector, splitRows, sumVectors } from '../math/vectors.ts';
 import { FEATURE_SIZE } from '../network/dino-graph.ts';
 import { SIGLIP_GRID_SIZE } from '../network/siglip-graphs.ts';
@@ -96,7 +97,12 @@ export async function segmentPhoto(
   const similarities = cosines.map((row, patch) =>
     row.map((cosine, other) => cosine - DISTANCE_PENALTY * getPatchDistance(patch, other)),
   );
-  const clusters = clusterPatches(components.flat(), similarities, REGION_COUNT);
+  // Without a food surface, as with a can or a wrapper, the components are noise and must not become several foods.
+  const clusters = clusterPatches(
+    components.flat(),
+    similarities,
+    findMax(map.food) > 0.5 ? REGION_COUNT : 1,
+  );
 
   async function embedView(view: View): Promise<{ whole: Float32Array; parts: Float32Array[] }> {
     const encoding = await network.encodePatches(await cropImage(image, view.box, view.isMirrored));
