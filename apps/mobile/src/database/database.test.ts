@@ -61,7 +61,7 @@ describe('repositories', () => {
     const meal = createTestMeal();
     await drafts.put({ meal });
     await driver.execute('PRAGMA max_page_count = 1');
-    const largeMeal = { ...meal, foods: Array(50).fill(meal.foods[0]) };
+    const largeMeal = { ...meal, foods: Array(200).fill(meal.foods[0]) };
     await expect(meals.save(largeMeal)).rejects.toMatchObject({ code: 'storage_failed' });
     expect(await drafts.list()).toEqual([{ meal }]);
     expect(await records.list('meal')).toEqual([]);
