@@ -1,4 +1,4 @@
-import type { FoodItem, Meal } from '@meal-logging/domain';
+import type { FoodItem, LocalDate, Meal } from '@meal-logging/domain';
 import { and, eq } from 'drizzle-orm';
 import type { ErrorCode } from '../services/app-error';
 import type { Database, Queries } from './database';
@@ -13,6 +13,8 @@ export interface DraftState {
   isSlotChosen: boolean;
   /** Until then a photo's capture time replaces the time. */
   isTimeChosen: boolean;
+  /** The day that the user chose on Home, or null for a meal that is logged now. */
+  requestedDate: LocalDate | null;
   note: string;
   /** Stored before the analysis request is sent, and cleared when the photos or the note change. */
   idempotencyKey: string | null;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { mergeAnalyzedFoods } from './analyzed-foods.ts';
 import {
   createFoodItem,
   overrideFoodKcal,
@@ -51,7 +52,7 @@ describe('replaceFoodItem', () => {
     ['estimated grams within half to double the serving', { ...food, grams: 200 }, 200],
     ['grams that the user set', setFoodAmount(food, 40), 40],
   ])('with %s', (_description, currentFood, expectedGrams) => {
-    expect(replaceFoodItem(currentFood, soup)).toMatchObject({
+    expect(replaceFoodItem(currentFood, soup, 1)).toMatchObject({
       ...marker,
       name: 'Soup',
       grams: expectedGrams,
@@ -59,8 +60,13 @@ describe('replaceFoodItem', () => {
     });
   });
 
+  it('scales the typical serving by eatenFraction', () => {
+    expect(replaceFoodItem(food, soup, 1 / 4).grams).toBe(100);
+    expect(replaceFoodItem({ ...food, grams: 25 }, soup, 1 / 2).grams).toBe(200);
+  });
+
   it('swaps the previous food into the alternatives', () => {
-    expect(replaceFoodItem({ ...food, alternatives: [soup] }, soup).alternatives).toEqual([oil]);
+    expect(replaceFoodItem({ ...food, alternatives: [soup] }, soup, 1).alternatives).toEqual([oil]);
   });
 });
 
@@ -73,6 +79,17 @@ it('setEatenFraction scales kcalOverride, is reversible, and marks no field as e
   expect(sumMealNutrients([meal]).kcal).toBeCloseTo(200);
   expect(meal.foods[0].editedFields).toEqual([]);
   expect(setEatenFraction(meal, 1).foods[0].grams).toBeCloseTo(100, 9);
+});
+
+it('mergeAnalyzedFoods replaces untouched foods, keeps a corrected one once, and applies eatenFraction', () => {
+  const rice = { ...food, name: 'Rice', markerX: 0.9 };
+  const meal = setEatenFraction(createMeal([renameFoodItem(food, 'Ghee'), rice]), 1 / 2);
+  const { foods } = mergeAnalyzedFoods(meal, [food, rice, { ...food, name: 'Soup', photoId: randomUUID() }]);
+  expect(foods.map(({ name, grams }) => [name, grams])).toEqual([
+    ['Ghee', 50],
+    ['Rice', 50],
+    ['Soup', 50],
+  ]);
 });
 
 it('removeMealPhoto keeps the foods without their markers', () => {

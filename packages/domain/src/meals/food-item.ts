@@ -88,7 +88,7 @@ function selectReplacementGrams({ grams, editedFields }: FoodItem, typicalGrams:
  * Takes the name and nutrients of `replacement` and keeps the marker. When `replacement` is one of the
  * alternatives, the previous food takes its index, so the choice can be undone with one tap.
  */
-export function replaceFoodItem(food: FoodItem, replacement: FoodEstimate): FoodItem {
+export function replaceFoodItem(food: FoodItem, replacement: FoodEstimate, eatenFraction: number): FoodItem {
   const { name, units, baseline } = food;
   const alternatives = food.alternatives.map((alternative) =>
     alternative.name === replacement.name && baseline.grams !== null
@@ -102,5 +102,5 @@ export function replaceFoodItem(food: FoodItem, replacement: FoodEstimate): Food
     kcalOverride: null,
     alternatives,
   };
-  return scaleFoodItem(replacedFood, selectReplacementGrams(food, replacement.grams));
+  return scaleFoodItem(replacedFood, selectReplacementGrams(food, replacement.grams * eatenFraction));
 }

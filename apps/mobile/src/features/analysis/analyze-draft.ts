@@ -1,5 +1,6 @@
 import {
   createFoodItem,
+  mergeAnalyzedFoods,
   NO_MARKER,
   type AnalyzedFood,
   type DietTag,
@@ -78,7 +79,7 @@ export async function analyzeDraft(
       convertAnalyzedFood(food, services.createId(), photos);
     void draft.update({
       status: 'review',
-      meal: { ...draft.meal, foods: [...draft.meal.foods, ...foods.map(convertFood)] },
+      meal: mergeAnalyzedFoods(draft.meal, foods.map(convertFood)),
       suggestions: suggestions.map(convertFood),
     });
     return null;

@@ -5,10 +5,12 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useFormatter } from '../../i18n/use-formatter';
 import { ErrorBanner } from '../../ui/banner';
 import { Button, IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
+import { useForegroundEffect } from '../../ui/use-foreground-effect';
 import { AnalysisFooter } from '../analysis/analysis-footer';
 import type { Draft } from '../drafts/draft';
 import { DraftRoute } from '../drafts/draft-route';
@@ -16,6 +18,7 @@ import { LeaveConfirmation } from '../drafts/leave-confirmation';
 import { usePhotoPicking } from '../drafts/use-photo-picking';
 import { FoodSearch, needsDiscardConfirmation } from '../food-search/food-search';
 import { RepeatSuggestions } from '../repeats/repeat-suggestions';
+import { useToday } from '../session/use-today';
 import { CaptureSources } from './capture-sources';
 import { SelectionFooter } from './selection-footer';
 
@@ -26,6 +29,9 @@ const Capture = observer(function Capture({ draft }: { draft: Draft }): ReactNod
   // The search box then moves to the top, so that its results fit above the keyboard.
   const [isSearching, setIsSearching] = useState(false);
   const { meal, status } = draft.state;
+  const { formatRelativeDate } = useFormatter();
+  const today = useToday();
+  useForegroundEffect(() => draft.resetTimeIfEmpty(new Date()));
 
   function endSearch(): void {
     Keyboard.dismiss();
@@ -66,7 +72,11 @@ const Capture = observer(function Capture({ draft }: { draft: Draft }): ReactNod
     <Screen
       header={
         <ScreenHeader
-          title={t('capture.title')}
+          title={
+            meal.localDate === today
+              ? t('capture.title')
+              : `${t('capture.title')} · ${formatRelativeDate(meal.localDate, today)}`
+          }
           leading="close"
           trailing={
             isSearching && <IconButton icon={Camera} label={t('capture.endSearch')} onPress={endSearch} />

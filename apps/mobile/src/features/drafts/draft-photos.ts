@@ -23,6 +23,15 @@ export function removeDraftPhoto(draft: Draft, photoId: string): void {
     meal: removeMealPhoto(meal, photoId),
     suggestions: removeMealPhoto({ ...meal, foods: suggestions }, photoId).foods,
   });
+  draft.resetTimeIfEmpty(new Date());
+}
+
+function applyCaptureTime(draft: Draft, capturedAt: Date): void {
+  const { isTimeChosen, requestedDate } = draft.state;
+  const mealTime = createMealTime(capturedAt);
+  const isOnRequestedDate = requestedDate === null || requestedDate === mealTime.localDate;
+  if (!isTimeChosen && isOnRequestedDate && isRecentCaptureTime(capturedAt, new Date()))
+    draft.setTime(mealTime);
 }
 
 async function addPhoto(
@@ -48,14 +57,7 @@ async function addPhoto(
   changeAnalysisInput(draft, {
     meal: { ...draft.meal, photos: [...draft.meal.photos, { id, width, height }] },
   });
-  if (
-    capturedAt &&
-    isFirstPhoto &&
-    !draft.state.isTimeChosen &&
-    isRecentCaptureTime(capturedAt, new Date())
-  ) {
-    draft.setTime(createMealTime(capturedAt));
-  }
+  if (capturedAt && isFirstPhoto) applyCaptureTime(draft, capturedAt);
 }
 
 /** Adds every usable photo, one at a time to bound memory, then rejects with the first failure. */

@@ -9,6 +9,7 @@ const INITIAL_STATE: Omit<DraftState, 'meal'> = {
   isEdit: false,
   isSlotChosen: false,
   isTimeChosen: false,
+  requestedDate: null,
   note: '',
   idempotencyKey: null,
   analysisErrorCode: null,

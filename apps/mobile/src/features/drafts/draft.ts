@@ -1,7 +1,9 @@
 import {
+  formatLocalDate,
   getWallTime,
   inferMealSlot,
   mealSchema,
+  selectInitialMealTime,
   type FoodItem,
   type Meal,
   type MealTime,
@@ -87,6 +89,19 @@ export class Draft {
   setTime(mealTime: MealTime): void {
     const slot = this.state.isSlotChosen ? this.meal.slot : inferMealSlot(getWallTime(mealTime).time);
     this.updateMeal({ ...mealTime, slot });
+  }
+
+  /** An empty draft keeps neither the time of a removed photo nor the time when Capture was opened. */
+  resetTimeIfEmpty(now: Date): void {
+    const { isTimeChosen, isSlotChosen, requestedDate } = this.state;
+    if (isTimeChosen || this.hasUnsavedWork) return;
+    this.setTime(
+      selectInitialMealTime(
+        now,
+        requestedDate ?? formatLocalDate(now),
+        isSlotChosen ? this.meal.slot : undefined,
+      ),
+    );
   }
 
   save(now: Date): Promise<void> {

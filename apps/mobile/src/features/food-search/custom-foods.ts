@@ -29,11 +29,11 @@ export function convertCustomFoodToRow(customFood: CustomFood): SearchRow {
   };
 }
 
-/** Two barcodes are two products, whatever their names. */
+/** Two barcodes are two products, whatever their names. A quick-add never replaces a food that has a weight. */
 function isSameFood(first: CustomFood, second: CustomFood): boolean {
   return first.barcode && second.barcode
     ? first.barcode === second.barcode
-    : getNameKey(first) === getNameKey(second);
+    : getNameKey(first) === getNameKey(second) && (first.grams === null) === (second.grams === null);
 }
 
 /** Updates the earlier entries of `food`, of which two offline devices can each have made one, or inserts it. */

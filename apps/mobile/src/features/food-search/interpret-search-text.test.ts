@@ -6,6 +6,7 @@ import { createSearchIndex, interpretSearchText } from './interpret-search-text'
 const CUSTOM_FOOD = { kcal: 400, carbsG: 0, proteinG: 0, fatG: 0, units: [], barcode: null };
 const index = createSearchIndex(createFoodIndex(await loadFoodRows()), [
   { ...CUSTOM_FOOD, name: "Mum's stew", grams: null },
+  { ...CUSTOM_FOOD, name: 'Lasagna', grams: null },
   { ...CUSTOM_FOOD, name: 'Flapjack', grams: 80 },
   { ...CUSTOM_FOOD, name: 'Croissant', grams: 99 },
 ]);
@@ -37,6 +38,7 @@ it.each([
 
 it.each([
   ['2 eggs, a slice of toast and 200ml milk', /^Boiled egg 100; Toast \d\d; Milk 20\d/],
+  ['300g lasagna and a cola', /^Lasagna 300; Cola /],
   ['half a flapjack and 2 zorbix', /^Flapjack 40; \?2 zorbix$/],
   ['9 kg rice', /^White rice gramsOutOfRange$/],
   ['200g mums stew', /^Mum's stew unknownWeight$/],

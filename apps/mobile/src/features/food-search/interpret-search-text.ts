@@ -29,18 +29,23 @@ export interface SearchInterpretation {
   results: FoodMatch[];
 }
 
-/** In `search`, a table food follows the user's food of the same name instead of being hidden by it. */
+/**
+ * In `search`, a table food follows the user's food of the same name instead of being hidden by it. In a typed meal,
+ * a quick-add yields to a food of the same name that has a weight: `2 slices of pizza` is not two whole meals.
+ */
 export function createSearchIndex(
   tableIndex: FoodIndex,
   customFoods: readonly CustomFood[],
 ): FoodIndex<SearchRow> {
-  const index: FoodIndex<SearchRow> = tableIndex.withRows(customFoods.map(convertCustomFoodToRow));
+  const customRows = customFoods.map(convertCustomFoodToRow);
+  const index: FoodIndex<SearchRow> = tableIndex.withRows(customRows);
+  const weighedIndex = tableIndex.withRows(customRows.filter((row) => row.customFood?.grams));
   function addTableRow(row: SearchRow): SearchRow[] {
     const tableRow = row.customFood && tableIndex.findByName(row.food_name);
     return tableRow ? [row, tableRow] : [row];
   }
   return {
-    ...index,
+    ...weighedIndex.withRows(customRows.filter((row) => !weighedIndex.findByName(row.food_name))),
     search: (query, limit) => [...new Set(index.search(query, limit).flatMap(addTableRow))].slice(0, limit),
   };
 }

@@ -14,6 +14,7 @@ import { useToday } from '../session/use-today';
 import { createGoalFormSchema, resolveGoalValues } from './goal-form-model';
 import { HabitsCard } from './habits-card';
 import { ProfileCard } from './profile-card';
+import { saveGoal } from './save-goal';
 import { TargetCard } from './target-card';
 import { useGoal } from './use-goal';
 
@@ -47,7 +48,7 @@ function GoalForm({ currentGoal }: { currentGoal?: Goal }): ReactNode {
   const values = resolveGoalValues(useWatch({ control }) as Goal, isTargetCustom, currentYear);
   const save = useAsyncAction(
     handleSubmit(async (goal) => {
-      await records.put('goal', { ...goal, effectiveDate: today });
+      await saveGoal(records, { ...goal, effectiveDate: today });
       // After the first goal, the route guard replaces the onboarding screens with Home.
       if (currentGoal) navigateBack();
     }),

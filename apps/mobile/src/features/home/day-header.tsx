@@ -16,6 +16,7 @@ import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useSelectedDate } from '../meals/selected-date';
+import { useRecords } from '../session/use-local-query';
 import { useToday } from '../session/use-today';
 
 export function DayHeader(): ReactNode {
@@ -24,6 +25,9 @@ export function DayHeader(): ReactNode {
   const today = useToday();
   const { selectedDate, selectDate } = useSelectedDate();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  // After westward travel, the latest meal can be dated tomorrow.
+  const tomorrow = addLocalDays(today, 1);
+  const maxDate = useRecords('meal', { startDate: tomorrow, endDate: tomorrow })?.length ? tomorrow : today;
 
   function chooseDate(localDate: string): void {
     selectDate(localDate);
@@ -56,7 +60,7 @@ export function DayHeader(): ReactNode {
           variant="muted"
           icon={ChevronRight}
           label={t('home.nextDay')}
-          isDisabled={selectedDate >= today}
+          isDisabled={selectedDate >= maxDate}
           onPress={() => selectDate(addLocalDays(selectedDate, 1))}
         />
         <IconButton
@@ -73,7 +77,7 @@ export function DayHeader(): ReactNode {
             <Button label={t('home.goToToday')} variant="secondary" onPress={() => chooseDate(today)} />
           }
         >
-          <Calendar value={selectedDate} maxDate={today} onChange={chooseDate} />
+          <Calendar value={selectedDate} maxDate={maxDate} onChange={chooseDate} />
         </Sheet>
       )}
     </View>

@@ -11,6 +11,7 @@ import { Text } from '../../ui/text';
 import { MealBackupIcon } from '../backup/meal-backup-status';
 import { useStartMeal } from '../drafts/use-start-meal';
 import { MealThumbnail } from '../meals/meal-thumbnail';
+import { useSelectedDate } from '../meals/selected-date';
 import { summarizeFoodNames } from '../meals/summarize-food-names';
 
 function MealRow({ meal }: { meal: Meal }): ReactNode {
@@ -45,6 +46,7 @@ function MealRow({ meal }: { meal: Meal }): ReactNode {
 export function MealList({ meals, isToday }: { meals: readonly Meal[]; isToday: boolean }): ReactNode {
   const { t } = useTranslation();
   const startMeal = useStartMeal();
+  const { selectedDate } = useSelectedDate();
 
   function renderSlot(slot: MealSlot): ReactNode {
     const slotMeals = meals
@@ -58,7 +60,7 @@ export function MealList({ meals, isToday }: { meals: readonly Meal[]; isToday: 
         title={t(`meals.slots.${slot}`)}
         subtitle={t(isToday ? 'home.emptySlotToday' : 'home.emptySlotEarlier')}
         trailing={false}
-        onPress={() => startMeal(slot)}
+        onPress={() => startMeal(slot, selectedDate)}
       />
     );
   }

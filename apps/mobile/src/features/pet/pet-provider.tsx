@@ -40,7 +40,10 @@ export function PetProvider({ children }: { children: ReactNode }): ReactNode {
       }),
     [database, refreshProgress, isDiaryComplete],
   );
-  useForegroundEffect(refreshProgress);
+  useForegroundEffect(() => {
+    store.updateClock();
+    refreshProgress();
+  });
   useMinuteEffect(() => store.updateClock());
 
   return <Provider value={store}>{children}</Provider>;

@@ -46,7 +46,10 @@ export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEdit
   function replaceFood([result]: FoodItem[]): void {
     setSearchText(null);
     clearInvalidInputs(draft, food.id);
-    if (result) draft.updateFood(food.id, (currentFood) => replaceWithSearchResult(currentFood, result));
+    if (result)
+      draft.updateFood(food.id, (currentFood) =>
+        replaceWithSearchResult(currentFood, result, draft.meal.eatenFraction),
+      );
   }
 
   return (

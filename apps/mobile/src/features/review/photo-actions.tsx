@@ -1,4 +1,4 @@
-import { MAX_PHOTO_COUNT, type MealPhoto } from '@meal-logging/domain';
+import { isAnalyzedFood, MAX_PHOTO_COUNT, type MealPhoto } from '@meal-logging/domain';
 import ImageMinus from 'lucide-react-native/icons/image-minus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
@@ -26,11 +26,9 @@ export const PhotoActions = observer(function PhotoActions({
 }: PhotoActionsProps): ReactNode {
   const { t } = useTranslation();
   const sources = draft.meal.photos.length < MAX_PHOTO_COUNT ? picking.allowedSources : [];
-  // A second analysis would add the same foods again. A repeat of an analysed food has no marker or confidence.
-  const hasAnalyzedFood = draft.meal.foods.some(
-    ({ source, photoId, confidence }) => source === 'ai' && (photoId !== null || confidence !== null),
-  );
-  const canAnalyze = !draft.state.isEdit && !hasAnalyzedFood;
+  // The key of a finished analysis is cleared when the photos change.
+  const isAnalysisCurrent = draft.state.idempotencyKey !== null && draft.meal.foods.some(isAnalyzedFood);
+  const canAnalyze = !draft.state.isEdit && !isAnalysisCurrent;
   return (
     <Field label={t('review.photos')}>
       <View style={layout.wrap}>

@@ -8,7 +8,9 @@ import { clearInvalidInputs, type FoodEditorProps } from './food-number-field';
 
 function replaceFood({ draft, food }: FoodEditorProps, replacement: FoodEstimate): void {
   clearInvalidInputs(draft, food.id);
-  draft.updateFood(food.id, (currentFood) => replaceFoodItem(currentFood, replacement));
+  draft.updateFood(food.id, (currentFood) =>
+    replaceFoodItem(currentFood, replacement, draft.meal.eatenFraction),
+  );
 }
 
 interface ReplacementChipsProps extends FoodEditorProps {

@@ -12,6 +12,7 @@ import { Text } from '../../ui/text';
 import { createThemedStyles, layout, radius, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useStartMeal } from '../drafts/use-start-meal';
+import { useSelectedDate } from '../meals/selected-date';
 
 const TAB_ICONS = { index: House, reports: ChartColumn, ideas: Lightbulb, pet: Sprout };
 
@@ -19,9 +20,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const startMeal = useStartMeal();
+  const { selectedDate } = useSelectedDate();
+  const activeTabName = state.routes[state.index]?.name;
 
   function renderTab(name: keyof typeof TAB_ICONS): ReactNode {
-    const isSelected = state.routes[state.index]?.name === name;
+    const isSelected = activeTabName === name;
     const color = isSelected ? 'primary' : 'textMuted';
     return (
       <Touchable
@@ -45,7 +48,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         {renderTab('reports')}
         <Touchable
           aria-label={t('shell.addMeal')}
-          onPress={startMeal}
+          onPress={() => (activeTabName === 'index' ? startMeal(undefined, selectedDate) : startMeal())}
           style={[layout.center, styles.addButton]}
         >
           <Icon source={Plus} color="onPrimary" size={28} />

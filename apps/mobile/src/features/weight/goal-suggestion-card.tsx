@@ -11,6 +11,7 @@ import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { useShowToast } from '../../ui/toast';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { saveGoal } from '../goals/save-goal';
 import { useGoal } from '../goals/use-goal';
 import { useAccount } from '../session/session-context';
 import { useLocalQuery, useLocalValue } from '../session/use-local-query';
@@ -41,7 +42,7 @@ export function GoalSuggestionCard(): ReactNode {
   const currentGoal = useGoal(useToday());
   const suggestion = useGoalSuggestion(currentGoal);
   const accept = useAsyncAction(async (goal: Goal) => {
-    await records.put('goal', goal);
+    await saveGoal(records, goal);
     showToast({ message: t('weight.suggestion.accepted', { kcal: formatKcal(goal.kcalTarget) }) });
   });
   const decline = useAsyncAction((goal: Goal) => localValues.put(DECLINED_GOAL_KEY, goal));
