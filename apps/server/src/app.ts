@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AppDependencies } from './dependencies.ts';
 import { createHttpServer } from './http/http-server.ts';
 import { registerWebApp } from './http/web-app.ts';
+import { createFailedJobCleanup } from './jobs/failed-job-cleanup.ts';
 import { registerAccountModule } from './modules/account/account-module.ts';
 import { registerAnalysisModule } from './modules/analysis/analysis-module.ts';
 import { registerAuthModule } from './modules/auth/auth-module.ts';
@@ -17,7 +18,7 @@ import { registerWeeklySummaryModule } from './modules/weekly-summary/weekly-sum
 /** Neither listens nor runs background jobs: `startServer` does both. */
 export async function buildApp(dependencies: AppDependencies): Promise<FastifyInstance> {
   const app = await createHttpServer(dependencies.config, dependencies.logger);
-  app.decorate('backgroundJobs', []);
+  app.decorate('backgroundJobs', [createFailedJobCleanup(dependencies.database)]);
 
   // The auth module is first because it provides `app.authenticate`.
   registerAuthModule(app, dependencies);

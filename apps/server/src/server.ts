@@ -1,3 +1,4 @@
+import { access, constants, mkdir } from 'node:fs/promises';
 import { buildApp } from './app.ts';
 import type { Config } from './config.ts';
 import { migrateDatabase } from './database/migrate.ts';
@@ -7,7 +8,7 @@ import {
   type AppDependencies,
   type DependencyOverrides,
 } from './dependencies.ts';
-import { startJobRunner } from './jobs/job-runner.ts';
+import { runJobs } from './jobs/job-runner.ts';
 import { StartupError } from './startup-error.ts';
 
 export interface RunningServer {
@@ -19,11 +20,21 @@ export interface RunningServer {
 
 const SHUTDOWN_MARGIN_MS = 8000;
 
+async function preparePhotoDirectory(photoDirectory: string): Promise<void> {
+  try {
+    await mkdir(photoDirectory, { recursive: true, mode: 0o700 });
+    await access(photoDirectory, constants.W_OK);
+  } catch (error) {
+    throw new StartupError(`PHOTO_DIRECTORY must be a writable directory (${(error as Error).message}).`);
+  }
+}
+
 /** Migrates the database, listens, and runs the background jobs. */
 export async function startServer(
   config: Config,
   overrides: DependencyOverrides = {},
 ): Promise<RunningServer> {
+  await preparePhotoDirectory(config.PHOTO_DIRECTORY);
   await migrateDatabase(config.DATABASE_URL);
   const dependencies = await createDependencies(config, overrides);
   const app = await buildApp(dependencies);
@@ -31,13 +42,15 @@ export async function startServer(
     await closeDependencies(dependencies);
     throw new StartupError(`Cannot listen (${error.message}). Check HOST and PORT.`);
   });
-  const jobRunner = startJobRunner(app.backgroundJobs, dependencies.database, dependencies.logger);
+  const stopController = new AbortController();
+  const jobRun = runJobs(app.backgroundJobs, dependencies, stopController.signal);
 
   return {
     url,
     dependencies,
     async close() {
-      await Promise.all([app.close(), jobRunner.stop()]);
+      stopController.abort();
+      await Promise.all([app.close(), jobRun]);
       await closeDependencies(dependencies);
     },
   };
@@ -55,7 +68,10 @@ export function enableGracefulShutdown(server: RunningServer): void {
     if (isShuttingDown) return;
     isShuttingDown = true;
     logger.info({ reason }, 'shutting down');
-    setTimeout(() => process.exit(1), config.ANALYSIS_TIMEOUT_MS + SHUTDOWN_MARGIN_MS);
+    setTimeout(() => {
+      logger.error('shutdown timed out');
+      process.exit(1);
+    }, config.ANALYSIS_TIMEOUT_MS + SHUTDOWN_MARGIN_MS);
     await server.close();
     process.exit();
   }

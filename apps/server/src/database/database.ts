@@ -18,6 +18,8 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
     query_timeout: 30_000,
+    // Frees the row locks of a replica that lost its power or network inside a transaction.
+    idle_in_transaction_session_timeout: 30_000,
   });
   // Without both listeners a lost connection is an uncaught exception. The pool replaces it on demand.
   pool.on('error', () => logger.debug('idle database connection removed'));

@@ -1,10 +1,13 @@
+import { EventEmitter, once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
 import {
   Logger as WorkerLogger,
   parseCronItems,
   run,
-  type Runner,
   type RunnerOptions,
   type Task,
+  type WorkerEvents,
 } from 'graphile-worker';
 import type { Logger } from 'pino';
 import type { Database } from '../database/database.ts';
@@ -12,8 +15,9 @@ import type { Database } from '../database/database.ts';
 export interface BackgroundJob {
   /** The graphile-worker task identifier. */
   name: string;
-  /** A crontab pattern in UTC. Each occurrence runs on one replica. Omit it for a job that `addJob` enqueues. */
+  /** A crontab pattern in UTC. Each occurrence runs on one replica. Omit it for a job that `enqueueJob` adds. */
   schedule?: string;
+  /** Must be safe to repeat, since an outage can interrupt it at any point. */
   run: Task;
 }
 
@@ -24,7 +28,7 @@ declare module 'fastify' {
   }
 }
 
-const RESTART_DELAY_MS = 5000;
+const RESTART_DELAY_MS = 1000;
 
 /** graphile-worker stores and logs a failure's message, which for a failed query includes its parameters. */
 function redactFailures(job: BackgroundJob, logger: Logger): Task {
@@ -52,39 +56,41 @@ export function createRunnerOptions(
     }),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, redactFailures(job, logger)])),
     parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
+      // With a key, an occurrence replaces the retry of the previous one, so a failing job does not accumulate.
+      jobs.flatMap(({ name, schedule }) =>
+        schedule ? [{ task: name, match: schedule, options: { jobKey: name } }] : [],
+      ),
     ),
   };
 }
 
-/** A graphile-worker runner exits when it cannot record a job's outcome, so it is restarted until `stop`. */
-export function startJobRunner(
+/**
+ * Runs the jobs until `stopSignal` aborts, then waits for those in progress. A graphile-worker runner exits when it
+ * cannot record a job's outcome, and leaves that job locked for four hours, so each restart unlocks it first.
+ */
+export async function runJobs(
   jobs: BackgroundJob[],
-  database: Database,
-  logger: Logger,
-): { stop(): Promise<void> } {
-  let activeRunner: Promise<Runner> | undefined;
-  let restartTimer: NodeJS.Timeout | undefined;
-  let isStopped = false;
+  { database, logger }: { database: Database; logger: Logger },
+  stopSignal: AbortSignal,
+): Promise<void> {
+  const stopped = once(stopSignal, 'abort');
+  let workerPoolId = '';
 
-  const logFailure = (error: unknown): void => logger.error({ err: error }, 'job runner failed');
-  function startRunner(): void {
-    activeRunner = run(createRunnerOptions(jobs, database, logger));
-    void activeRunner
-      .then((runner) => runner.promise)
-      .catch(logFailure)
-      .finally(() => {
-        activeRunner = undefined;
-        if (!isStopped) restartTimer = setTimeout(startRunner, RESTART_DELAY_MS);
-      });
+  async function runUntilExit(): Promise<void> {
+    await database.execute(sql`select graphile_worker.force_unlock_workers(array[${workerPoolId}])`);
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({ workerPool }) => (workerPoolId = workerPool.id));
+    const runner = await run({
+      ...createRunnerOptions(jobs, database, logger),
+      events,
+      // Unless outcomes are batched, a failure to record one is an unhandled rejection, which ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    if (await Promise.race([stopped, runner.promise])) await runner.stop();
   }
 
-  startRunner();
-  return {
-    async stop() {
-      isStopped = true;
-      clearTimeout(restartTimer);
-      await activeRunner?.then((runner) => runner.stop()).catch(logFailure);
-    },
-  };
+  while (!stopSignal.aborted) {
+    await runUntilExit().catch((error: unknown) => logger.warn({ err: error }, 'job runner failed'));
+    await Promise.race([stopped, setTimeout(RESTART_DELAY_MS, undefined, { ref: false })]);
+  }
 }

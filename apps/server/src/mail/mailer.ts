@@ -27,7 +27,9 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     async sendMail(message) {
       try {
         await transport.sendMail({ ...message, from });
-      } catch (cause) {
+      } catch (error) {
+        // A refusal quotes the recipient, and the cause is logged.
+        const cause = new Error((error as Error).message.replaceAll(message.to, 'RECIPIENT'));
         throw new ApiError('mail_unavailable', 'the SMTP server did not accept the message', { cause });
       }
     },
