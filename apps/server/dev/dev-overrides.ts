@@ -3,5 +3,5 @@ import { createFakeStore } from './fakes/fake-store.ts';
 
 /** Returns the stand-ins that the dev entry passes to `startServer`. */
 export function createDevOverrides(): DependencyOverrides {
-  return { stores: [createFakeStore()] };
+  return { stores: [createFakeStore()], isListeningUrlPublic: true };
 }

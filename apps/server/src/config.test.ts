@@ -8,6 +8,7 @@ it('lists every invalid variable without its value', () => {
       DATABASE_URL: 'mysql://user:hunter2@host/db',
       APP_SECRET: 'hunter2',
       PORT: 'eighty',
+      PUBLIC_URL: 'https://example.com/diary',
       TRUST_PROXY: 'yes',
       MODEL_BASE_URL: 'localhost:8000',
     });
@@ -15,6 +16,7 @@ it('lists every invalid variable without its value', () => {
     'DATABASE_URL',
     'APP_SECRET',
     'PORT',
+    'PUBLIC_URL',
     'TRUST_PROXY',
     'MODEL_BASE_URL',
     'MODEL_NAME',

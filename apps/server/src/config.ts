@@ -48,7 +48,11 @@ const configSchema = object({
   DATABASE_POOL_SIZE: createIntegerSchema(3, 1000).default(10),
   HOST: string().default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(3000),
-  PUBLIC_URL: createUrlSchema('http', 'https'),
+  // The web app's routes start at the root, so a link with a prefix would not open.
+  PUBLIC_URL: createUrlSchema('http', 'https').matches(
+    /^(\w+:\/\/)?[^/?#@]+\/?$/,
+    '${path} must have no credentials, path or query',
+  ),
   TRUST_PROXY: string()
     .test(
       'trustProxy',

@@ -22,6 +22,8 @@ export interface AppDependencies extends AnalysisDependencies {
   stores: Store[];
   /** The absolute path of the web export, or null to serve the API alone. */
   webDirectory: string | null;
+  /** True if users open the listening address itself, so that emails can link to it without PUBLIC_URL. */
+  isListeningUrlPublic: boolean;
 }
 
 export type DependencyOverrides = AnalysisOverrides &
@@ -38,6 +40,7 @@ export async function createDependencies(
     mailer = createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     stores = await createStores(config, now),
     webDirectory = null,
+    isListeningUrlPublic = false,
   } = overrides;
   return {
     ...(await createAnalysisDependencies(config, logger, overrides)),
@@ -48,6 +51,7 @@ export async function createDependencies(
     mailer,
     stores,
     webDirectory,
+    isListeningUrlPublic,
   };
 }
 

@@ -10,8 +10,9 @@ async function startProductionServer(): Promise<void> {
   const webDirectory = existsSync(WEB_DIRECTORY) ? WEB_DIRECTORY : null;
   const server = await startServer(parseConfig(process.env), { webDirectory });
   enableGracefulShutdown(server);
-  if (!webDirectory)
-    server.dependencies.logger.warn('serving the API only; `npm run build` creates the web app');
+  const { config, logger } = server.dependencies;
+  if (!webDirectory) logger.warn('serving the API only; `npm run build` creates the web app');
+  if (!config.PUBLIC_URL) logger.warn('PUBLIC_URL is not set, so the weekly email has no links');
 }
 
 await startProductionServer().catch(exitOnStartupError);

@@ -12,17 +12,18 @@ import { createSummaryEmail } from './summary-email.ts';
 import { createUnsubscribeToken } from './unsubscribe-token.ts';
 
 type SendDependencies = Pick<AppDependencies, 'config' | 'database' | 'mailer' | 'now' | 'webDirectory'> & {
-  publicUrl: string;
+  publicUrl: string | null;
 };
 
 function createLinks(
   { config, publicUrl, webDirectory }: SendDependencies,
   { userId, weekStart }: SendJobPayload,
 ): SummaryLinks {
-  const baseUrl = new URL(publicUrl).href.replace(/\/$/, '');
+  if (!publicUrl) return { reportUrl: null, unsubscribeUrl: null };
+  const { origin } = new URL(publicUrl);
   return {
-    reportUrl: webDirectory && `${baseUrl}/reports?tab=week&date=${weekStart}`,
-    unsubscribeUrl: `${baseUrl}/unsubscribe/${createUnsubscribeToken(config.APP_SECRET, userId)}`,
+    reportUrl: webDirectory && `${origin}/reports?tab=week&date=${weekStart}`,
+    unsubscribeUrl: `${origin}/unsubscribe/${createUnsubscribeToken(config.APP_SECRET, userId)}`,
   };
 }
 

@@ -2,10 +2,11 @@ import { MACRO_KEYS, parseLocalDate, type MacroKey } from '@meal-logging/domain'
 import { calculateAxisMaxKcal, type Report, type ReportAverage } from '@meal-logging/domain/reports';
 import { format } from 'date-fns/format';
 
+/** Both are null when the server's public address is unknown. */
 export interface SummaryLinks {
-  /** Null when the server does not serve the web app. */
+  /** Also null when the server does not serve the web app. */
   reportUrl: string | null;
-  unsubscribeUrl: string;
+  unsubscribeUrl: string | null;
 }
 
 export interface SummaryDay {

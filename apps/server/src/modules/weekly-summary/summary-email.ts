@@ -19,7 +19,8 @@ function renderSummaryText(content: SummaryContent): string {
     content.encouragement,
     content.reportUrl && `Open your report: ${content.reportUrl}`,
     content.disclaimer,
-    `Turn this email off in the app's Settings, or unsubscribe: ${content.unsubscribeUrl}`,
+    "You can turn this email off in the app's Settings.",
+    content.unsubscribeUrl && `Unsubscribe: ${content.unsubscribeUrl}`,
   ];
   return paragraphs.filter(Boolean).join('\n\n');
 }
@@ -33,8 +34,10 @@ export function createSummaryEmail(email: string, content: SummaryContent): Mail
     html: renderSummaryHtml(content),
     headers: {
       // One-click unsubscribe, RFC 8058.
-      'List-Unsubscribe': `<${content.unsubscribeUrl}>`,
-      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      ...(content.unsubscribeUrl && {
+        'List-Unsubscribe': `<${content.unsubscribeUrl}>`,
+        'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+      }),
       'Auto-Submitted': 'auto-generated',
     },
   };

@@ -81,11 +81,10 @@ export function renderSummaryHtml(content: SummaryContent): string {
     color: 'text',
     fill: 'primaryContainer',
   });
-  const unsubscribeLink = renderLink(
-    unsubscribeUrl,
-    'Unsubscribe',
-    formatStyle('font-weight:700', { color: 'primary' }),
-  );
+  const linkStyle = formatStyle('font-weight:700', { color: 'primary' });
+  const optOutHtml = unsubscribeUrl
+    ? `${renderLink(unsubscribeUrl, 'Unsubscribe', linkStyle)}, or`
+    : 'You can';
   return renderDocument(
     title,
     `<h1 ${TITLE_STYLE}>${title}</h1>
@@ -95,7 +94,7 @@ ${renderMacroCard(content)}
 <p ${encouragementStyle}>${encouragement}</p>
 ${reportUrl ? renderLink(reportUrl, 'Open your report', BUTTON_STYLE) : ''}
 <p ${formatStyle('margin:24px 0 0;font-size:13px;text-align:center', { color: 'textMuted' })}>
-${disclaimer}<br>${unsubscribeLink}, or turn this email off in the app's Settings.
+${disclaimer}<br>${optOutHtml} turn this email off in the app's Settings.
 </p>`,
   );
 }

@@ -166,6 +166,24 @@ describe('content', () => {
     });
   });
 
+  it('has no link when PUBLIC_URL is unset', async () => {
+    const environment = { DATABASE_URL: config.DATABASE_URL };
+    const replica = await createTestApp({
+      environment,
+      now: clock.now,
+      mailer,
+      webDirectory: config.PHOTO_DIRECTORY,
+    });
+    onTestFinished(() => replica.close());
+    await createRecipient();
+    clock.setTime(SEND_TIME);
+    await replica.runJob('enqueue-weekly-summaries');
+    const [{ text, html, headers }] = mailer.messages;
+    for (const part of [text, html])
+      expect(part).toContain("You can turn this email off in the app's Settings");
+    expect(text + html + Object.keys(headers)).not.toMatch(/http|href|Unsubscribe/);
+  });
+
   it('omits the macros for a week with only water', async () => {
     await createRecipient({ meals: [createMeal('2026-06-10', 0)] });
     await runJobsAt(SEND_TIME);

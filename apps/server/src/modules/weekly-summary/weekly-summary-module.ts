@@ -5,13 +5,11 @@ import { sendSummary } from './send-summary.ts';
 import { registerUnsubscribeRoutes } from './unsubscribe-routes.ts';
 
 export function registerWeeklySummaryModule(app: FastifyInstance, dependencies: AppDependencies): void {
-  const { config, database, logger, now } = dependencies;
+  const { config, database, isListeningUrlPublic, now } = dependencies;
 
-  function getPublicUrl(): string {
-    if (config.PUBLIC_URL) return config.PUBLIC_URL;
-    logger.warn(`PUBLIC_URL is not set, so the weekly email links to ${app.listeningOrigin}`);
-    return app.listeningOrigin;
-  }
+  // Behind a proxy the listening address is wrong, and any client can choose a request's Host header.
+  const getPublicUrl = (): string | null =>
+    config.PUBLIC_URL ?? (isListeningUrlPublic ? app.listeningOrigin : null);
 
   void app.register(async (scope) => registerUnsubscribeRoutes(scope, dependencies));
 
