@@ -1,6 +1,7 @@
 import type { MailMessage } from '../src/mail/mailer.ts';
 import { enableGracefulShutdown, startServer } from '../src/server.ts';
 import { exitOnStartupError } from '../src/startup-error.ts';
+import { createConsoleLogger } from './console-logger.ts';
 import { createDatabaseIfAbsent } from './database-admin.ts';
 import { parseDevConfig } from './dev-config.ts';
 import { createDevOverrides } from './dev-overrides.ts';
@@ -16,7 +17,8 @@ async function startDevServer(): Promise<void> {
   const smtpUrl = process.env.SMTP_URL || (await startSmtpInbox(printMessage)).url;
   const config = parseDevConfig({ ...process.env, SMTP_URL: smtpUrl });
   await createDatabaseIfAbsent(config.DATABASE_URL);
-  enableGracefulShutdown(await startServer(config, createDevOverrides()));
+  const logger = createConsoleLogger(config.LOG_LEVEL, console.log);
+  enableGracefulShutdown(await startServer(config, { ...createDevOverrides(), logger }));
 }
 
 await startDevServer().catch(exitOnStartupError);

@@ -3,7 +3,7 @@ import { DatabaseError } from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { ValidationError } from 'yup';
 
-interface SerializedError {
+export interface SerializedError {
   type: string;
   message?: string;
   code?: unknown;
