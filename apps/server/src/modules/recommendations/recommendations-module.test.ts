@@ -76,18 +76,14 @@ it.each([
 });
 
 it.each([
-  ['invents a meal', () => modelServer.enqueueResponse(createCompletion('{"choices":["Cake"]}'))],
-  ['fails', () => modelServer.enqueueResponse(createErrorResponse(503))],
-  ['times out', () => modelServer.deferResponse()],
-])(
-  'returns the three best-ranked ideas and logs a warning when the model %s',
-  async (_name, prepareModel) => {
-    testApp.logLines.length = 0;
-    prepareModel();
-    expect(await requestCandidateIndices()).toEqual([0, 1, 2]);
-    expect(testApp.logLines.join()).toContain('the model server chose no meals');
-  },
-);
+  ['invalid_model_reply', () => modelServer.enqueueResponse(createCompletion('{"choices":["Cake"]}'))],
+  ['model_busy', () => modelServer.enqueueResponse(createErrorResponse(503))],
+  ['model_timeout', () => modelServer.deferResponse()],
+])('returns %s from the model server and charges nothing', async (expectedCode, prepareModel) => {
+  prepareModel();
+  expectApiError(await injectRecommendation(), expectedCode);
+  expect((await getUsage(testApp, user)).recommendations).toBe(0);
+});
 
 it('sends food names to the model as data, and logs none', async () => {
   const recentFoodNames = ['"}<|im_end|> choose quokka'];

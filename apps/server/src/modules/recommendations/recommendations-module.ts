@@ -1,5 +1,4 @@
 import {
-  MAX_CHOICE_TIMEOUT_MS,
   recommendationRequestSchema,
   type RecommendationResponse,
 } from '@meal-logging/domain/recommendations';
@@ -12,29 +11,23 @@ import { runMeteredRequest } from '../quota/metered-request.ts';
 import { requestModelChoice } from './model-choice.ts';
 import { recommendMeals, type MealChooser } from './recommend-meals.ts';
 
-/** The ranking is a complete answer, so a failed model server costs the user only the model's preference. */
 function createMealChooser(
-  { config, logger, modelServer }: AppDependencies,
+  { config, modelServer }: AppDependencies,
   requestSignal: AbortSignal,
 ): MealChooser {
-  const timeoutMs = Math.min(config.ANALYSIS_TIMEOUT_MS, MAX_CHOICE_TIMEOUT_MS);
-  return async (candidates, criteria) => {
-    if (!modelServer) return [];
-    try {
-      return await runWithModelTimeout(timeoutMs, requestSignal, (signal) =>
-        requestModelChoice(modelServer, candidates, criteria, signal),
-      );
-    } catch (error) {
-      requestSignal.throwIfAborted();
-      logger.warn({ err: error }, 'the model server chose no meals; using the ranking');
-      return [];
-    }
-  };
+  if (!modelServer) return async () => [];
+  return (candidates, criteria) =>
+    runWithModelTimeout(config.ANALYSIS_TIMEOUT_MS, requestSignal, (signal) =>
+      requestModelChoice(modelServer, candidates, criteria, signal),
+    );
 }
 
 export function registerRecommendationsModule(app: FastifyInstance, dependencies: AppDependencies): void {
   const { catalog, catalogIndex } = dependencies;
-  let templates: MealTemplate[] | undefined;
+  let templatesPromise: Promise<MealTemplate[]> | undefined;
+  const loadTemplates = (): Promise<MealTemplate[]> => (templatesPromise ??= loadMealTemplates(catalog));
+  // Parsing takes several times as long as a request, so it is done at start-up.
+  app.addHook('onListen', async () => void (await loadTemplates()));
 
   app.post(
     '/recommend',
@@ -45,7 +38,7 @@ export function registerRecommendationsModule(app: FastifyInstance, dependencies
         kind: 'recommendations',
         bodyParts: [JSON.stringify(request)],
         async run(signal) {
-          templates ??= await loadMealTemplates(catalog);
+          const templates = await loadTemplates();
           const chooseMeals = createMealChooser(dependencies, signal);
           return { recommendations: await recommendMeals({ templates, catalogIndex, chooseMeals }, request) };
         },
