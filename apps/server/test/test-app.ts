@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { loadCatalog } from '@meal-logging/foods/node';
 import { addJobAdhoc, runOnce } from 'graphile-worker';
 import { parseDevConfig } from '../dev/dev-config.ts';
 import { buildApp } from '../src/app.ts';
@@ -20,6 +21,8 @@ interface TestAppOptions extends DependencyOverrides {
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
+const catalog = await loadCatalog();
+
 /** Builds the app on a database and a photo directory of its own, with fakes that the test controls. */
 export async function createTestApp({ environment = {}, ...overrides }: TestAppOptions = {}) {
   const testDatabase = environment.DATABASE_URL ? null : await createTestDatabase();
@@ -36,7 +39,13 @@ export async function createTestApp({ environment = {}, ...overrides }: TestAppO
   const mailer = new FakeMailer();
   const logLines: string[] = [];
   const logger = createLogger('info', { write: (line) => logLines.push(line) });
-  const dependencies = await createDependencies(config, { now: clock.now, mailer, logger, ...overrides });
+  const dependencies = await createDependencies(config, {
+    now: clock.now,
+    catalog,
+    mailer,
+    logger,
+    ...overrides,
+  });
   const { database } = dependencies;
   const app = await buildApp(dependencies);
 
