@@ -65,6 +65,8 @@ const configSchema = object({
   SMTP_URL: createUrlSchema('smtp', 'smtps').required(),
   MAIL_FROM: string().required().matches(/@/, '${path} must contain an email address'),
   PHOTO_DIRECTORY: string().required(),
+  ACCOUNT_PHOTO_LIMIT_MB: createIntegerSchema(1, 1_000_000_000).default(10_240),
+  ACCOUNT_RECORD_LIMIT_MB: createIntegerSchema(1, 1_000_000_000).default(1024),
   MODEL_BASE_URL: createUrlSchema('http', 'https'),
   MODEL_NAME: requireWith('MODEL_BASE_URL', string()),
   MODEL_API_KEY: string(),

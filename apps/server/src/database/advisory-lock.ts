@@ -1,5 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { Client } from 'pg';
 import { StartupError } from '../startup-error.ts';
+import type { QueryExecutor } from './database.ts';
+
+/** Holds the advisory lock `lockName` until `transaction` ends. */
+export async function acquireTransactionLock(transaction: QueryExecutor, lockName: string): Promise<void> {
+  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`);
+}
 
 /**
  * Runs `runQueries` on a connection of its own while holding the advisory lock `lockName`, which ends with the

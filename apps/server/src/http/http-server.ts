@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
-import multipart from '@fastify/multipart';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -11,6 +10,7 @@ import Fastify, {
 } from 'fastify';
 import type { Config } from '../config.ts';
 import { handleError, MAX_JSON_BYTES } from './error-handler.ts';
+import { registerPhotoForms } from './photo-form.ts';
 
 /** The time allowed for receiving a request: enough for three photos on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -96,6 +96,6 @@ export async function createHttpServer(config: Config, logger: FastifyBaseLogger
     strictPreflight: false,
   });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
-  await app.register(multipart);
+  await registerPhotoForms(app);
   return app;
 }

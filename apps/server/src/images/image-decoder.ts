@@ -1,7 +1,7 @@
 import { MAX_PHOTO_PIXELS } from '@meal-logging/domain';
 import type { RgbImage } from '@meal-logging/vision';
 import PQueue from 'p-queue';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { ApiError } from '../api-error.ts';
 
 interface DecodeOptions {
@@ -14,52 +14,71 @@ interface DecodeOptions {
 export interface ImageDecoder {
   /** Returns upright sRGB pixels, so no metadata survives. Rejects with `invalid_image` or `image_too_large`. */
   decodeImage(bytes: Uint8Array, options?: DecodeOptions): Promise<RgbImage>;
+  /** Returns the same pixels as a JPEG, without holding them in memory. */
+  convertToJpeg(bytes: Uint8Array, options?: DecodeOptions): Promise<Buffer>;
 }
 
-const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
-/** libvips holds a whole progressive JPEG or interlaced PNG in memory, so few decodes may run at once. */
-const DECODE_CONCURRENCY = 2;
+/** The signatures of JPEG, PNG and WebP. Checked first, so that no input reaches libvips's other parsers. */
+const SIGNATURE_PATTERN = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+/** Above what the app sends. */
+const LARGE_IMAGE_PIXELS = 2_000_000;
+const JPEG_OPTIONS = { quality: 85 };
 
 function throwInvalidImage(): never {
   throw new ApiError('invalid_image', 'a photo must be a complete JPEG, PNG or WebP image');
 }
 
-async function decodePixels(bytes: Uint8Array, { maxEdge, signal }: DecodeOptions): Promise<RgbImage> {
-  signal?.throwIfAborted();
+async function readHeader(bytes: Uint8Array): Promise<{ image: Sharp; pixelCount: number }> {
+  if (!SIGNATURE_PATTERN.test(String.fromCharCode(...bytes.subarray(0, 12)))) throwInvalidImage();
   // The default `failOn` also rejects the harmless warnings that some phones' JPEGs raise.
   const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { format, width, height } = await image.metadata().catch(throwInvalidImage);
-  if (!SUPPORTED_FORMATS.includes(format)) throwInvalidImage();
+  const { width, height } = await image.metadata().catch(throwInvalidImage);
   if (width * height > MAX_PHOTO_PIXELS) {
     throw new ApiError(
       'image_too_large',
       `a photo must be at most ${MAX_PHOTO_PIXELS / 1e6} megapixels, received ${width} x ${height}`,
     );
   }
-
-  const { data, info } = await image
-    .resize({ width: maxEdge, height: maxEdge, fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(throwInvalidImage);
-  return { data, width: info.width, height: info.height };
+  return { image, pixelCount: width * height };
 }
 
 export function createImageDecoder(): ImageDecoder {
   sharp.cache(false);
-  const queue = new PQueue({ concurrency: DECODE_CONCURRENCY });
+  // libvips holds a whole progressive JPEG or interlaced PNG in memory, so large images are decoded one at a time.
+  // Their queue is separate, so that they do not delay the app's photos.
+  const largeImageQueue = new PQueue({ concurrency: 1 });
+  const smallImageQueue = new PQueue({ concurrency: 2 });
+
+  async function processImage<Output>(
+    bytes: Uint8Array,
+    { maxEdge, signal }: DecodeOptions,
+    writeOutput: (image: Sharp) => Promise<Output>,
+  ): Promise<Output> {
+    const { image, pixelCount } = await readHeader(bytes);
+    image
+      .resize({ width: maxEdge, height: maxEdge, fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb');
+    return (pixelCount > LARGE_IMAGE_PIXELS ? largeImageQueue : smallImageQueue).add(() => {
+      signal?.throwIfAborted();
+      return writeOutput(image).catch(throwInvalidImage);
+    });
+  }
+
   return {
     async decodeImage(bytes, options = {}) {
-      if (bytes.length === 0) throwInvalidImage();
-      return queue.add(() => decodePixels(bytes, options));
+      const { data, info } = await processImage(bytes, options, (image) =>
+        image.raw().toBuffer({ resolveWithObject: true }),
+      );
+      return { data, width: info.width, height: info.height };
     },
+    convertToJpeg: (bytes, options = {}) =>
+      processImage(bytes, options, (image) => image.jpeg(JPEG_OPTIONS).toBuffer()),
   };
 }
 
 export function encodeJpeg({ data, width, height }: RgbImage): Promise<Buffer> {
   return sharp(data, { raw: { width, height, channels: 3 } })
-    .jpeg({ quality: 85 })
+    .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }

@@ -1,5 +1,6 @@
 CREATE TABLE "deleted_account_tokens" (
-	"token_hash" text PRIMARY KEY NOT NULL
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "auth_attempts" (
@@ -63,6 +64,11 @@ CREATE TABLE "food_embeddings" (
 	"corrected_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "orphaned_directories" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"delete_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "photo_deletions" (
 	"user_id" uuid NOT NULL,
 	"meal_id" uuid NOT NULL,
@@ -113,7 +119,9 @@ CREATE TABLE "sync_commits" (
 CREATE TABLE "sync_counters" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint NOT NULL,
-	"mutation_id" uuid
+	"mutation_id" uuid,
+	"record_bytes" bigint DEFAULT 0 NOT NULL,
+	"photo_bytes" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "weekly_summaries" (

@@ -1,7 +1,6 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, uuid, type PgUUIDBuilderInitial } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../columns.ts';
 
-/** Every table that holds a user's data references this one with `onDelete: 'cascade'`. */
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
   email: text().notNull().unique(),
@@ -13,13 +12,16 @@ export const users = pgTable('users', {
   createdAt: createInstantColumn().notNull(),
 });
 
+/** Every table that holds a user's data has this column, so deleting the user deletes all of it. */
+export function createUserIdColumn(): PgUUIDBuilderInitial<''> {
+  return uuid().references(() => users.id, { onDelete: 'cascade' });
+}
+
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn().notNull(),
     createdAt: createInstantColumn().notNull(),
     expiresAt: createInstantColumn().notNull(),
   },
@@ -42,7 +44,9 @@ export const authAttempts = pgTable(
   'auth_attempts',
   {
     id: uuid().primaryKey(),
-    kind: text({ enum: ['code_request', 'code_failure', 'password_failure'] }).notNull(),
+    kind: text({
+      enum: ['code_request', 'code_failure', 'password_failure', 'purchase_verification'],
+    }).notNull(),
     emailHmac: text().notNull(),
     ipHmac: text().notNull(),
     createdAt: createInstantColumn().notNull(),

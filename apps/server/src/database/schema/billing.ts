@@ -1,6 +1,6 @@
 import { boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../columns.ts';
-import { users } from './auth.ts';
+import { createUserIdColumn, users } from './auth.ts';
 
 /** The newest verified state of each subscription. `SubscriptionState` describes the columns. */
 export const storeSubscriptions = pgTable(
@@ -20,8 +20,6 @@ export const storeSubscriptions = pgTable(
 
 /** Premium given by the operator. It is separate, so that no store notification can shorten it. */
 export const premiumGrants = pgTable('premium_grants', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: createUserIdColumn().primaryKey(),
   expiresAt: createInstantColumn().notNull(),
 });

@@ -2,7 +2,7 @@ import type { FoodEstimate } from '@meal-logging/domain';
 import { isNotNull } from 'drizzle-orm';
 import { customType, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../columns.ts';
-import { users } from './auth.ts';
+import { createUserIdColumn } from './auth.ts';
 
 const float32Vector = customType<{ data: Float32Array; driverData: Buffer }>({
   dataType: () => 'bytea',
@@ -16,9 +16,7 @@ export const foodEmbeddings = pgTable(
   'food_embeddings',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn().notNull(),
     /** Empty if the engine gave none. */
     embedding: float32Vector().notNull(),
     /** What the analysis returned. */

@@ -1,14 +1,12 @@
 import { index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../columns.ts';
-import { users } from './auth.ts';
+import { createUserIdColumn } from './auth.ts';
 
 /** The photos that no meal references. A referenced photo has no row: its meal record and its file describe it. */
 export const photoDeletions = pgTable(
   'photo_deletions',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn().notNull(),
     mealId: uuid().notNull(),
     photoId: uuid().notNull(),
     deleteAt: createInstantColumn().notNull(),
@@ -18,3 +16,9 @@ export const photoDeletions = pgTable(
     index().on(table.deleteAt),
   ],
 );
+
+/** The directories of the photo volume that belong to no account. */
+export const orphanedDirectories = pgTable('orphaned_directories', {
+  userId: uuid().primaryKey(),
+  deleteAt: createInstantColumn().notNull(),
+});

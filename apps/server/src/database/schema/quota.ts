@@ -1,13 +1,11 @@
 import type { QuotaKind } from '@meal-logging/domain';
 import { date, integer, json, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../columns.ts';
-import { users } from './auth.ts';
+import { createUserIdColumn } from './auth.ts';
 
 /** The charged units of a user's latest quota day. */
 export const usageCounters = pgTable('usage_counters', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: createUserIdColumn().primaryKey(),
   date: date().notNull(),
   resetAt: createInstantColumn().notNull(),
   analyses: integer().notNull(),
@@ -22,9 +20,7 @@ export const meteredRequests = pgTable(
   'metered_requests',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn().notNull(),
     kind: text().$type<QuotaKind>().notNull(),
     state: text({ enum: ['reserved', 'charged', 'uncharged'] }).notNull(),
     idempotencyKey: text(),

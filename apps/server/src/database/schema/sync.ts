@@ -1,25 +1,24 @@
 import type { RecordType } from '@meal-logging/domain';
 import { bigint, index, json, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../columns.ts';
-import { users } from './auth.ts';
+import { createUserIdColumn } from './auth.ts';
 
 /** Every write to a user's records or photos holds this row's lock, so version order is commit order. */
 export const syncCounters = pgTable('sync_counters', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: createUserIdColumn().primaryKey(),
   version: bigint({ mode: 'number' }).notNull(),
   /** The mutation that made `version`. Null before the first write. */
   mutationId: uuid(),
+  /** The account's usage of its two storage limits. */
+  recordBytes: bigint({ mode: 'number' }).notNull().default(0),
+  photoBytes: bigint({ mode: 'number' }).notNull().default(0),
 });
 
-/** Every value that a user's counter has had. A cursor that names another one predates a restore. */
+/** The latest values of a user's counter. A cursor that names another one predates them, or a restore. */
 export const syncCommits = pgTable(
   'sync_commits',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn().notNull(),
     version: bigint({ mode: 'number' }).notNull(),
     mutationId: uuid().notNull(),
   },
@@ -29,9 +28,7 @@ export const syncCommits = pgTable(
 export const records = pgTable(
   'records',
   {
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    userId: createUserIdColumn().notNull(),
     type: text().$type<RecordType>().notNull(),
     id: text().notNull(),
     localDate: text(),

@@ -1,12 +1,10 @@
-import { date, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { date, pgTable } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../columns.ts';
-import { users } from './auth.ts';
+import { createUserIdColumn } from './auth.ts';
 
 /** The latest week whose summary has come due for a user. `weekStart` only increases, so no week is sent twice. */
 export const weeklySummaries = pgTable('weekly_summaries', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
+  userId: createUserIdColumn().primaryKey(),
   weekStart: date().notNull(),
   /** Null while the email is pending, and for a week that needs none. */
   sentAt: createInstantColumn(),

@@ -2,12 +2,13 @@ import { deleteAccountRequestSchema, uuidSchema } from '@meal-logging/domain';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { object } from 'yup';
-import { deletedAccountTokens } from '../../database/schema/account.ts';
-import { challenges, sessions, users } from '../../database/schema/auth.ts';
+import { challenges, users } from '../../database/schema/auth.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { parseInput } from '../../http/parse-input.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
 import { deleteAttemptsForEmail } from '../auth/attempt-limits.ts';
+import { lockUser } from '../auth/lock-user.ts';
+import { markTokensDeleted } from '../auth/sessions.ts';
 import { reauthenticate } from '../auth/sign-in.ts';
 import { removeUserPhotoFiles } from '../photos/photo-files.ts';
 
@@ -23,15 +24,8 @@ export function registerAccountModule(app: FastifyInstance, dependencies: AppDep
 
     await reauthenticate(dependencies, { ...credentials, email, ip: request.ip }, async (transaction) => {
       // Waits for the uploads, pushes and sign-ins in progress. Later ones find no user.
-      await transaction.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('update');
-      await transaction
-        .insert(deletedAccountTokens)
-        .select(
-          transaction
-            .select({ tokenHash: sessions.tokenHash })
-            .from(sessions)
-            .where(eq(sessions.userId, userId)),
-        );
+      await lockUser(transaction, userId, 'update');
+      await markTokensDeleted(transaction, userId, dependencies.now());
       await transaction.delete(users).where(eq(users.id, userId));
       await transaction.delete(challenges).where(eq(challenges.email, email));
       await deleteAttemptsForEmail(transaction, APP_SECRET, email);

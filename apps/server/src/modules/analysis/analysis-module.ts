@@ -12,7 +12,7 @@ export function registerAnalysisModule(app: FastifyInstance, dependencies: AppDe
   const { database, now } = dependencies;
 
   app.post('/analyze', { onRequest: app.authenticate }, async (request, reply): Promise<AnalysisResponse> => {
-    const { photos, fields } = await readPhotoForm(request, 'photos', MAX_PHOTO_COUNT);
+    const { photos, fields } = await readPhotoForm(reply, 'photos', MAX_PHOTO_COUNT);
     const hints = parseInput(analysisHintsSchema, {
       // Form encoding turns each line break into two characters, which must not count toward the limit.
       note: fields.get('note')?.replaceAll('\r\n', '\n'),

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns/subHours';
-import { and, count, eq, gt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, or, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '../../api-error.ts';
+import { acquireTransactionLock } from '../../database/advisory-lock.ts';
 import type { QueryExecutor } from '../../database/database.ts';
 import { authAttempts } from '../../database/schema/auth.ts';
 import { calculateHmac } from '../../hmac.ts';
@@ -18,7 +19,7 @@ interface AttemptLimit {
   perIp: number;
 }
 
-const LONGEST_WINDOW_HOURS = 24;
+export const LONGEST_WINDOW_HOURS = 24;
 const FAILURE_LIMITS: AttemptLimit[] = [
   { windowHours: 1, perEmailAndIp: 10, perEmail: 40, perIp: 1000 },
   { windowHours: LONGEST_WINDOW_HOURS, perEmailAndIp: 30, perEmail: 100, perIp: 5000 },
@@ -27,6 +28,7 @@ const ATTEMPT_LIMITS: Record<AttemptKind, AttemptLimit[]> = {
   code_request: [{ windowHours: 1, perEmailAndIp: 5, perEmail: 20, perIp: 1000 }],
   code_failure: FAILURE_LIMITS,
   password_failure: FAILURE_LIMITS,
+  purchase_verification: [{ windowHours: 1, perEmailAndIp: 60, perEmail: 120, perIp: 1000 }],
 };
 
 function calculateEmailHmac(secret: string, email: string): string {
@@ -51,7 +53,7 @@ export function recordAttempt(
   const matchesIp = eq(authAttempts.ipHmac, ipHmac);
 
   return database.transaction(async (transaction) => {
-    await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${emailHmac}, 0))`);
+    await acquireTransactionLock(transaction, emailHmac);
     for (const limit of ATTEMPT_LIMITS[kind]) {
       const [counts] = await transaction
         .select({
@@ -92,10 +94,4 @@ export async function deleteAttemptsForEmail(
   email: string,
 ): Promise<void> {
   await executor.delete(authAttempts).where(eq(authAttempts.emailHmac, calculateEmailHmac(secret, email)));
-}
-
-export async function deleteExpiredAttempts({ database, now }: AuthDependencies): Promise<void> {
-  await database
-    .delete(authAttempts)
-    .where(lte(authAttempts.createdAt, subHours(now(), LONGEST_WINDOW_HOURS)));
 }

@@ -7,25 +7,40 @@ import {
   type ChallengeResponse,
   type SessionResponse,
 } from '@meal-logging/domain';
-import { eq } from 'drizzle-orm';
+import { subHours } from 'date-fns/subHours';
+import { eq, lte } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../../api-error.ts';
-import { users } from '../../database/schema/auth.ts';
+import { deleteInBatches } from '../../database/delete-rows.ts';
+import { deletedAccountTokens } from '../../database/schema/account.ts';
+import { authAttempts, challenges, sessions, users } from '../../database/schema/auth.ts';
 import { parseInput } from '../../http/parse-input.ts';
-import { deleteExpiredAttempts } from './attempt-limits.ts';
+import { LONGEST_WINDOW_HOURS } from './attempt-limits.ts';
 import type { AuthDependencies } from './auth-dependencies.ts';
 import { createAuthenticationHook, getBearerToken } from './authenticate.ts';
-import { deleteExpiredChallenges, sendChallenge } from './challenges.ts';
+import { sendChallenge } from './challenges.ts';
 import { assertUncommonPassword } from './passwords.ts';
-import { deleteExpiredSessions, extendSession, revokeSession } from './sessions.ts';
+import { extendSession, revokeSession } from './sessions.ts';
 import { signInWithCode, signInWithPassword } from './sign-in.ts';
 
-function assertKnownTimezone(timezone: string): void {
+/** Returns the canonical name. Names ignore case, and each stored spelling would cost a cached formatter. */
+function parseTimezone(timezone: string): string {
   try {
-    new Intl.DateTimeFormat('en', { timeZone: timezone });
+    return new Intl.DateTimeFormat('en', { timeZone: timezone }).resolvedOptions().timeZone;
   } catch {
     throw new ApiError('invalid_request', 'timezone must be an IANA time zone name, such as Asia/Seoul');
   }
+}
+
+async function deleteExpiredRows({ database, now }: AuthDependencies): Promise<void> {
+  for (const table of [challenges, sessions, deletedAccountTokens]) {
+    await deleteInBatches(database, table, lte(table.expiresAt, now()));
+  }
+  await deleteInBatches(
+    database,
+    authAttempts,
+    lte(authAttempts.createdAt, subHours(now(), LONGEST_WINDOW_HOURS)),
+  );
 }
 
 export function registerAuthModule(app: FastifyInstance, dependencies: AuthDependencies): void {
@@ -34,15 +49,15 @@ export function registerAuthModule(app: FastifyInstance, dependencies: AuthDepen
 
   app.post('/auth/sign-up', async (request): Promise<ChallengeResponse> => {
     const body = parseInput(signUpRequestSchema, request.body);
-    assertKnownTimezone(body.timezone);
+    const timezone = parseTimezone(body.timezone);
     assertUncommonPassword(body.password);
-    return { challengeId: await sendChallenge(dependencies, body, request.ip) };
+    return { challengeId: await sendChallenge(dependencies, { ...body, timezone }, request.ip) };
   });
 
   app.post('/auth/request-code', async (request): Promise<ChallengeResponse> => {
     const body = parseInput(codeRequestSchema, request.body);
-    assertKnownTimezone(body.timezone);
-    return { challengeId: await sendChallenge(dependencies, body, request.ip) };
+    const timezone = parseTimezone(body.timezone);
+    return { challengeId: await sendChallenge(dependencies, { ...body, timezone }, request.ip) };
   });
 
   app.post('/auth/verify-code', async (request): Promise<SessionResponse> => {
@@ -60,8 +75,10 @@ export function registerAuthModule(app: FastifyInstance, dependencies: AuthDepen
     const { timezone } = parseInput(refreshRequestSchema, request.body);
     const { id, email } = request.user;
     if (timezone !== request.user.timezone) {
-      assertKnownTimezone(timezone);
-      await dependencies.database.update(users).set({ timezone }).where(eq(users.id, id));
+      await dependencies.database
+        .update(users)
+        .set({ timezone: parseTimezone(timezone) })
+        .where(eq(users.id, id));
     }
     const token = getBearerToken(request);
     await extendSession(dependencies, token);
@@ -76,10 +93,6 @@ export function registerAuthModule(app: FastifyInstance, dependencies: AuthDepen
   app.backgroundJobs.push({
     name: 'delete-expired-auth-rows',
     schedule: '7 * * * *',
-    async run() {
-      await deleteExpiredChallenges(dependencies);
-      await deleteExpiredSessions(dependencies);
-      await deleteExpiredAttempts(dependencies);
-    },
+    run: () => deleteExpiredRows(dependencies),
   });
 }

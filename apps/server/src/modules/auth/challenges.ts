@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { CodeRequest } from '@meal-logging/domain';
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { ApiError } from '../../api-error.ts';
 import type { QueryExecutor } from '../../database/database.ts';
 import { challenges, users } from '../../database/schema/auth.ts';
@@ -89,8 +89,4 @@ export async function consumeChallenge<Result>(
     await deleteAttempt(transaction, attemptId);
     return onVerified(transaction, challenge);
   });
-}
-
-export async function deleteExpiredChallenges({ database, now }: AuthDependencies): Promise<void> {
-  await database.delete(challenges).where(lte(challenges.expiresAt, now()));
 }

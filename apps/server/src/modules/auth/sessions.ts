@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { SessionResponse } from '@meal-logging/domain';
 import { addHours } from 'date-fns/addHours';
-import { eq, lte, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database.ts';
+import { deletedAccountTokens } from '../../database/schema/account.ts';
 import { sessions } from '../../database/schema/auth.ts';
 import type { AuthDependencies } from './auth-dependencies.ts';
 
@@ -38,6 +39,19 @@ export async function revokeSession({ database }: AuthDependencies, token: strin
   await database.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
 }
 
-export async function deleteExpiredSessions({ database, now }: AuthDependencies): Promise<void> {
-  await database.delete(sessions).where(lte(sessions.expiresAt, now()));
+/** Makes the user's tokens answer `account_deleted` for as long as any of them could have stayed valid. */
+export async function markTokensDeleted(
+  transaction: QueryExecutor,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const expiresAt = sql`${addHours(now, ABSOLUTE_TIMEOUT_HOURS)}::timestamptz`.as('expires_at');
+  await transaction
+    .insert(deletedAccountTokens)
+    .select(
+      transaction
+        .select({ tokenHash: sessions.tokenHash, expiresAt })
+        .from(sessions)
+        .where(eq(sessions.userId, userId)),
+    );
 }

@@ -4,18 +4,22 @@ import type { FastifyInstance } from 'fastify';
 import { ApiError } from '../../api-error.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { parseInput } from '../../http/parse-input.ts';
+import { recordAttempt } from '../auth/attempt-limits.ts';
 import { getEntitlement } from '../quota/entitlement.ts';
 import type { Store } from './store.ts';
-import { applySubscriptionState, findSubscriptionStoreName } from './subscriptions.ts';
+import {
+  applySubscriptionState,
+  deleteUnownedSubscriptions,
+  findSubscriptionStoreName,
+} from './subscriptions.ts';
 
 interface StoreRoute {
   Params: { storeName: string };
 }
 
-export function registerBillingModule(
-  app: FastifyInstance,
-  { config, database, stores, now }: AppDependencies,
-): void {
+export function registerBillingModule(app: FastifyInstance, dependencies: AppDependencies): void {
+  const { config, database, stores, now } = dependencies;
+
   function getStore(storeName: string): Store {
     const store = stores.find(({ name }) => name === storeName);
     if (!store)
@@ -39,9 +43,12 @@ export function registerBillingModule(
   app.post<StoreRoute>(
     '/billing/:storeName/purchases',
     { onRequest: app.authenticate },
-    async ({ params, body, user, log }): Promise<Entitlement> => {
+    async ({ params, body, user, ip, log }): Promise<Entitlement> => {
       const store = getStore(params.storeName);
-      const state = await store.verifyPurchase(parseInput(purchaseRequestSchema, body).purchaseToken);
+      const { purchaseToken } = parseInput(purchaseRequestSchema, body);
+      // Each verification can call the store, whose API quota all users share.
+      await recordAttempt(dependencies, { kind: 'purchase_verification', email: user.email, ip });
+      const state = await store.verifyPurchase(purchaseToken);
       if (!state) throw new ApiError('invalid_purchase', 'purchaseToken names no premium subscription');
       const owner = await applySubscriptionState(database, store.name, state, user.id);
       if (owner?.userId !== user.id) {
@@ -62,5 +69,11 @@ export function registerBillingModule(
     const owner = state && (await applySubscriptionState(database, store.name, state));
     if (owner) await state.acknowledge?.();
     return {};
+  });
+
+  app.backgroundJobs.push({
+    name: 'delete-unowned-subscriptions',
+    schedule: '47 3 * * *',
+    run: () => deleteUnownedSubscriptions(database, now()),
   });
 }

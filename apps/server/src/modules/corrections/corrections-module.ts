@@ -1,5 +1,6 @@
 import { lte } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import { deleteInBatches } from '../../database/delete-rows.ts';
 import { foodEmbeddings } from '../../database/schema/corrections.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { updateCorrections } from './update-corrections.ts';
@@ -12,8 +13,6 @@ export function registerCorrectionsModule(app: FastifyInstance, { database, now 
   app.backgroundJobs.push({
     name: 'delete-expired-embeddings',
     schedule: '41 * * * *',
-    async run() {
-      await database.delete(foodEmbeddings).where(lte(foodEmbeddings.expiresAt, now()));
-    },
+    run: () => deleteInBatches(database, foodEmbeddings, lte(foodEmbeddings.expiresAt, now())),
   });
 }

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { and, desc, eq, isNotNull } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database.ts';
 import { foodEmbeddings } from '../../database/schema/corrections.ts';

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { FoodEstimate, Meal } from '@meal-logging/domain';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database.ts';
 import { foodEmbeddings } from '../../database/schema/corrections.ts';

@@ -5,15 +5,16 @@ import type { QueryExecutor } from '../../database/database.ts';
 import { photoDeletions } from '../../database/schema/photos.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { enqueueJob } from '../../jobs/enqueue-job.ts';
+import { ignoreDeletedAccount } from '../auth/lock-user.ts';
 import type { MealListener } from '../sync/meal-listeners.ts';
 import { findRecord } from '../sync/read-records.ts';
-import { lockSyncCounter } from '../sync/sync-counter.ts';
-import { removePhotoFile, type PhotoKey } from './photo-files.ts';
+import { lockSyncCounter, setPhotoBytes } from '../sync/sync-counter.ts';
+import { measurePhotoFile, removePhotoFile, type PhotoKey } from './photo-files.ts';
 
 export const DELETE_PHOTOS_JOB = 'delete-due-photos';
 const UNREFERENCED_LIFETIME_HOURS = 30 * 24;
 
-export function isPhotoReferenced(meal: Meal | null | undefined, photoId: string): boolean {
+export function isPhotoReferenced(meal: Pick<Meal, 'photos'> | null | undefined, photoId: string): boolean {
   return meal?.photos.some((photo) => photo.id === photoId) ?? false;
 }
 
@@ -25,6 +26,10 @@ function matchKey({ userId, mealId, photoId }: PhotoKey): SQL | undefined {
   );
 }
 
+function matchDueRow(key: PhotoKey, now: Date): SQL | undefined {
+  return and(matchKey(key), lte(photoDeletions.deleteAt, now));
+}
+
 /** Returns the photos of `meal` that `otherMeal` lacks. */
 function subtractPhotos(userId: string, meal: Meal | null, otherMeal: Meal | null): PhotoKey[] {
   if (!meal) return [];
@@ -33,21 +38,24 @@ function subtractPhotos(userId: string, meal: Meal | null, otherMeal: Meal | nul
     .map((photo) => ({ userId, mealId: meal.id, photoId: photo.id }));
 }
 
+export function calculatePhotoExpiry(now: Date): Date {
+  return addHours(now, UNREFERENCED_LIFETIME_HOURS);
+}
+
 /** An earlier `deleteAt` stays, so a repeated upload does not extend the life of a removed photo. */
 export async function schedulePhotoExpiry(
   transaction: QueryExecutor,
   key: PhotoKey,
   now: Date,
 ): Promise<void> {
-  const deleteAt = addHours(now, UNREFERENCED_LIFETIME_HOURS);
   await transaction
     .insert(photoDeletions)
-    .values({ ...key, deleteAt })
+    .values({ ...key, deleteAt: calculatePhotoExpiry(now) })
     .onConflictDoNothing();
 }
 
 export async function isDeletionDue({ database, now }: AppDependencies, key: PhotoKey): Promise<boolean> {
-  return (await database.$count(photoDeletions, and(matchKey(key), lte(photoDeletions.deleteAt, now())))) > 0;
+  return (await database.$count(photoDeletions, matchDueRow(key, now()))) > 0;
 }
 
 /** Files are removed by a job, because a transaction that rolls back cannot restore them. */
@@ -71,15 +79,21 @@ export function createPhotoReferenceListener(now: () => Date): MealListener {
   };
 }
 
-export async function deleteDuePhotos({ config, database, now }: AppDependencies): Promise<void> {
-  const isDue = lte(photoDeletions.deleteAt, now());
-  for (const key of await database.select().from(photoDeletions).where(isDue)) {
-    await database.transaction(async (transaction) => {
-      await lockSyncCounter(transaction, key.userId);
-      const { rowCount } = await transaction.delete(photoDeletions).where(and(matchKey(key), isDue));
-      const meal = await findRecord(transaction, key.userId, 'meal', key.mealId);
-      if (rowCount && !isPhotoReferenced(meal, key.photoId))
-        await removePhotoFile(config.PHOTO_DIRECTORY, key);
-    });
+function deletePhoto({ config, database, now }: AppDependencies, key: PhotoKey): Promise<void> {
+  return database.transaction(async (transaction) => {
+    const { photoBytes } = await lockSyncCounter(transaction, key.userId);
+    const { rowCount } = await transaction.delete(photoDeletions).where(matchDueRow(key, now()));
+    const meal = await findRecord(transaction, key.userId, 'meal', key.mealId);
+    if (!rowCount || isPhotoReferenced(meal, key.photoId)) return;
+    const freedBytes = await measurePhotoFile(config.PHOTO_DIRECTORY, key);
+    await setPhotoBytes(transaction, key.userId, Math.max(photoBytes - freedBytes, 0));
+    await removePhotoFile(config.PHOTO_DIRECTORY, key);
+  });
+}
+
+export async function deleteDuePhotos(dependencies: AppDependencies): Promise<void> {
+  const { database, now } = dependencies;
+  for (const key of await database.select().from(photoDeletions).where(lte(photoDeletions.deleteAt, now()))) {
+    await deletePhoto(dependencies, key).catch(ignoreDeletedAccount);
   }
 }

@@ -1,6 +1,6 @@
-import { mkdir, readdir, readFile, rename, rm, rmdir, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, rmdir, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { Meal } from '@meal-logging/domain';
+import { uuidSchema, type Meal } from '@meal-logging/domain';
 
 /** Each id must be a validated UUID, because it becomes a path segment. */
 export interface PhotoKey {
@@ -8,6 +8,9 @@ export interface PhotoKey {
   mealId: string;
   photoId: string;
 }
+
+/** A smaller file counts as this size, so that the storage limit also bounds the number of files. */
+const MIN_CHARGED_BYTES = 64 * 1024;
 
 function getMealDirectory(photoDirectory: string, { userId, mealId }: Omit<PhotoKey, 'photoId'>): string {
   return join(photoDirectory, userId, mealId);
@@ -17,15 +20,49 @@ function getFileName(photoId: string): string {
   return `${photoId}.jpg`;
 }
 
+function getFilePath(photoDirectory: string, key: PhotoKey): string {
+  return join(getMealDirectory(photoDirectory, key), getFileName(key.photoId));
+}
+
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   if (error.code !== 'ENOENT') throw error;
   return null;
 }
 
 export function readPhotoFile(photoDirectory: string, key: PhotoKey): Promise<Buffer | null> {
-  return readFile(join(getMealDirectory(photoDirectory, key), getFileName(key.photoId))).catch(
-    ignoreMissingFile,
+  return readFile(getFilePath(photoDirectory, key)).catch(ignoreMissingFile);
+}
+
+export function calculateChargedBytes(fileSize: number): number {
+  return Math.max(fileSize, MIN_CHARGED_BYTES);
+}
+
+/** Returns the bytes that the photo's file counts toward the storage limit, or 0 if there is none. */
+export async function measurePhotoFile(photoDirectory: string, key: PhotoKey): Promise<number> {
+  const stats = await stat(getFilePath(photoDirectory, key)).catch(ignoreMissingFile);
+  return stats ? calculateChargedBytes(stats.size) : 0;
+}
+
+/** Returns the UUIDs that name the entries of `directory`. The server did not create any other entry. */
+async function listIds(directory: string, suffixPattern: RegExp | string = ''): Promise<string[]> {
+  const names = (await readdir(directory).catch(ignoreMissingFile)) ?? [];
+  return [...new Set(names.map((name) => name.replace(suffixPattern, '')))].filter((id) =>
+    uuidSchema.isValidSync(id),
   );
+}
+
+export function listPhotoOwnerIds(photoDirectory: string): Promise<string[]> {
+  return listIds(photoDirectory);
+}
+
+/** Includes a photo that has only a temporary file. */
+export async function listPhotoKeys(photoDirectory: string, userId: string): Promise<PhotoKey[]> {
+  const keys: PhotoKey[] = [];
+  for (const mealId of await listIds(join(photoDirectory, userId))) {
+    const photoIds = await listIds(getMealDirectory(photoDirectory, { userId, mealId }), /\.jpg(\.tmp)?$/);
+    keys.push(...photoIds.map((photoId) => ({ userId, mealId, photoId })));
+  }
+  return keys;
 }
 
 async function removeFilesWithPrefix(mealDirectory: string, prefix: string): Promise<void> {
@@ -46,7 +83,7 @@ export async function writePhotoFile(photoDirectory: string, key: PhotoKey, byte
   await mkdir(mealDirectory, { recursive: true });
   try {
     await writeFile(join(mealDirectory, temporaryName), bytes, { flush: true });
-    await rename(join(mealDirectory, temporaryName), join(mealDirectory, getFileName(key.photoId)));
+    await rename(join(mealDirectory, temporaryName), getFilePath(photoDirectory, key));
   } catch (error) {
     await removeFilesWithPrefix(mealDirectory, temporaryName);
     throw error;

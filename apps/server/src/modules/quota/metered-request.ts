@@ -6,10 +6,10 @@ import { string } from 'yup';
 import { ApiError } from '../../api-error.ts';
 import { createDisconnectSignal } from '../../http/disconnect-signal.ts';
 import { parseInput } from '../../http/parse-input.ts';
+import { lockUser } from '../auth/lock-user.ts';
 import {
   chargeQuota,
   LEASE_DURATION_MS,
-  lockUser,
   releaseQuota,
   renewLease,
   reserveQuota,
@@ -78,7 +78,7 @@ export async function runMeteredRequest<Result>(
     const hasReachedModel = !(error instanceof ApiError && FAILURE_CODES_BEFORE_MODEL.includes(error.code));
     await releaseQuota(dependencies, reservation, hasReachedModel).catch(logFailure);
     // A write inside `run` violates a foreign key if the account was deleted meanwhile, which lockUser reports.
-    if (error instanceof DrizzleQueryError) await lockUser(dependencies.database, user.id);
+    if (error instanceof DrizzleQueryError) await lockUser(dependencies.database, user.id, 'key share');
     throw error;
   } finally {
     clearInterval(renewalTimer);

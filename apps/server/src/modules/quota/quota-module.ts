@@ -2,6 +2,7 @@ import type { Entitlement, UsageResponse } from '@meal-logging/domain';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { createBatchLoader } from '../../database/batch-loader.ts';
+import { deleteInBatches } from '../../database/delete-rows.ts';
 import { meteredRequests, usageCounters } from '../../database/schema/quota.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { getEntitlement } from './entitlement.ts';
@@ -38,8 +39,6 @@ export function registerQuotaModule(app: FastifyInstance, { config, database, no
   app.backgroundJobs.push({
     name: 'delete-expired-metered-requests',
     schedule: '17 * * * *',
-    async run() {
-      await database.delete(meteredRequests).where(lte(meteredRequests.expiresAt, now()));
-    },
+    run: () => deleteInBatches(database, meteredRequests, lte(meteredRequests.expiresAt, now())),
   });
 }

@@ -5,9 +5,9 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { and, eq, lte, ne, sql, type SQL } from 'drizzle-orm';
 import { ApiError } from '../../api-error.ts';
 import type { QueryExecutor } from '../../database/database.ts';
-import { users } from '../../database/schema/auth.ts';
 import { meteredRequests, usageCounters } from '../../database/schema/quota.ts';
 import type { AppDependencies } from '../../dependencies.ts';
+import { lockUser } from '../auth/lock-user.ts';
 import { getEntitlement } from './entitlement.ts';
 import { getCurrentCounter, type UsageCounter } from './usage-counter.ts';
 
@@ -30,16 +30,6 @@ interface Reservation extends ReservationRequest {
 export const LEASE_DURATION_MS = 6000;
 const RESULT_RETENTION_HOURS = 7 * 24;
 const MAX_UNCHARGED_ATTEMPTS_PER_HOUR = 30;
-
-/** Serialises a user's reservations and charges across replicas, and with the deletion of the account. */
-export async function lockUser(
-  transaction: QueryExecutor,
-  userId: string,
-): Promise<typeof users.$inferSelect> {
-  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
-  if (!user) throw new ApiError('account_deleted', 'the account was deleted during the request');
-  return user;
-}
 
 async function findChargedRequest(
   transaction: QueryExecutor,
@@ -100,7 +90,8 @@ export function reserveQuota(
 ): Promise<{ reservation: Reservation } | { result: unknown }> {
   const { userId, kind } = request;
   return database.transaction(async (transaction) => {
-    const user = await lockUser(transaction, userId);
+    // The lock serialises a user's reservations and charges across replicas.
+    const user = await lockUser(transaction, userId, 'no key update');
     await transaction
       .delete(meteredRequests)
       .where(and(eq(meteredRequests.userId, userId), lte(meteredRequests.expiresAt, now())));
@@ -148,7 +139,7 @@ export function chargeQuota(
 ): Promise<void> {
   const { userId, kind, resetAt } = reservation;
   return database.transaction(async (transaction) => {
-    await lockUser(transaction, userId);
+    await lockUser(transaction, userId, 'no key update');
     const { rowCount } = await transaction
       .update(meteredRequests)
       .set({ state: 'charged', result, expiresAt: addHours(now(), RESULT_RETENTION_HOURS) })

@@ -13,7 +13,7 @@ import { findHead } from './sync-counter.ts';
 
 const PRIORITY_TYPES: RecordType[] = ['settings', 'firstLog', 'pet', 'goal'];
 
-export function toServerRecord({ type, id, localDate, data, writtenAt }: StoredRecord): ServerRecord {
+export function convertToServerRecord({ type, id, localDate, data, writtenAt }: StoredRecord): ServerRecord {
   return { type, id, localDate, data, writtenAt: writtenAt.toISOString() };
 }
 
@@ -76,7 +76,7 @@ export async function pullChanges(
   const rows =
     versions.length > 0 ? await executor.select().from(records).where(isInPage).orderBy(records.version) : [];
   return {
-    changes: rows.map(toServerRecord),
+    changes: rows.map(convertToServerRecord),
     cursor: { version: page.cursorVersion, head },
     hasMore: page.cursorVersion < head.version,
   };

@@ -9,7 +9,7 @@ interface MutationContext {
   now: Date;
 }
 
-function getBaseTimeMs({ baseWrittenAt }: Mutation): number {
+export function getBaseTimeMs({ baseWrittenAt }: Mutation): number {
   return baseWrittenAt === null ? 0 : Date.parse(baseWrittenAt);
 }
 

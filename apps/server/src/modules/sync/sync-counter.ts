@@ -1,42 +1,66 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import type { SyncCursor } from '@meal-logging/domain/sync';
-import { and, eq } from 'drizzle-orm';
-import { ApiError } from '../../api-error.ts';
+import { and, desc, eq, lte } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database.ts';
-import { users } from '../../database/schema/auth.ts';
 import { syncCommits, syncCounters } from '../../database/schema/sync.ts';
+import { lockUser } from '../auth/lock-user.ts';
 
-/**
- * Excludes the user's other writers, and the deletion of the account, until `transaction` ends. Returns the user's
- * newest version, or throws `account_deleted`.
- */
-export async function lockSyncCounter(transaction: QueryExecutor, userId: string): Promise<number> {
+type SyncCounter = typeof syncCounters.$inferSelect;
+
+/** A device that has missed more pushes than this syncs from zero, as after a restore. */
+const RETAINED_COMMIT_COUNT = 1000;
+
+/** Excludes the user's other writers, and the deletion of the account, until `transaction` ends. */
+export async function lockSyncCounter(transaction: QueryExecutor, userId: string): Promise<SyncCounter> {
   // Account deletion locks the user and then the counter. The same order here prevents a deadlock.
-  const [user] = await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('key share');
-  if (!user) throw new ApiError('account_deleted', 'the account was deleted');
+  await lockUser(transaction, userId, 'key share');
   const [counter] = await transaction
     .insert(syncCounters)
     .values({ userId, version: 0 })
     .onConflictDoUpdate({ target: syncCounters.userId, set: { userId } })
     .returning();
   assert(counter);
-  return counter.version;
+  return counter;
+}
+
+/** The caller holds the counter's lock. */
+export async function setPhotoBytes(
+  transaction: QueryExecutor,
+  userId: string,
+  photoBytes: number,
+): Promise<void> {
+  await transaction.update(syncCounters).set({ photoBytes }).where(eq(syncCounters.userId, userId));
 }
 
 /** `mutationId` is random: after a restore, a repeated mutation can get its old version in another history. */
 export async function advanceSyncCounter(
   transaction: QueryExecutor,
-  userId: string,
-  version: number,
+  counter: SyncCounter,
+  { version, recordBytes }: Pick<SyncCounter, 'version' | 'recordBytes'>,
 ): Promise<void> {
-  const head = { version, mutationId: randomUUID() };
-  await transaction.update(syncCounters).set(head).where(eq(syncCounters.userId, userId));
+  const { userId } = counter;
+  const head = version > counter.version ? { version, mutationId: randomUUID() } : null;
+  await transaction
+    .update(syncCounters)
+    .set({ ...head, recordBytes })
+    .where(eq(syncCounters.userId, userId));
+  if (!head) return;
+
+  const isOwnCommit = eq(syncCommits.userId, userId);
+  const newestExcessVersion = transaction
+    .select({ version: syncCommits.version })
+    .from(syncCommits)
+    .where(isOwnCommit)
+    .orderBy(desc(syncCommits.version))
+    .offset(RETAINED_COMMIT_COUNT)
+    .limit(1);
   await transaction.insert(syncCommits).values({ userId, ...head });
+  if (version > RETAINED_COMMIT_COUNT) {
+    await transaction
+      .delete(syncCommits)
+      .where(and(isOwnCommit, lte(syncCommits.version, newestExcessVersion)));
+  }
 }
 
 /** Null before the user's first write. */

@@ -12,24 +12,24 @@ import type { StoredRecord } from '../../database/schema/sync.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { parseInput } from '../../http/parse-input.ts';
 import { listMissingPhotos } from '../photos/photo-files.ts';
-import { pullChanges, toServerRecord } from './pull-changes.ts';
-import { isKnownCursor } from './sync-counter.ts';
+import { pullChanges, convertToServerRecord } from './pull-changes.ts';
+import { findHead, isKnownCursor } from './sync-counter.ts';
 import { validateMutations, type ValidMutation } from './validate-mutations.ts';
 import { applyMutations } from './write-records.ts';
 
-const RESET_RESPONSE: SyncResponse = {
-  isResetRequired: true,
+const EMPTY_RESPONSE: SyncResponse = {
+  isResetRequired: false,
   acknowledgements: [],
   rejections: [],
   missingPhotos: [],
   changes: [],
   cursor: null,
-  hasMore: true,
+  hasMore: false,
 };
 
 function createAcknowledgement(mutation: ValidMutation, stored: StoredRecord | undefined): Acknowledgement {
   assert(stored);
-  const record = toServerRecord(stored);
+  const record = convertToServerRecord(stored);
   const isDeviceCurrent = !mutation.isNormalized && isDeepStrictEqual(stored.data, mutation.data);
   return {
     sequence: mutation.sequence,
@@ -39,20 +39,35 @@ function createAcknowledgement(mutation: ValidMutation, stored: StoredRecord | u
 }
 
 export function registerSyncModule(app: FastifyInstance, { config, database, now }: AppDependencies): void {
+  const limitMegabytes = config.ACCOUNT_RECORD_LIMIT_MB;
   app.decorate('mealListeners', []);
 
   app.post('/sync', { onRequest: app.authenticate }, async (request): Promise<SyncResponse> => {
     const body = parseInput(syncRequestSchema, request.body);
     const userId = request.user.id;
-    if (body.cursor && !(await isKnownCursor(database, userId, body.cursor))) return RESET_RESPONSE;
+    const { cursor } = body;
+    if (cursor) {
+      const isAtHead =
+        cursor.version === cursor.head.version &&
+        isDeepStrictEqual(cursor.head, await findHead(database, userId));
+      // Most requests are polls by a device that has everything.
+      if (isAtHead && body.mutations.length === 0) return { ...EMPTY_RESPONSE, cursor };
+      if (!isAtHead && !(await isKnownCursor(database, userId, cursor))) {
+        return { ...EMPTY_RESPONSE, isResetRequired: true, hasMore: true };
+      }
+    }
 
-    const { mutations, rejections } = await validateMutations(body.mutations);
-    const recordsByKey = await applyMutations(
-      { database, now, mealListeners: app.mealListeners },
+    const { mutations: validMutations, rejections } = await validateMutations(body.mutations);
+    const { recordsByKey, refusedMutations } = await applyMutations(
+      { database, now, mealListeners: app.mealListeners, maxRecordBytes: limitMegabytes * 2 ** 20 },
       { userId, deviceId: body.deviceId },
-      mutations,
+      validMutations,
     );
-    const pushedRecords = [...recordsByKey.values()];
+    for (const { sequence } of refusedMutations) {
+      rejections.push({ sequence, message: `an account's records must be at most ${limitMegabytes} MB` });
+    }
+    const mutations = validMutations.filter((mutation) => !refusedMutations.includes(mutation));
+    const pushedRecords = mutations.flatMap((mutation) => recordsByKey.get(formatRecordKey(mutation)) ?? []);
     const meals = pushedRecords.flatMap(({ type, data }) => (type === 'meal' && data ? [data as Meal] : []));
     return {
       isResetRequired: false,

@@ -4,6 +4,7 @@ import { getRecordKeys, recordSchemas, uuidSchema } from '@meal-logging/domain';
 import { mutationSchema, type Mutation, type SyncResponse } from '@meal-logging/domain/sync';
 import { ApiError } from '../../api-error.ts';
 import { parseInput } from '../../http/parse-input.ts';
+import { getBaseTimeMs } from './resolve-mutation.ts';
 
 export interface ValidMutation extends Mutation {
   /** Validation changed `data`, for example by trimming a name. */
@@ -14,12 +15,18 @@ export interface ValidMutation extends Mutation {
 const TIME_SLICE_MS = 5;
 /** JSON.stringify escapes these two, which PostgreSQL's text and jsonb types cannot hold. */
 const NUL_OR_LONE_SURROGATE_PATTERN = /(?<!\\)(\\\\)*\\u(0000|d[89a-f])/;
+/** The schema accepts the years 0 to 9999. Near either end, an instant does not survive storage. */
+const MAX_INSTANT_MS = Date.UTC(9000);
 const mealIdSchema = uuidSchema.required().label('id');
 
 function validateMutation(input: unknown): ValidMutation {
   const mutation = parseInput(mutationSchema, input);
   const { type, id } = mutation;
   if (type === 'meal') parseInput(mealIdSchema, id);
+  const baseTimeMs = getBaseTimeMs(mutation);
+  if (!(baseTimeMs >= 0 && baseTimeMs < MAX_INSTANT_MS)) {
+    throw new ApiError('invalid_request', 'baseWrittenAt must be a writtenAt that the server returned');
+  }
   if (mutation.data === null) return { ...mutation, isNormalized: false };
 
   const data = parseInput(recordSchemas[type], mutation.data);

@@ -10,14 +10,28 @@ import { formatRecordKey, MAX_PAGE_RECORD_COUNT, type Mutation } from '@meal-log
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database.ts';
 import { records, type StoredRecord } from '../../database/schema/sync.ts';
-import type { AppDependencies } from '../../dependencies.ts';
 import type { MealChange, MealListener } from './meal-listeners.ts';
 import { hasSeenRecord, resolveMutation } from './resolve-mutation.ts';
 import { advanceSyncCounter, lockSyncCounter } from './sync-counter.ts';
 
-type WriteDependencies = Pick<AppDependencies, 'database' | 'now'> & {
+interface WriteDependencies {
+  database: QueryExecutor;
+  now: () => Date;
   mealListeners?: readonly MealListener[];
-};
+  maxRecordBytes?: number;
+}
+
+interface WriteResult {
+  /** The resulting state of the mutations' records, by record key. */
+  recordsByKey: Map<string, StoredRecord>;
+  /** The mutations that would take the account over `maxRecordBytes`. */
+  refusedMutations: Mutation[];
+}
+
+/** Includes the bookkeeping, so that tombstones and device sequences count too. */
+function countRecordBytes(record: StoredRecord | undefined): number {
+  return record ? Buffer.byteLength(JSON.stringify(record)) : 0;
+}
 
 async function loadRecordsByKey(
   transaction: QueryExecutor,
@@ -50,18 +64,19 @@ async function upsertRecords(transaction: QueryExecutor, rows: StoredRecord[]): 
     });
 }
 
-/** Applies valid `mutations` in one transaction. Returns the resulting state of their records, by record key. */
+/** Applies valid `mutations` in one transaction. */
 export async function applyMutations(
-  { database, now, mealListeners = [] }: WriteDependencies,
+  { database, now, mealListeners = [], maxRecordBytes = Infinity }: WriteDependencies,
   { userId, deviceId }: { userId: string; deviceId: string },
   mutations: readonly Mutation[],
-): Promise<Map<string, StoredRecord>> {
-  if (mutations.length === 0) return new Map();
+): Promise<WriteResult> {
+  if (mutations.length === 0) return { recordsByKey: new Map(), refusedMutations: [] };
   return database.transaction(async (transaction) => {
-    const initialVersion = await lockSyncCounter(transaction, userId);
+    const counter = await lockSyncCounter(transaction, userId);
     const recordsByKey = await loadRecordsByKey(transaction, userId, mutations);
     const mealChanges: MealChange[] = [];
-    let version = initialVersion;
+    const refusedMutations: Mutation[] = [];
+    let { version, recordBytes } = counter;
 
     for (const mutation of mutations) {
       const stored = recordsByKey.get(formatRecordKey(mutation));
@@ -71,6 +86,13 @@ export async function applyMutations(
         nextVersion: version + 1,
         now: now(),
       });
+      const addedBytes = countRecordBytes(record) - countRecordBytes(stored);
+      const isDeletion = Boolean(stored?.data) && record.data === null;
+      if (!isDeletion && addedBytes > 0 && recordBytes + addedBytes > maxRecordBytes) {
+        refusedMutations.push(mutation);
+        continue;
+      }
+      recordBytes += addedBytes;
       recordsByKey.set(formatRecordKey(mutation), record);
       if (record.version <= version) continue;
       version = record.version;
@@ -83,12 +105,12 @@ export async function applyMutations(
       });
     }
 
-    await upsertRecords(transaction, [...recordsByKey.values()]);
-    if (version > initialVersion) await advanceSyncCounter(transaction, userId, version);
+    if (recordsByKey.size > 0) await upsertRecords(transaction, [...recordsByKey.values()]);
+    await advanceSyncCounter(transaction, counter, { version, recordBytes });
     if (mealChanges.length > 0) {
       for (const listener of mealListeners) await listener(transaction, userId, mealChanges);
     }
-    return recordsByKey;
+    return { recordsByKey, refusedMutations };
   });
 }
 

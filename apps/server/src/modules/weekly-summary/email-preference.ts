@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS, SINGLETON_RECORD_ID, type Settings } from '@meal-logging/domain';
-import { ApiError } from '../../api-error.ts';
-import type { Database, QueryExecutor } from '../../database/database.ts';
+import type { QueryExecutor } from '../../database/database.ts';
 import type { AppDependencies } from '../../dependencies.ts';
+import { ignoreDeletedAccount } from '../auth/lock-user.ts';
 import { findRecord } from '../sync/read-records.ts';
 import { lockSyncCounter } from '../sync/sync-counter.ts';
 import { writeRecords } from '../sync/write-records.ts';
@@ -15,18 +15,14 @@ export async function disableWeeklyEmail(
   { database, now }: Pick<AppDependencies, 'database' | 'now'>,
   userId: string,
 ): Promise<void> {
-  try {
-    await database.transaction(async (transaction: QueryExecutor) => {
-      // Without the lock, this write could undo a device's change to another setting.
-      await lockSyncCounter(transaction, userId);
-      const settings = await loadSettings(transaction, userId);
-      if (!settings.weeklyEmail) return;
-      await writeRecords({ database: transaction as Database, now }, userId, 'settings', [
-        { ...settings, weeklyEmail: false },
-      ]);
-    });
-  } catch (error) {
-    // A deleted account receives no email, which is the requested outcome.
-    if (!(error instanceof ApiError && error.code === 'account_deleted')) throw error;
-  }
+  const write = database.transaction(async (transaction) => {
+    // Without the lock, this write could undo a device's change to another setting.
+    await lockSyncCounter(transaction, userId);
+    const settings = await loadSettings(transaction, userId);
+    if (!settings.weeklyEmail) return;
+    await writeRecords({ database: transaction, now }, userId, 'settings', [
+      { ...settings, weeklyEmail: false },
+    ]);
+  });
+  await write.catch(ignoreDeletedAccount);
 }
