@@ -26,6 +26,8 @@ export interface ImportPlan {
   extensions: MealWrite[];
   /** Meals that the user deleted. They are written only on request. */
   restorations: MealWrite[];
+  /** Meals for a slot that the user also logged in this app. They are written only on request. */
+  overlaps: MealWrite[];
   duplicateCount: number;
   /** Meals whose stored version differs and stays. Their rows are in `skippedRows`. */
   conflictCount: number;
@@ -81,6 +83,9 @@ function planDay(plan: ImportPlan, fileMeals: FileMeal[], storedDay: Meal[], sto
   plan.total = sumNutrients([plan.total, sumMealNutrients(fileDay)]);
   const storedDayTotals = sumFoodsByName(storedDay);
   const fileDayTotals = sumFoodsByName(storedDay.length > 0 ? fileDay : []);
+  const loggedSlots = storedDay
+    .filter(({ id, isImported }) => !isImported && !fileDay.some((meal) => meal.id === id))
+    .map(({ slot }) => slot);
 
   for (const { meal, lineNumbers } of fileMeals) {
     const storedMeal = storedMeals.get(meal.id);
@@ -89,7 +94,8 @@ function planDay(plan: ImportPlan, fileMeals: FileMeal[], storedDay: Meal[], sto
     const comparison = isStored ? 'duplicate' : storedMeal && compareWithStoredMeal(meal, storedMeal);
     if (comparison === 'duplicate') plan.duplicateCount += 1;
     else if (comparison === 'extension') plan.extensions.push({ meal, storedMeal });
-    else if (storedMeal === undefined) plan.additions.push({ meal, storedMeal });
+    else if (storedMeal === undefined)
+      plan[loggedSlots.includes(meal.slot) ? 'overlaps' : 'additions'].push({ meal, storedMeal });
     else if (storedMeal === null) plan.restorations.push({ meal, storedMeal });
     else {
       plan.conflictCount += 1;
@@ -119,6 +125,7 @@ export async function planImport(
     additions: [],
     extensions: [],
     restorations: [],
+    overlaps: [],
     duplicateCount: 0,
     conflictCount: 0,
     skippedRows: [...diary.skippedRows],

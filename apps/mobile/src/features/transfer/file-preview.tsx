@@ -12,13 +12,13 @@ import { ColumnsCard } from './columns-card';
 import { QuestionsCard } from './questions-card';
 import { RowIssueCards } from './row-issue-cards';
 import { SummaryCard } from './summary-card';
-import type { OpenedFile } from './use-import';
+import type { OpenedFile, OptionalGroup } from './use-import';
 
 interface FilePreviewProps {
   file: OpenedFile;
   onChooseFile: () => void;
   onAnswer: (changes: Partial<ImportAnswers>) => void;
-  onRestoreChange: (restoresDeletedMeals: boolean) => void;
+  onGroupsChange: (includedGroups: OptionalGroup[]) => void;
 }
 
 function PreviewBanner({ file: { questions, answers, plan } }: { file: OpenedFile }): ReactNode {
@@ -40,7 +40,7 @@ function PreviewBanner({ file: { questions, answers, plan } }: { file: OpenedFil
   );
 }
 
-export function FilePreview({ file, onChooseFile, onAnswer, onRestoreChange }: FilePreviewProps): ReactNode {
+export function FilePreview({ file, onChooseFile, onAnswer, onGroupsChange }: FilePreviewProps): ReactNode {
   const { t } = useTranslation();
   const { table, answers, questions, plan } = file;
   return (
@@ -66,8 +66,8 @@ export function FilePreview({ file, onChooseFile, onAnswer, onRestoreChange }: F
         <>
           <SummaryCard
             plan={plan}
-            restoresDeletedMeals={file.restoresDeletedMeals ?? false}
-            onRestoreChange={onRestoreChange}
+            includedGroups={file.includedGroups ?? []}
+            onGroupsChange={onGroupsChange}
           />
           <RowIssueCards plan={plan} />
         </>

@@ -100,6 +100,15 @@ describe('a second import', () => {
     expect(await diary.records.find('meal', meal.id)).toEqual(syncedMeal);
   });
 
+  it('holds back the meals of a slot that was also logged in the app', async () => {
+    const [{ meal }] = (await (await openDiary()).importFile(FILE)).additions;
+    const diary = await openDiary();
+    await diary.records.put('meal', createTestMeal({ localDate: meal.localDate, slot: meal.slot }));
+    const { overlaps } = await diary.importFile(FILE);
+    expect(overlaps.map((write) => write.meal.id)).toEqual([meal.id]);
+    expect(await diary.records.find('meal', meal.id)).toBeNull();
+  });
+
   it('restores a deleted meal only on request', async () => {
     const diary = await openDiary();
     await diary.importFile(FILE);
@@ -134,6 +143,7 @@ it('adds a food whose name the day already has with another amount', async () =>
     'meal',
     createTestMeal({
       localDate: '2026-06-09',
+      slot: 'snack',
       foods: [createTestFood({ name: 'Soup', grams: 500, kcal: 400 })],
     }),
   );

@@ -95,7 +95,7 @@ export function ImportFlow({ header }: { header: ReactNode }): ReactNode {
       file={file}
       onChooseFile={actions.chooseFile}
       onAnswer={actions.changeAnswers}
-      onRestoreChange={actions.setRestoresDeletedMeals}
+      onGroupsChange={actions.setIncludedGroups}
     />,
   );
 }

@@ -8,17 +8,18 @@ import { MacroLine } from '../../ui/nutrients';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
+import { OPTIONAL_GROUPS, type OptionalGroup } from './use-import';
 
 interface SummaryCardProps {
   plan: ImportPlan;
-  restoresDeletedMeals: boolean;
-  onRestoreChange: (restoresDeletedMeals: boolean) => void;
+  includedGroups: OptionalGroup[];
+  onGroupsChange: (includedGroups: OptionalGroup[]) => void;
 }
 
-export function SummaryCard({ plan, restoresDeletedMeals, onRestoreChange }: SummaryCardProps): ReactNode {
+export function SummaryCard({ plan, includedGroups, onGroupsChange }: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber, formatKcal } = useFormatter();
-  const { dates, mealCount, total, restorations } = plan;
+  const { dates, mealCount, total } = plan;
   const [startDate, endDate] = [dates[0], dates[dates.length - 1]].map(
     (date) => date && formatDate(date, 'monthDayYear'),
   );
@@ -67,16 +68,21 @@ export function SummaryCard({ plan, restoresDeletedMeals, onRestoreChange }: Sum
             <Text variant="heading">{formatNumber(count)}</Text>
           </View>
         ))}
-      {restorations.length > 0 && (
+      {OPTIONAL_GROUPS.filter((group) => plan[group].length > 0).map((group) => (
         <SwitchRow
-          title={t('transfer.summary.restorations', {
-            count: restorations.length,
-            amount: formatNumber(restorations.length),
+          key={group}
+          title={t(`transfer.summary.${group}`, {
+            count: plan[group].length,
+            amount: formatNumber(plan[group].length),
           })}
-          isOn={restoresDeletedMeals}
-          onChange={onRestoreChange}
+          isOn={includedGroups.includes(group)}
+          onChange={(isOn) =>
+            onGroupsChange(
+              isOn ? [...includedGroups, group] : includedGroups.filter((name) => name !== group),
+            )
+          }
         />
-      )}
+      ))}
     </Card>
   );
 }

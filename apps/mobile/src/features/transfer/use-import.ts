@@ -24,9 +24,13 @@ export interface OpenedFile extends ImportPreview {
   name: string;
   table: CsvTable;
   answers: ImportAnswers;
-  restoresDeletedMeals?: boolean;
+  includedGroups?: OptionalGroup[];
   result?: ImportResult;
 }
+
+/** The writes of a plan that need the user's consent. */
+export const OPTIONAL_GROUPS = ['overlaps', 'restorations'] as const;
+export type OptionalGroup = (typeof OPTIONAL_GROUPS)[number];
 
 export type ImportActivity = 'reading' | 'saving';
 
@@ -39,15 +43,15 @@ interface ImportState {
   errorCode: ErrorCode | null;
   chooseFile: () => void;
   changeAnswers: (changes: Partial<ImportAnswers>) => void;
-  setRestoresDeletedMeals: (restoresDeletedMeals: boolean) => void;
+  setIncludedGroups: (includedGroups: OptionalGroup[]) => void;
   saveMeals: () => void;
   cancelTask: () => void;
 }
 
 function listWrites(file: OpenedFile | null): MealWrite[] {
   if (!file?.plan) return [];
-  const { additions, extensions, restorations } = file.plan;
-  return additions.concat(extensions, file.restoresDeletedMeals ? restorations : []);
+  const { plan, includedGroups = [] } = file;
+  return plan.additions.concat(plan.extensions, ...includedGroups.map((group) => plan[group]));
 }
 
 export function useImport(): ImportState {
@@ -91,7 +95,7 @@ export function useImport(): ImportState {
     fileErrorCode,
     errorCode,
     cancelTask,
-    setRestoresDeletedMeals: (restoresDeletedMeals) => setFile(file && { ...file, restoresDeletedMeals }),
+    setIncludedGroups: (includedGroups) => setFile(file && { ...file, includedGroups }),
     chooseFile: () =>
       runStep(async () => {
         const pickedFile = await filePicker.pickFile();

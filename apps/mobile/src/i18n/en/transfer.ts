@@ -70,6 +70,8 @@ export const transfer = {
     extensions: 'Meals with more food than last time',
     duplicates: 'Already in your diary',
     conflicts: 'Kept as they are in your diary',
+    overlaps_one: 'Also add {{amount}} meal that you may have logged here already',
+    overlaps_other: 'Also add {{amount}} meals that you may have logged here already',
     restorations_one: 'Bring back {{amount}} deleted meal',
     restorations_other: 'Bring back {{amount}} deleted meals',
     nothingNew: 'Nothing new here. Your diary is up to date with this file.',
