@@ -52,7 +52,7 @@ export async function createTestServices() {
     photoFiles: new FakePhotoFiles(),
     tokenStorage: createFakeTokenStorage(),
     openSqlDriver: async () => driver,
-    loadFoodRows: async () => [BANANA_ROW],
+    readFoodTable: async (onPage) => onPage([BANANA_ROW]),
     createId: randomUUID,
   } satisfies Services;
 }

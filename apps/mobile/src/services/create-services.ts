@@ -14,7 +14,7 @@ import { createDevicePhotoFiles } from './photos/device-photo-files';
 import { createExpoPhotoPicker } from './photos/expo-photo-picker';
 import { createOpenFoodFactsLookup } from './products/open-food-facts';
 import type { Services } from './services';
-import { loadBundledFoodRows } from './storage/bundled-food-table';
+import { readBundledFoodTable } from './storage/bundled-food-table';
 import { openExpoSqlDriver } from './storage/expo-sql-driver';
 import { createSecureTokenStorage } from './storage/secure-token-storage';
 
@@ -41,7 +41,7 @@ export function createServices(): Services {
     photoFiles: createDevicePhotoFiles(),
     tokenStorage: createSecureTokenStorage(),
     openSqlDriver: openExpoSqlDriver,
-    loadFoodRows: loadBundledFoodRows,
+    readFoodTable: readBundledFoodTable,
     createId: randomUUID,
   };
 }

@@ -35,6 +35,6 @@ export interface Services {
   tokenStorage: TokenStorage;
   /** Calls `onBlocked` while another browser tab has the database open. */
   openSqlDriver: (onBlocked: () => void) => Promise<SqlDriver>;
-  loadFoodRows: () => Promise<FoodRow[]>;
+  readFoodTable: (onPage: (rows: FoodRow[]) => void) => Promise<void>;
   createId: () => string;
 }

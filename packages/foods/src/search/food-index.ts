@@ -3,7 +3,7 @@ import { MATCH_COSTS } from './match-terms.ts';
 import { listQueryVariants } from './query-variants.ts';
 import { rankRows, type RankedRow, type RankOptions } from './rank-rows.ts';
 import { getWordStem, hasHangul, splitSearchWords } from './search-words.ts';
-import { buildTermIndex, getNameKey, type TermIndex } from './term-index.ts';
+import { createTermIndexBuilder, getNameKey, type TermIndex } from './term-index.ts';
 import { isTypo } from './typos.ts';
 import { USDA_COST } from './word-costs.ts';
 
@@ -16,6 +16,11 @@ export interface FoodIndex<Row extends FoodRow = FoodRow> {
   findBestMatch(description: string): Row | undefined;
   /** Returns an index in which `rows` come before equally good matches. Only `rows` are indexed anew. */
   withRows<ExtraRow extends FoodRow>(rows: readonly ExtraRow[]): FoodIndex<Row | ExtraRow>;
+}
+
+interface FoodIndexBuilder<Row extends FoodRow> {
+  addRows: (rows: readonly Row[]) => void;
+  buildIndex: () => FoodIndex<Row>;
 }
 
 interface Tier<Row> extends TermIndex<Row> {
@@ -114,7 +119,9 @@ function combineTiers<Row extends FoodRow>(tiers: Tier<Row>[]): FoodIndex<Row> {
   }
 
   function withRows<ExtraRow extends FoodRow>(rows: readonly ExtraRow[]): FoodIndex<Row | ExtraRow> {
-    return combineTiers<Row | ExtraRow>([{ ...buildTermIndex(rows), baseCost: EXTRA_ROW_COST }, ...tiers]);
+    const builder = createTermIndexBuilder<ExtraRow>();
+    for (const row of rows) builder.addRow(row);
+    return combineTiers<Row | ExtraRow>([{ ...builder.buildIndex(), baseCost: EXTRA_ROW_COST }, ...tiers]);
   }
 
   return { search, findByName, findBestMatch, withRows };
@@ -137,9 +144,24 @@ function selectDistinctRows<Row extends FoodRow>(
   return [...rowsByName.values()];
 }
 
+/** Takes the rows in batches, so that a caller on the UI thread can yield between them. */
+export function createFoodIndexBuilder<Row extends FoodRow>(): FoodIndexBuilder<Row> {
+  const catalogBuilder = createTermIndexBuilder<Row>();
+  const usdaBuilder = createTermIndexBuilder<Row>();
+  return {
+    addRows(rows) {
+      for (const row of rows) (row.source === 'catalog' ? catalogBuilder : usdaBuilder).addRow(row);
+    },
+    buildIndex: () =>
+      combineTiers([
+        { ...catalogBuilder.buildIndex(), baseCost: 0 },
+        { ...usdaBuilder.buildIndex(), baseCost: USDA_COST },
+      ]),
+  };
+}
+
 export function createFoodIndex<Row extends FoodRow>(rows: readonly Row[]): FoodIndex<Row> {
-  return combineTiers([
-    { ...buildTermIndex(rows.filter(({ source }) => source === 'catalog')), baseCost: 0 },
-    { ...buildTermIndex(rows.filter(({ source }) => source !== 'catalog')), baseCost: USDA_COST },
-  ]);
+  const builder = createFoodIndexBuilder<Row>();
+  builder.addRows(rows);
+  return builder.buildIndex();
 }

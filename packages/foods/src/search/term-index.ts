@@ -42,22 +42,15 @@ export function getNameKey(name: string): string {
   return splitSearchWords(name).map(getWordStem).join('');
 }
 
-/** A key that several rows share goes to a name before an alias, then to the most common food. */
-function mapRowsByNameKey<Row extends FoodRow>(indexedRows: IndexedRow<Row>[]): Map<string, Row> {
-  const rowsByName = new Map<string, Row>();
-  const rowsByAlias = new Map<string, Row>();
-  for (const { row, names } of indexedRows) {
-    names.forEach(({ key }, index) => {
-      const rowsByKey = index === 0 ? rowsByName : rowsByAlias;
-      if (row.commonness > (rowsByKey.get(key)?.commonness ?? -1)) rowsByKey.set(key, row);
-    });
-  }
-  rowsByAlias.forEach((row, key) => rowsByName.set(key, rowsByName.get(key) ?? row));
-  rowsByName.delete('');
-  return rowsByName;
+interface TermIndexBuilder<Row> {
+  addRow: (row: Row) => void;
+  buildIndex: () => TermIndex<Row>;
 }
 
-export function buildTermIndex<Row extends FoodRow>(rows: readonly Row[]): TermIndex<Row> {
+export function createTermIndexBuilder<Row extends FoodRow>(): TermIndexBuilder<Row> {
+  const indexedRows: IndexedRow<Row>[] = [];
+  const rowsByNameKey = new Map<string, Row>();
+  const rowsByAliasKey = new Map<string, Row>();
   const termsByWord = new Map<string, Term>();
   const chunksByText = new Map<string, Chunk>();
 
@@ -99,13 +92,21 @@ export function buildTermIndex<Row extends FoodRow>(rows: readonly Row[]): TermI
     return { key, terms, headIndex: (headTermCount || terms.length) - 1, groupTermCount };
   }
 
-  const indexedRows = rows.map((row, rowIndex) => ({
-    row,
-    names: [row.food_name, ...row.aliases].map((name) => indexName(name, rowIndex)),
-  }));
-  return {
-    rows: indexedRows,
-    vocabulary: createVocabulary([...termsByWord.values()]),
-    rowsByNameKey: mapRowsByNameKey(indexedRows),
-  };
+  function addRow(row: Row): void {
+    const names = [row.food_name, ...row.aliases].map((name) => indexName(name, indexedRows.length));
+    indexedRows.push({ row, names });
+    // A key that several rows share goes to a name before an alias, then to the most common food.
+    names.forEach(({ key }, index) => {
+      const rowsByKey = index === 0 ? rowsByNameKey : rowsByAliasKey;
+      if (row.commonness > (rowsByKey.get(key)?.commonness ?? -1)) rowsByKey.set(key, row);
+    });
+  }
+
+  function buildIndex(): TermIndex<Row> {
+    rowsByAliasKey.forEach((row, key) => rowsByNameKey.set(key, rowsByNameKey.get(key) ?? row));
+    rowsByNameKey.delete('');
+    return { rows: indexedRows, vocabulary: createVocabulary([...termsByWord.values()]), rowsByNameKey };
+  }
+
+  return { addRow, buildIndex };
 }

@@ -17,9 +17,11 @@ function convertRecordToRow(record: TableRecord): FoodRow {
   } as FoodRow;
 }
 
-/** Reads every row of `foods.db`, catalog rows first. */
-export async function readFoodRows(query: TableQuery): Promise<FoodRow[]> {
-  return (await query('SELECT * FROM foods ORDER BY rowid')).map(convertRecordToRow);
+/** Reads the rows of `foods.db`, catalog rows first. A negative `limit` reads all of them. */
+export async function readFoodRows(query: TableQuery, { offset = 0, limit = -1 } = {}): Promise<FoodRow[]> {
+  return (await query(`SELECT * FROM foods ORDER BY rowid LIMIT ${limit} OFFSET ${offset}`)).map(
+    convertRecordToRow,
+  );
 }
 
 export async function readCatalogFoods(query: TableQuery): Promise<CatalogFood[]> {

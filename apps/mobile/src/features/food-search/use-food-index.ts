@@ -1,4 +1,4 @@
-import { createFoodIndex, type FoodIndex } from '@meal-logging/foods';
+import { createFoodIndex, createFoodIndexBuilder, type FoodIndex } from '@meal-logging/foods';
 import { useEffect, useMemo, useState } from 'react';
 import useSWRImmutable from 'swr/immutable';
 import { useServices } from '../../services/services-provider';
@@ -6,21 +6,23 @@ import { useRecords } from '../session/use-local-query';
 import type { SearchRow } from './custom-foods';
 import { createSearchIndex } from './interpret-search-text';
 
-const PRELOAD_DELAY_MS = 1500;
+const PRELOAD_DELAY_MS = 500;
 
 /** Loads the bundled table once. `hasFailed` is true between retries, as on the web when the asset is not cached. */
 export function useFoodIndex(isEnabled: boolean = true): {
   foodIndex: FoodIndex | undefined;
   hasFailed: boolean;
 } {
-  const { loadFoodRows } = useServices();
-  const { data, error } = useSWRImmutable<FoodIndex, unknown>(isEnabled ? 'foodIndex' : null, async () =>
-    createFoodIndex(await loadFoodRows()),
-  );
+  const { readFoodTable } = useServices();
+  const { data, error } = useSWRImmutable<FoodIndex, unknown>(isEnabled ? 'foodIndex' : null, async () => {
+    const builder = createFoodIndexBuilder();
+    await readFoodTable(builder.addRows);
+    return builder.buildIndex();
+  });
   return { foodIndex: data, hasFailed: error !== undefined };
 }
 
-/** Building the index blocks the JavaScript thread, so it runs after start-up has settled and before the first search. */
+/** Builds the index after Home has appeared and before the first search. */
 export function useFoodIndexPreload(): void {
   const [isDue, setIsDue] = useState(false);
   useFoodIndex(isDue);
