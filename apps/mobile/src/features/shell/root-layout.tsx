@@ -5,6 +5,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import AppWindow from 'lucide-react-native/icons/app-window';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import useSWRImmutable from 'swr/immutable';
@@ -36,31 +37,55 @@ function StartupScreen({ isBlocked }: { isBlocked: boolean }): ReactNode {
   );
 }
 
-export function RootLayout(): ReactNode {
+function InsecureConnectionScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState
+        headingLevel={1}
+        icon={Lock}
+        title={t('insecureConnection.title')}
+        message={t('insecureConnection.message')}
+      />
+    </Screen>
+  );
+}
+
+function RootStack({ areFontsLoading }: { areFontsLoading: boolean }): ReactNode {
   const services = useServices();
   const screenOptions = useStackOptions();
-  const [areFontsLoaded, fontError] = useFonts({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold });
   const [isBlocked, setIsBlocked] = useState(false);
-  // The cache outlives this component, so recovering from a render error does not open the database twice.
-  const {
-    data: sessionStore,
-    error,
-    mutate,
-  } = useSWRImmutable<SessionStore, unknown>([services.openSqlDriver], async () =>
-    SessionStore.load(await Database.open(await services.openSqlDriver(() => setIsBlocked(true))), services),
-  );
 
+  async function loadSessionStore(): Promise<SessionStore> {
+    const driver = await services.openSqlDriver(() => setIsBlocked(true));
+    return SessionStore.load(await Database.open(driver), services);
+  }
+
+  // The cache outlives this component, so recovering from a render error does not open the database twice.
+  const session = useSWRImmutable<SessionStore, unknown>([services.openSqlDriver], loadSessionStore, {
+    onError: (error) => console.error(error),
+  });
+
+  if (session.error) return <RecoveryScreen onRetry={() => void session.mutate()} />;
+  if (!session.data || areFontsLoading) return <StartupScreen isBlocked={isBlocked} />;
+  return (
+    <SessionStoreProvider value={session.data}>
+      <Stack screenOptions={screenOptions} />
+    </SessionStoreProvider>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold });
+  // A browser has no file system or Web Locks over plain HTTP. The property is undefined on a phone.
+  const isInsecure = globalThis.isSecureContext === false;
   return (
     <LocalizationProvider>
       <StatusBar style="auto" />
-      {sessionStore && (areFontsLoaded || fontError) ? (
-        <SessionStoreProvider value={sessionStore}>
-          <Stack screenOptions={screenOptions} />
-        </SessionStoreProvider>
-      ) : error ? (
-        <RecoveryScreen onRetry={() => void mutate()} />
+      {isInsecure ? (
+        <InsecureConnectionScreen />
       ) : (
-        <StartupScreen isBlocked={isBlocked} />
+        <RootStack areFontsLoading={!areFontsLoaded && !fontError} />
       )}
     </LocalizationProvider>
   );

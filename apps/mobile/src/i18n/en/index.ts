@@ -13,6 +13,7 @@ import * as reminders from './reminders';
 import * as reports from './reports';
 import * as review from './review';
 import * as settings from './settings';
+import * as startup from './startup';
 import * as transfer from './transfer';
 
 /** Each export of each file is a top-level key of the catalog. */
@@ -32,5 +33,6 @@ export const en = {
   ...reports,
   ...review,
   ...settings,
+  ...startup,
   ...transfer,
 };
