@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import type { Services } from './services/services';
 import { ServicesProvider } from './services/services-provider';
 
@@ -12,5 +13,7 @@ export function registerApp(services: Services): void {
       </ServicesProvider>
     );
   }
+  // It is off by default on the web, where inactive tabs are then laid out, painted and focusable.
+  enableScreens();
   registerRootComponent(App);
 }

@@ -43,6 +43,18 @@ describe('repositories', () => {
     expect(await driver.query('SELECT sequence, id FROM outbox', [])).toEqual([[3, meal.id]]);
   });
 
+  it('resolves a save after the queries that its subscribers started', async () => {
+    const { database, meals, records } = await openRepositories();
+    const meal = createTestMeal();
+    let listedMeals;
+    database.subscribe(async () => {
+      void database.read(() => new Promise((resolve) => setImmediate(resolve)));
+      listedMeals = await records.list('meal');
+    });
+    await meals.save(meal);
+    expect(listedMeals).toEqual([meal]);
+  });
+
   it('lists only the live records of its own user within the date range', async () => {
     const { database, photoFiles, records } = await openRepositories();
     const storedMeals = ['09', '10', '10', '11'].map((day) =>

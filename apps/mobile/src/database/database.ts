@@ -8,8 +8,12 @@ import { MIGRATIONS } from './migrations';
 import { runTransaction, type SqlDriver, type SqlValue } from './sql-driver';
 
 export type Queries = SqliteRemoteDatabase;
-/** `outbox` is a new local write; `backup` is the progress of a push or an upload. */
-export type ChangeTopic = RecordType | 'outbox' | 'backup' | 'syncState' | 'draft' | `localValue:${string}`;
+/**
+ * `outbox` is a new local write; `backup` is the progress of a push or an upload. `mealHistory` follows `meal` after
+ * a delay, for queries over many days.
+ */
+export type ChangeTopic =
+  RecordType | 'mealHistory' | 'outbox' | 'backup' | 'syncState' | 'draft' | `localValue:${string}`;
 
 const CONNECTION_PRAGMAS = [
   // A meal takes more than half of a default 4 KB page, and in a browser each page is one slow file call.
@@ -53,6 +57,11 @@ export class Database {
     const result = await this.read((queries) => runTransaction(this.driver, () => work(queries)));
     this.notifySubscribers(topics);
     return result;
+  }
+
+  /** Resolves when the reads and writes that were requested before this call have ended. */
+  waitForQueuedWork(): Promise<void> {
+    return this.mutex.runExclusive(() => undefined);
   }
 
   notifySubscribers(topics: readonly ChangeTopic[]): void {

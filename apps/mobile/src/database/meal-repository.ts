@@ -19,12 +19,16 @@ export class MealRepository {
     private readonly photoFiles: PhotoFiles,
   ) {}
 
-  save(meal: Meal): Promise<void> {
-    return this.replace(meal.id, meal);
+  /** Waits for the queries that the write invalidates, so that Home includes the meal in its first frame. */
+  async save(meal: Meal): Promise<void> {
+    await this.replace(meal.id, meal);
+    void this.pruneFiles(meal.id, [meal]);
+    await this.database.waitForQueuedWork();
   }
 
-  remove(mealId: string): Promise<void> {
-    return this.replace(mealId, null);
+  async remove(mealId: string): Promise<void> {
+    await this.replace(mealId, null);
+    await this.pruneFiles(mealId, []);
   }
 
   async discardDraft(mealId: string): Promise<void> {
@@ -48,7 +52,6 @@ export class MealRepository {
       await writeRecords(queries, this.userId, [write]);
       await deleteDraft(queries, this.userId, mealId);
     });
-    await this.pruneFiles(mealId, [meal]);
   }
 
   /** A failure leaves an unused file, which must not make the committed write appear to have failed. */

@@ -20,7 +20,11 @@ export function usePhotoPicking(draft: Draft): PhotoPicking {
   const { userId } = useAccount();
   const [deniedSources, setDeniedSources] = useState<PhotoSource[]>([]);
   // The user may return from the system settings with a changed permission.
-  useForegroundEffect(() => void services.photoPicker.listBlockedSources().then(setDeniedSources));
+  useForegroundEffect(() => {
+    void services.photoPicker.listBlockedSources().then((sources) => {
+      if (sources.join() !== deniedSources.join()) setDeniedSources(sources);
+    });
+  });
 
   const picking = useAsyncAction(async (source: PhotoSource) => {
     const result = await services.photoPicker.pickPhotos(source, MAX_PHOTO_COUNT - draft.meal.photos.length);

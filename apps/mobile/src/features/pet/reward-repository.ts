@@ -5,6 +5,9 @@ import type { Database } from '../../database/database';
 import { recordsTable } from '../../database/schema';
 
 export class RewardRepository {
+  /** These change once a day, and each save lists them again. */
+  private earlierRewards = { ids: '', rewards: [] as Reward[] };
+
   constructor(
     private readonly database: Database,
     private readonly userId: string,
@@ -27,8 +30,16 @@ export class RewardRepository {
         .select({ data })
         .from(recordsTable)
         .where(and(isReward, gte(localDate, recentStartDate)));
-      const earlierRewards = earlierRow?.ids?.split(',').map(parseRewardId) ?? [];
-      return earlierRewards.concat(recentRows.map((row) => row.data as Reward));
+      return this.parseEarlierRewards(earlierRow?.ids ?? '').concat(
+        recentRows.map((row) => row.data as Reward),
+      );
     });
+  }
+
+  private parseEarlierRewards(ids: string): Reward[] {
+    if (ids !== this.earlierRewards.ids) {
+      this.earlierRewards = { ids, rewards: ids === '' ? [] : ids.split(',').map(parseRewardId) };
+    }
+    return this.earlierRewards.rewards;
   }
 }

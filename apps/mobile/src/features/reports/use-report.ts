@@ -1,6 +1,5 @@
 import type { LocalDate } from '@meal-logging/domain';
 import { buildReport, getPeriodRange, type Report, type ReportPeriod } from '@meal-logging/domain/reports';
-import { useState } from 'react';
 import { useLocalQuery } from '../session/use-local-query';
 import { loadWeightTrend, type WeightTrend } from '../weight/load-weight-trend';
 import type { ReportSelection } from './report-selection';
@@ -19,8 +18,8 @@ export function useReport(
   today: LocalDate,
 ): PeriodReport | undefined {
   const range = getPeriodRange(period, localDate);
-  const report = useLocalQuery(
-    { name: 'report', topics: ['meal', 'goal', 'weight'], parameters: { period, range, today } },
+  return useLocalQuery(
+    { name: 'report', topics: ['mealHistory', 'goal', 'weight'], parameters: { period, range, today } },
     async ({ records }): Promise<PeriodReport> => {
       const [meals, goals, weightTrend] = await Promise.all([
         records.list('meal', range),
@@ -29,8 +28,6 @@ export function useReport(
       ]);
       return { ...buildReport({ ...range, meals, goals, today }), period, weightTrend };
     },
+    { keepPreviousData: true },
   );
-  const [latestReport, setLatestReport] = useState(report);
-  if (report && report !== latestReport) setLatestReport(report);
-  return report ?? latestReport;
 }

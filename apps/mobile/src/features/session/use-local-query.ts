@@ -13,6 +13,9 @@ interface LocalQueryKey {
   parameters?: unknown;
 }
 
+/** Longer than the return to Home and the ring's animation, which hidden screens would otherwise slow down. */
+const MEAL_HISTORY_DELAY_MS = 500;
+
 const LOCAL_QUERY_OPTIONS: SWRConfiguration = {
   revalidateOnFocus: false,
   revalidateOnReconnect: false,
@@ -23,19 +26,27 @@ const LOCAL_QUERY_OPTIONS: SWRConfiguration = {
 export function useLocalQuery<Result>(
   key: LocalQueryKey,
   runQuery: (repositories: Repositories) => Promise<Result>,
+  { keepPreviousData = false } = {},
 ): Result | undefined {
   const { repositories } = useAccount();
-  const { data, error } = useSWR<Result, unknown>(key, () => runQuery(repositories), LOCAL_QUERY_OPTIONS);
+  const { data, error } = useSWR<Result, unknown>(key, () => runQuery(repositories), {
+    ...LOCAL_QUERY_OPTIONS,
+    keepPreviousData,
+  });
   if (error) throw error;
   return data;
 }
 
+/** Returns the records of the previous `range` until the new ones have loaded, so that stepping never flickers. */
 export function useRecords<Type extends RecordType>(
   type: Type,
   range?: DateRange,
 ): RecordDataByType[Type][] | undefined {
-  return useLocalQuery({ name: 'records', topics: [type], parameters: range }, ({ records }) =>
-    records.list(type, range),
+  const topic = type === 'meal' && range?.startDate !== range?.endDate ? 'mealHistory' : type;
+  return useLocalQuery(
+    { name: 'records', topics: [topic], parameters: range },
+    ({ records }) => records.list(type, range),
+    { keepPreviousData: true },
   );
 }
 
@@ -55,20 +66,27 @@ export function useLocalValue<Value>(key: string): Value | null | undefined {
   );
 }
 
+function isLocalQueryKey(key: unknown): key is LocalQueryKey {
+  return typeof key === 'object' && key !== null && 'topics' in key;
+}
+
 export function LocalQueryInvalidator(): null {
   const { database } = useSessionStore();
   const { mutate } = useSWRConfig();
-  useEffect(
-    () =>
-      database.subscribe((changedTopics) => {
-        void mutate(
-          (key) =>
-            (key as Partial<LocalQueryKey> | undefined)?.topics?.some((topic) =>
-              changedTopics.includes(topic),
-            ) ?? false,
-        );
-      }),
-    [database, mutate],
-  );
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = database.subscribe((changedTopics) => {
+      void mutate((key) => isLocalQueryKey(key) && key.topics.some((topic) => changedTopics.includes(topic)));
+      if (!changedTopics.includes('meal')) return;
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        database.notifySubscribers(['mealHistory']);
+      }, MEAL_HISTORY_DELAY_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [database, mutate]);
   return null;
 }

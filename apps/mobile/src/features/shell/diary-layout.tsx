@@ -7,17 +7,23 @@ import { PetProvider } from '../pet/pet-provider';
 import { useNotifications } from '../reminders/use-notifications';
 import { useStackOptions } from './use-stack-options';
 
-/** The screens and background work of an account that has goals. */
-export function DiaryLayout(): ReactNode {
+/** A component of its own, so that the state of these hooks does not render the navigator. */
+function BackgroundTasks(): null {
   usePendingPhotoRecovery();
   useNotifications();
   useFoodIndexPreload();
+  return null;
+}
+
+/** The screens and background work of an account that has goals. */
+export function DiaryLayout(): ReactNode {
   return (
     <BillingProvider>
       <PetProvider>
         <Stack screenOptions={useStackOptions()}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        <BackgroundTasks />
       </PetProvider>
     </BillingProvider>
   );
