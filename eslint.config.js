@@ -26,6 +26,53 @@ const importZones = [
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const PLATFORM_MODULES = ['expo', 'expo-*', 'expo/*', '@expo/*', 'react', 'react-*'];
 
+/** Node and Chromium have these, so no test would notice one. Not every release of Hermes has them. */
+const HERMES_MESSAGE = 'Phone builds run on Hermes, where this API can be missing.';
+const NON_HERMES_GLOBALS = [
+  ...['Atomics', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer', 'Temporal', 'WebAssembly'],
+  ...[
+    'Buffer',
+    'crypto',
+    'document',
+    'indexedDB',
+    'localStorage',
+    'location',
+    'navigator',
+    'sessionStorage',
+    'window',
+  ],
+];
+const NON_HERMES_METHODS = [
+  ...[
+    'toReversed',
+    'toSorted',
+    'toSpliced',
+    'with',
+    'toArray',
+    'isWellFormed',
+    'toWellFormed',
+    'formatRange',
+  ],
+  ...[
+    'union',
+    'intersection',
+    'difference',
+    'symmetricDifference',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
+  ],
+];
+const NON_HERMES_PROPERTIES = [
+  ...NON_HERMES_METHODS.map((property) => ({ property })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Promise', allowProperties: ['all', 'allSettled', 'any', 'race', 'reject', 'resolve'] },
+];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', '.data/', 'test-results/', '**/migrations/']),
   expoConfig,
@@ -60,6 +107,25 @@ export default defineConfig(
     files: ['{apps,packages,benchmarks,scripts}/**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, '**/test/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/{domain,foods}/src/**/*.ts'],
+    ignores: [
+      ...TEST_FILES,
+      '**/*.web.{ts,tsx}',
+      '**/test/**',
+      'packages/foods/src/{catalog,meals,node,usda}/**',
+    ],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NON_HERMES_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NON_HERMES_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
+    },
   },
   {
     files: ['apps/mobile/src/{sync,database}/**/*.ts'],
