@@ -19,6 +19,7 @@ export interface DraftState {
   /** Stored before the analysis request is sent, and cleared when the photos or the note change. */
   idempotencyKey: string | null;
   analysisErrorCode: ErrorCode | null;
+  analyzedPhotoIds: string[];
   suggestions: FoodItem[];
   /** Text that failed validation, keyed by `foodId.field`. Any entry blocks saving. */
   invalidInputs: Record<string, string>;

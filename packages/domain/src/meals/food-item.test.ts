@@ -81,15 +81,11 @@ it('setEatenFraction scales kcalOverride, is reversible, and marks no field as e
   expect(setEatenFraction(meal, 1).foods[0].grams).toBeCloseTo(100, 9);
 });
 
-it('mergeAnalyzedFoods replaces untouched foods, keeps a corrected one once, and applies eatenFraction', () => {
-  const rice = { ...food, name: 'Rice', markerX: 0.9 };
-  const meal = setEatenFraction(createMeal([renameFoodItem(food, 'Ghee'), rice]), 1 / 2);
-  const { foods } = mergeAnalyzedFoods(meal, [food, rice, { ...food, name: 'Soup', photoId: randomUUID() }]);
-  expect(foods.map(({ name, grams }) => [name, grams])).toEqual([
-    ['Ghee', 50],
-    ['Rice', 50],
-    ['Soup', 50],
-  ]);
+it('mergeAnalyzedFoods adds only the new foods of new photos, and applies eatenFraction', () => {
+  const meal = setEatenFraction(createMeal([renameFoodItem(food, 'Ghee')]), 1 / 2);
+  const newPhotoFoods = ['Ghee', 'Soup'].map((name) => ({ ...food, name, photoId: randomUUID() }));
+  const { foods } = mergeAnalyzedFoods(meal, [food, ...newPhotoFoods], [marker.photoId]);
+  expect(foods.map(({ name, grams }) => `${name} ${grams}`)).toEqual(['Ghee 50', 'Soup 50']);
 });
 
 it('removeMealPhoto keeps the foods without their markers', () => {

@@ -13,6 +13,7 @@ const INITIAL_STATE: Omit<DraftState, 'meal'> = {
   note: '',
   idempotencyKey: null,
   analysisErrorCode: null,
+  analyzedPhotoIds: [],
   suggestions: [],
   invalidInputs: {},
 };

@@ -1,4 +1,4 @@
-import { isAnalyzedFood, MAX_PHOTO_COUNT, type MealPhoto } from '@meal-logging/domain';
+import { MAX_PHOTO_COUNT, type MealPhoto } from '@meal-logging/domain';
 import ImageMinus from 'lucide-react-native/icons/image-minus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
@@ -26,9 +26,8 @@ export const PhotoActions = observer(function PhotoActions({
 }: PhotoActionsProps): ReactNode {
   const { t } = useTranslation();
   const sources = draft.meal.photos.length < MAX_PHOTO_COUNT ? picking.allowedSources : [];
-  // The key of a finished analysis is cleared when the photos change.
-  const isAnalysisCurrent = draft.state.idempotencyKey !== null && draft.meal.foods.some(isAnalyzedFood);
-  const canAnalyze = !draft.state.isEdit && !isAnalysisCurrent;
+  const { isEdit, analyzedPhotoIds } = draft.state;
+  const canAnalyze = !isEdit && draft.meal.photos.some(({ id }) => !analyzedPhotoIds.includes(id));
   return (
     <Field label={t('review.photos')}>
       <View style={layout.wrap}>
@@ -47,7 +46,7 @@ export const PhotoActions = observer(function PhotoActions({
             onPress={() => removeDraftPhoto(draft, visiblePhoto.id)}
           />
         )}
-        {visiblePhoto && canAnalyze && (
+        {canAnalyze && (
           <Chip
             icon={Sparkles}
             label={t('review.analyzePhotos')}
