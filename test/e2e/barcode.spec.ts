@@ -20,7 +20,7 @@ test('an analysis without food offers the scanner, whose products are credited a
   await app.openAsNewUser();
   backend.modelServer.enqueueResponse(createFoodsCompletion([]));
   await app.analyzePhoto();
-  await app.pressButton('Scan its barcode');
+  await app.pressButton(/Scan its barcode/);
 
   await expect(app.getButton(/^1 Acme Granola 1 serving \(50 g\)/)).toBeVisible();
   await expect(app.getText('Product data from Open Food Facts')).toBeVisible();
@@ -50,7 +50,7 @@ test('without the camera, digits are checked, and an unknown product is entered 
   await app.pressButton('Barcode');
   await expect(app.getText('Camera access is off. You can still type the digits')).toBeVisible();
   await app.getField('Barcode digits').fill('2000000000016');
-  await expect(app.getText("don't make a valid barcode")).toBeVisible();
+  await expect(app.getText('don’t make a valid barcode')).toBeVisible();
 
   api.failureStatus = 429;
   api.productsByCode.set('2000000000015', { product_name: 'Tomato pulp', nutriments: {} });

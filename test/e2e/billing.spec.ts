@@ -37,7 +37,7 @@ test('acceptance 5: after 3 analyses, Analyze opens the Paywall with no request,
   await page.reload();
   const requests = recordAnalysisRequests(page);
   await app.analyzePhoto();
-  await expect(app.getText("You've used today's free analyses. They start again at 12:00 AM.")).toBeVisible();
+  await expect(app.getText('You’ve used today’s free analyses. They start again at 12:00 AM.')).toBeVisible();
   await app.pressButton('Close');
   await expect(app.getText('0 of 3 free analyses left today')).toBeVisible();
   await app.pressButton('Analyze');

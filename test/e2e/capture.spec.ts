@@ -61,7 +61,7 @@ test('each failure has its own message and keeps the draft', async ({ app, page,
   await app.openAsNewUser();
   await app.pressButton('Add a meal');
   await app.choosePhotos([Buffer.from('not an image'), await createTestPhoto()]);
-  await expect(app.getText("That file couldn't be read as a photo.")).toBeVisible();
+  await expect(app.getText('That file couldn’t be read as a photo.')).toBeVisible();
 
   await context.setOffline(true);
   await app.pressButton('Analyze');
@@ -70,11 +70,11 @@ test('each failure has its own message and keeps the draft', async ({ app, page,
 
   await page.route('**/analyze', (route) => route.abort(), { times: 1 });
   await app.pressButton('Retry');
-  await expect(app.getText("Can't reach the server.")).toBeVisible();
+  await expect(app.getText('Can’t reach the server.')).toBeVisible();
 
   backend.modelServer.enqueueResponse(createCompletion('Sorry, no JSON.'));
   await app.pressButton('Retry');
-  await expect(app.getText("in a form that couldn't be used")).toBeVisible();
+  await expect(app.getText('didn’t come through properly')).toBeVisible();
 
   await app.pressButton('Close');
   await app.pressButton('Keep for later');

@@ -28,11 +28,11 @@ test('ideas fit what remains, open their details, survive a lost response and st
   const firstNames = await listIdeaNames();
 
   await ideas.first().click();
-  await expect(page.getByRole('dialog', { name: firstNames[0] })).toContainText(/What's in it.+\d+ g/);
+  await expect(page.getByRole('dialog', { name: firstNames[0] })).toContainText(/What’s in it.+\d+ g/);
   await app.pressButton('Close');
 
   await page.route('**/recommend', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await suggestMeal("Can't reach the server");
+  await suggestMeal('Can’t reach the server');
   expect(await listIdeaNames()).toEqual(firstNames);
   await suggestMeal('1 of 3 free suggestions left today');
   expect(idempotencyKeys[2]).toBe(idempotencyKeys[1]);

@@ -61,7 +61,7 @@ test('signs in with a code, and resets the password with another', async ({ app,
   await signOut();
 
   await app.signIn(email);
-  await expect(app.getText("That email and password don't match.")).toBeVisible();
+  await expect(app.getText('That email and password don’t match.')).toBeVisible();
   await app.getField('Password').fill('walnut-lantern-river');
   await app.getField('Password').press('Enter');
   await app.expectRingKcal('0');
@@ -92,7 +92,7 @@ test('Goal Setup validates each field, withholds Lose under BMI 18.5, and reads 
   await app.fillProfile();
   await app.getField('Weight').fill('55,5');
   await expect(app.getRadio('Lose')).toBeHidden();
-  await expect(app.getText("we don't offer a goal to lose weight")).toBeVisible();
+  await expect(app.getText('we don’t offer a goal to lose weight')).toBeVisible();
 
   await app.getRadio('ft, lb').click();
   const values = { 'Height in feet': '5', Inches: '7', Weight: '173', Fat: '20', Carbs: '60' };

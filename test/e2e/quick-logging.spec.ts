@@ -117,11 +117,11 @@ test('a quick-add is counted in servings, and a weighed food in ounces or millil
   await app.pressButton('Add food');
   await app.enterFood({ name: 'Broth', kcal: 100 });
   await app.pressButton('Unit: g');
-  await app.pressButton(/^oz/);
+  await app.getRadio(/^oz/).click();
   await app.getField('Portion').fill('10');
   await expect(app.getTotal()).toHaveText('883 kcal');
   await app.pressButton('Unit: oz');
-  await app.pressButton(/^ml/);
+  await app.getRadio(/^ml/).click();
   await app.getField('Portion').fill('250');
   await app.saveMeal();
   await app.expectRingKcal('850');

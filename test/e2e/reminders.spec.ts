@@ -2,7 +2,7 @@ import type { AppDriver } from './support/app-driver.ts';
 import { expect, test } from './support/fixtures.ts';
 import { recordNotifications } from './support/notification-recorder.ts';
 
-const LUNCH_TITLE = "What's for lunch?";
+const LUNCH_TITLE = 'What’s for lunch?';
 const WEEKLY_TITLE = 'Your weekly report is ready';
 
 function getSwitch(app: AppDriver, name: string) {

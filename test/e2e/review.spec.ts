@@ -172,7 +172,7 @@ test('adds a searched food in household units, and replaces a food from the tabl
   await app.getField('Search foods').fill('banana');
   await app.pressButton(/^Banana 1 medium/);
   await app.pressButton('Unit: g');
-  await app.pressButton(/^medium/);
+  await app.getRadio(/^medium/).click();
   await app.getField('Portion').fill('2');
   await expect(app.getButton(/^3 Banana 2 medium \(236 g\)/)).toBeVisible();
 });

@@ -9,14 +9,6 @@ async function openImport(app: AppDriver) {
   await app.pressButton(/^Import diary/);
 }
 
-async function chooseFile(app: AppDriver, contents: string | Buffer) {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(/^(Choose a|Change) file$/);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'diary.csv', mimeType: 'text/csv', buffer: Buffer.from(contents) });
-}
-
 test('exports the diary, and another account imports it once', async ({ app, createDevice }) => {
   await app.openAsNewUser();
   await app.logMeal({ name: '=Crêpe, "thin"', kcal: 312.5, grams: 150, carbsG: 40, proteinG: 9, fatG: 12 });
@@ -29,14 +21,14 @@ test('exports the diary, and another account imports it once', async ({ app, cre
   const otherApp = await createDevice();
   await otherApp.openAsNewUser();
   await openImport(otherApp);
-  await chooseFile(otherApp, csv);
+  await otherApp.chooseDiaryFile(csv);
   await otherApp.pressButton('Import 1 meal');
   await otherApp.pressButton('View diary');
   await otherApp.expectRingKcal('313');
   await expect(otherApp.getText(/^=Crêpe, "thin"$/)).toBeVisible();
 
   await openImport(otherApp);
-  await chooseFile(otherApp, csv);
+  await otherApp.chooseDiaryFile(csv);
   await expect(otherApp.getText('Nothing new here')).toBeVisible();
   await expect(otherApp.getButton(/^Import \d/)).toBeHidden();
 });
@@ -46,14 +38,14 @@ test('imports a Cronometer export, lists its skipped rows, and restores a meal o
 }) => {
   await app.openAsNewUser();
   await openImport(app);
-  await chooseFile(app, await readFile(CRONOMETER_PATH));
+  await app.chooseDiaryFile(await readFile(CRONOMETER_PATH));
   await expect(app.getText('Jun 8, 2026 – Jun 9, 2026')).toBeVisible();
   await expect(app.getText('623 kcal in all')).toBeVisible();
   await expect(app.getButton('Calories Energy (kcal)')).toBeVisible();
   const skippedRows = app.page.getByRole('list', { name: '3 skipped rows' }).getByRole('listitem');
   await expect(skippedRows).toHaveText([
-    /Line 5 · Lentil Soup.*“2026-06-31” isn't a date/,
-    /Line 8 · Baked Trout.*“#REF!” isn't a number/,
+    /Line 5 · Lentil Soup.*“2026-06-31” isn’t a date/,
+    /Line 8 · Baked Trout.*“#REF!” isn’t a number/,
     /Line 9 · Planned Curry.*in the future/,
   ]);
 
@@ -70,7 +62,7 @@ test('imports a Cronometer export, lists its skipped rows, and restores a meal o
   await app.pressButton('Delete');
   await app.expectRingKcal('0');
   await openImport(app);
-  await chooseFile(app, await readFile(CRONOMETER_PATH));
+  await app.chooseDiaryFile(await readFile(CRONOMETER_PATH));
   await expect(app.getButton('Choose another file')).toBeVisible();
   await app.page.getByRole('switch', { name: 'Bring back 1 deleted meal' }).click();
   await app.pressButton('Import 1 meal');
@@ -80,10 +72,10 @@ test('imports a Cronometer export, lists its skipped rows, and restores a meal o
 test('explains an unusable file, and asks about an unknown column and the date order', async ({ app }) => {
   await app.openAsNewUser();
   await openImport(app);
-  await chooseFile(app, 'Date,Calories\n');
+  await app.chooseDiaryFile('Date,Calories\n');
   await expect(app.page.getByRole('alert')).toContainText('That file has no rows');
 
-  await chooseFile(app, 'Date;Food;Brennwert\n05.06.2026;Brezel;210,4\n');
+  await app.chooseDiaryFile('Date;Food;Brennwert\n05.06.2026;Brezel;210,4\n');
   await expect(app.getButton('Import')).toBeDisabled();
   await app.pressButton('Calories Choose');
   await app.getRadio(/^Brennwert/).click();

@@ -37,7 +37,7 @@ it('asks for permission at the toggle, schedules on Save, and keeps the schedule
   await pressButton('Save');
   await waitFor(() => expect(scheduler.pendingNotifications.length).toBeGreaterThanOrEqual(27));
   screen.unmount();
-  expect(scheduler.pendingNotifications[0]).toMatchObject({ title: "What's for dinner?", url: '/' });
+  expect(scheduler.pendingNotifications[0]).toMatchObject({ title: 'What’s for dinner?', url: '/' });
 });
 
 it("cancels the previous account's reminders at a switch and at sign-out", async () => {

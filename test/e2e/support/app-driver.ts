@@ -1,9 +1,13 @@
-import { expect, type Page } from '@playwright/test';
+import { createTestGoal } from '@meal-logging/domain/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
+import { writeRecords } from '../../../apps/server/src/modules/sync/write-records.ts';
 import { createTestPhoto } from '../../../apps/server/test/test-photo.ts';
 import { createTestUser } from '../../../apps/server/test/test-user.ts';
 import type { Backend } from './backend.ts';
 
 export const TEST_PASSWORD = 'plum-tractor-violin';
+
+type UserOptions = Parameters<typeof createTestUser>[1] & { recordsByType?: Record<string, unknown[]> };
 
 export interface ManualFood {
   name: string;
@@ -65,9 +69,13 @@ export class AppDriver {
   /** Starts on Welcome. */
   async signIn(email: string, password = TEST_PASSWORD) {
     await this.pressButton('Sign in');
+    await this.submitCredentials(email, password);
+  }
+
+  private async submitCredentials(email: string, password = TEST_PASSWORD) {
     await this.getField('Email').fill(email);
     await this.getField('Password').fill(password);
-    await this.pressButton('Sign in');
+    await this.page.keyboard.press('Enter');
   }
 
   /** Fills Goal Setup for a man of 30 in 2026. */
@@ -78,31 +86,48 @@ export class AppDriver {
     await this.getField('Weight').fill('80');
   }
 
-  /** Starts on the tutorial, and ends on Home with a target of 2,000 kcal. */
-  async completeOnboarding() {
-    await this.pressButton('Skip');
-    await this.fillProfile();
-    await this.getField('Calorie target').fill('2000');
-    await this.pressButton('Save');
-    await this.expectRingKcal('0');
+  /** Stores a user on the server. Unless `recordsByType` has goals, the target is 2,000 kcal. */
+  async createUser({ recordsByType, ...options }: UserOptions = {}) {
+    const { server } = this.backend;
+    const user = await createTestUser(server, { password: TEST_PASSWORD, ...options });
+    for (const [type, values] of Object.entries({ goal: [createTestGoal()], ...recordsByType })) {
+      await writeRecords(server.dependencies, user.id, type, values);
+    }
+    return user;
   }
 
-  /** Opens the app as a new user, and ends on Home. */
-  async openAsNewUser(userOptions: Parameters<typeof createTestUser>[1] = {}) {
-    const user = await createTestUser(this.backend.server, { password: TEST_PASSWORD, ...userOptions });
-    await this.page.goto(this.backend.server.url);
-    await this.signIn(user.email);
-    await this.completeOnboarding();
+  /** Signs in as a user who has finished the onboarding, and ends on Home. */
+  async openAsNewUser(options?: UserOptions) {
+    const user = await this.createUser(options);
+    await this.page.goto(`${this.backend.server.url}/sign-in`);
+    await this.submitCredentials(user.email);
+    await expect(this.getRing()).toBeVisible();
     return user;
+  }
+
+  private async chooseFiles(buttonName: string | RegExp, files: Parameters<FileChooser['setFiles']>[0]) {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await fileChooser.setFiles(files);
   }
 
   /** Starts on Capture or Review. */
   async choosePhotos(buffers: Buffer[], source = 'Gallery') {
-    const fileChooser = this.page.waitForEvent('filechooser');
-    await this.pressButton(source);
-    await (
-      await fileChooser
-    ).setFiles(buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
+    await this.chooseFiles(
+      source,
+      buffers.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })),
+    );
+  }
+
+  /** Starts on Import diary. */
+  async chooseDiaryFile(contents: string | Buffer) {
+    await this.chooseFiles(/^(Choose a|Change) file$/, {
+      name: 'diary.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(contents),
+    });
   }
 
   /** Starts on a tab, and ends after pressing Analyze. */

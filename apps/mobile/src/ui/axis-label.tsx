@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from './text';
-import { fonts } from './theme';
+import { fonts, maxTextScale } from './theme';
 
 type AxisLabelProps = ComponentProps<typeof Text> & { isEmphasized?: boolean };
 
@@ -11,7 +11,7 @@ export function AxisLabel({ isEmphasized, style, ...props }: AxisLabelProps): Re
     <Text
       variant="footnote"
       color={isEmphasized ? 'primary' : 'textMuted'}
-      maxFontSizeMultiplier={1.3}
+      maxScale={maxTextScale.graphic}
       {...props}
       style={[isEmphasized ? styles.emphasized : styles.regular, style]}
     />

@@ -14,7 +14,7 @@ import { View } from 'react-native';
 import { useFormatter } from '../i18n/use-formatter';
 import { PeriodStepper } from './period-stepper';
 import { Text } from './text';
-import { createThemedStyles, layout, radius } from './theme';
+import { createThemedStyles, layout, maxTextScale, radius } from './theme';
 import { Touchable } from './touchable';
 
 interface CalendarProps {
@@ -44,12 +44,13 @@ export function Calendar({ value, maxDate, onChange }: CalendarProps): ReactNode
         hasNext={nextMonthStart <= maxDate}
         onStep={(step) => setMonthStart(getMonthStart(monthStart, step))}
       />
-      <View style={styles.grid}>
+      <View role="radiogroup" aria-label={formatDate(monthStart, 'monthYear')} style={styles.grid}>
         {dates.slice(0, 7).map((date) => (
           <Text
             key={`weekday-${date}`}
             aria-hidden
             variant="footnote"
+            maxScale={maxTextScale.graphic}
             color="textMuted"
             align="center"
             style={styles.cell}
@@ -70,7 +71,11 @@ export function Calendar({ value, maxDate, onChange }: CalendarProps): ReactNode
               onPress={() => onChange(date)}
               style={[layout.center, styles.cell, date === value && styles.selected]}
             >
-              <Text variant="label" color={date === value ? 'onPrimary' : 'text'}>
+              <Text
+                variant="label"
+                maxScale={maxTextScale.graphic}
+                color={date === value ? 'onPrimary' : 'text'}
+              >
                 {parseLocalDate(date).getDate()}
               </Text>
             </Touchable>

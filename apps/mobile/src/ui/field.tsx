@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './text';
-import { layout } from './theme';
+import { layout, useIsLargeText } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -19,8 +20,10 @@ export function Field({
   hint,
   error,
   style,
+  messageId,
   children,
-}: FieldProps & { children: ReactNode }): ReactNode {
+}: FieldProps & { messageId?: string; children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[layout.tightStack, style]}>
       {!isLabelHidden && (
@@ -30,16 +33,28 @@ export function Field({
       )}
       {children}
       {error ? (
-        <Text variant="captionBold" color="attention" role="alert">
+        <Text id={messageId} variant="captionBold" color="attention" role="alert">
           {error}
         </Text>
       ) : (
         hint !== undefined && (
-          <Text variant="caption" color="textMuted">
+          <Text id={messageId} variant="caption" color="textMuted">
             {hint}
           </Text>
         )
       )}
+    </View>
+  );
+}
+
+/** Fields of equal width side by side, or one below the other when the text is large. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={isLargeText ? layout.stack : layout.topRow}>
+      {Children.map(children, (child) => (
+        <View style={!isLargeText && layout.fill}>{child}</View>
+      ))}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -12,10 +12,10 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ source: Source, color = 'text', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ source: Source, color = 'text', size = 20 }: IconProps): ReactNode {
   return (
     <View aria-hidden>
       <Source color={useColors()[color]} size={size} />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from './text';
 import { createThemedStyles, layout, radius, spacing } from './theme';
 
@@ -10,17 +10,22 @@ interface IllustratedMessageProps {
   children: ReactNode;
 }
 
+const BACKDROP_SIZE = 260;
+/** The height that the text and the buttons need beside the illustration. */
+const RESERVED_HEIGHT = 400;
+
 export function IllustratedMessage({ title, message, children }: IllustratedMessageProps): ReactNode {
   const styles = useStyles();
+  const scale = Math.min(1, Math.max(0.5, (useWindowDimensions().height - RESERVED_HEIGHT) / BACKDROP_SIZE));
   return (
     <View style={[layout.center, styles.container]}>
-      <View aria-hidden style={[layout.center, styles.backdrop]}>
-        {children}
+      <View aria-hidden style={[layout.center, { height: (BACKDROP_SIZE + spacing.xl) * scale }]}>
+        <View style={[layout.center, styles.backdrop, { transform: [{ scale }] }]}>{children}</View>
       </View>
-      <Text variant="display" headingLevel={1} align="center" style={styles.text}>
+      <Text variant="display" headingLevel={1} align="center">
         {title}
       </Text>
-      <Text color="textMuted" align="center" style={styles.text}>
+      <Text color="textMuted" align="center">
         {message}
       </Text>
     </View>
@@ -30,11 +35,9 @@ export function IllustratedMessage({ title, message, children }: IllustratedMess
 const useStyles = createThemedStyles((colors) => ({
   container: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
   backdrop: {
-    width: 260,
-    height: 260,
-    marginBottom: spacing.lg,
+    width: BACKDROP_SIZE,
+    height: BACKDROP_SIZE,
     borderRadius: radius.pill,
     backgroundColor: colors.primaryContainer,
   },
-  text: { maxWidth: '100%' },
 }));

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
-import { layout, spacing } from './theme';
+import { layout, spacing, useIsLargeText } from './theme';
 import { Touchable } from './touchable';
 
 interface ListRowProps {
@@ -11,7 +11,9 @@ interface ListRowProps {
   subtitle?: ReactNode;
   icon?: IconSource;
   leading?: ReactNode;
-  /** Defaults to a chevron when the row has `onPress`. */
+  /** A figure or a badge at the end of the row. It moves below the text when the text is large. */
+  value?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress` and no `value`. */
   trailing?: ReactNode;
   tone?: 'primary' | 'attention';
   onPress?: () => void;
@@ -24,14 +26,16 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  value,
   trailing,
   tone,
   onPress,
   children,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const content = (
     <View style={[layout.row, styles.row]}>
-      {icon ? <Icon source={icon} color={tone ?? 'primary'} /> : leading}
+      {icon && !isLargeText ? <Icon source={icon} color={tone ?? 'primary'} /> : leading}
       <View style={layout.fill}>
         <Text variant="label" color={tone}>
           {title}
@@ -42,8 +46,10 @@ export function ListRow({
           </Text>
         )}
         {children}
+        {isLargeText && value && <View style={layout.wrap}>{value}</View>}
       </View>
-      {trailing ?? (onPress && <Icon source={ChevronRight} color="textMuted" />)}
+      {!isLargeText && value}
+      {trailing ?? (onPress && !value && <Icon source={ChevronRight} color="textMuted" />)}
     </View>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;

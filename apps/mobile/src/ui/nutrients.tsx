@@ -27,27 +27,29 @@ export function MacroLine({ nutrients, prefix }: { nutrients: Nutrients; prefix?
           {prefix}
         </Text>
       )}
-      {MACRO_KEYS.map((macroKey) => {
-        const grams = formatNumber(nutrients[macroKey]);
-        const description = t('nutrition.macroDescription', {
-          name: t(`nutrition.macros.${macroKey}`),
-          grams,
-        });
-        return (
-          <View
-            key={macroKey}
-            accessible
-            role="img"
-            aria-label={description}
-            style={[layout.row, styles.macro]}
-          >
-            <MacroDot macroKey={macroKey} />
-            <Text variant="caption" color="textMuted">
-              {t(`nutrition.macroInitials.${macroKey}`)} {grams}
-            </Text>
-          </View>
-        );
-      })}
+      <View style={[layout.wrap, layout.shrink]}>
+        {MACRO_KEYS.map((macroKey) => {
+          const grams = formatNumber(nutrients[macroKey]);
+          const description = t('nutrition.macroDescription', {
+            name: t(`nutrition.macros.${macroKey}`),
+            grams,
+          });
+          return (
+            <View
+              key={macroKey}
+              accessible
+              role="img"
+              aria-label={description}
+              style={[layout.row, styles.macro]}
+            >
+              <MacroDot macroKey={macroKey} />
+              <Text variant="caption" color="textMuted">
+                {t(`nutrition.macroInitials.${macroKey}`)} {grams}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from './button';
 import { Text } from './text';
-import { layout } from './theme';
+import { layout, maxTextScale } from './theme';
 
 interface PeriodStepperProps {
   title: string;
@@ -24,7 +24,7 @@ export function PeriodStepper({
   return (
     <View style={layout.row}>
       <IconButton variant="muted" icon={ChevronLeft} label={previousLabel} onPress={() => onStep(-1)} />
-      <Text variant="label" align="center" aria-live="polite" style={layout.fill}>
+      <Text variant="label" align="center" maxScale={maxTextScale.bar} aria-live="polite" style={layout.fill}>
         {title}
       </Text>
       <IconButton

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './button';
 import { Text } from './text';
 import { layout, MIN_TOUCH_SIZE } from './theme';
+import { useDocumentTitle } from './use-document-title';
 
 /** A screen opened by a link has no previous screen. */
 export function navigateBack(): void {
@@ -15,6 +16,7 @@ export function navigateBack(): void {
 }
 
 interface ScreenHeaderProps {
+  /** A component that passes an element also calls `useDocumentTitle`. */
   title: ReactNode;
   leading?: 'back' | 'close' | 'cancel';
   onLeadingPress?: () => void;
@@ -28,6 +30,7 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  useDocumentTitle(typeof title === 'string' ? title : null);
   return (
     <View style={layout.row}>
       <IconButton
@@ -51,6 +54,7 @@ export function ScreenHeader({
 
 /** The large left-aligned title of a tab. */
 export function TabHeader({ title, trailing }: { title: string; trailing?: ReactNode }): ReactNode {
+  useDocumentTitle(title);
   return (
     <View style={layout.row}>
       <Text variant="display" headingLevel={1} style={layout.fill}>

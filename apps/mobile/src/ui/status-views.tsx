@@ -4,7 +4,9 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconSource } from './icon';
 import { Text } from './text';
-import { createThemedStyles, layout, radius, spacing, useColors } from './theme';
+import { createThemedStyles, layout, radius, spacing, useColors, useIsLargeText } from './theme';
+import { useAnnouncement } from './use-announcement';
+import { useDocumentTitle } from './use-document-title';
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -16,8 +18,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action, headingLevel = 2 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  useDocumentTitle(headingLevel === 1 ? title : null);
   return (
-    <View style={[layout.center, styles.container]}>
+    <View style={[layout.center, styles.container, isLargeText && styles.fullWidth]}>
       <View style={[layout.center, styles.iconCircle]}>
         <Icon source={icon} color="primary" size={32} />
       </View>
@@ -34,6 +38,7 @@ export function EmptyState({ icon, title, message, action, headingLevel = 2 }: E
 
 export function LoadingState({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(message);
   return (
     <View style={[layout.center, useStyles().container]}>
       <ActivityIndicator
@@ -52,6 +57,7 @@ export function LoadingState({ message }: { message?: string }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flexGrow: 1, gap: spacing.md, padding: spacing.xl },
+  fullWidth: { paddingHorizontal: 0 },
   iconCircle: { width: 72, height: 72, borderRadius: radius.pill, backgroundColor: colors.primaryContainer },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xxl, maxWidth: '100%' },
 }));

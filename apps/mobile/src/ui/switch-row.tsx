@@ -18,7 +18,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   const styles = useStyles();
   const track = (
     <View style={[styles.track, isOn && styles.trackOn]}>
-      <View style={styles.thumb} />
+      <View style={[styles.thumb, isOn && styles.thumbOn]} />
     </View>
   );
   return (
@@ -29,7 +29,22 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.surface },
+  track: {
+    width: 52,
+    height: 32,
+    justifyContent: 'center',
+    padding: 6,
+    borderWidth: 2,
+    borderColor: colors.textMuted,
+    borderRadius: radius.pill,
+    backgroundColor: colors.track,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    padding: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  thumb: { width: 16, height: 16, borderRadius: radius.pill, backgroundColor: colors.textMuted },
+  thumbOn: { width: 24, height: 24, backgroundColor: colors.onPrimary },
 }));

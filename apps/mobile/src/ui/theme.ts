@@ -1,4 +1,5 @@
 import { StyleSheet, useColorScheme } from 'react-native';
+import { convertToScalableLength, useIsNarrowerThan } from './text-scaling';
 
 const lightColors = {
   background: '#F7F5EE',
@@ -50,17 +51,30 @@ export const fonts = {
 } as const;
 export const MIN_TOUCH_SIZE = 44;
 const MAX_CONTENT_WIDTH = 520;
+/** The window width, in units of the text scale, below which side-by-side content no longer fits. */
+const MIN_ROW_LAYOUT_WIDTH = 280;
 
-export const typography = StyleSheet.create({
-  display: { fontFamily: fonts.extraBold, fontSize: 28 },
-  title: { fontFamily: fonts.extraBold, fontSize: 20 },
-  heading: { fontFamily: fonts.extraBold, fontSize: 17 },
-  label: { fontFamily: fonts.bold, fontSize: 16 },
-  body: { fontFamily: fonts.medium, fontSize: 16 },
-  captionBold: { fontFamily: fonts.bold, fontSize: 14 },
-  caption: { fontFamily: fonts.medium, fontSize: 14 },
-  footnote: { fontFamily: fonts.bold, fontSize: 12 },
-});
+/** How far text grows with the user's text size setting. */
+export const maxTextScale = {
+  content: 2,
+  /** A header or footer does not scroll, so all of its growth is taken from the content. */
+  bar: 1.4,
+  /** Text inside a chart, a calendar or another shape of a fixed size. */
+  graphic: 1.3,
+} as const;
+
+/** Large styles grow less than body text, as those of iOS and Android do. */
+export const typography = {
+  hero: { fontFamily: fonts.extraBold, fontSize: 40, maxScale: 1.2 },
+  display: { fontFamily: fonts.extraBold, fontSize: 28, maxScale: 1.5 },
+  title: { fontFamily: fonts.extraBold, fontSize: 20, maxScale: 1.8 },
+  heading: { fontFamily: fonts.extraBold, fontSize: 17, maxScale: 2 },
+  label: { fontFamily: fonts.bold, fontSize: 16, maxScale: 2 },
+  body: { fontFamily: fonts.medium, fontSize: 16, maxScale: 2 },
+  captionBold: { fontFamily: fonts.bold, fontSize: 14, maxScale: 2 },
+  caption: { fontFamily: fonts.medium, fontSize: 14, maxScale: 2 },
+  footnote: { fontFamily: fonts.bold, fontSize: 12, maxScale: 2 },
+} as const;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -69,7 +83,7 @@ export const layout = StyleSheet.create({
   stack: { gap: spacing.md },
   tightStack: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fieldRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  topRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', columnGap: spacing.sm },
   spread: {
     flexDirection: 'row',
@@ -78,8 +92,17 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  column: {
+    width: '100%',
+    maxWidth: convertToScalableLength(MAX_CONTENT_WIDTH, maxTextScale.content),
+    alignSelf: 'center',
+  },
 });
+
+/** True when the text is so large for the window that rows must become columns. */
+export function useIsLargeText(): boolean {
+  return useIsNarrowerThan(MIN_ROW_LAYOUT_WIDTH);
+}
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? darkColors : lightColors;

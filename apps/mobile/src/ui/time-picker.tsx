@@ -11,7 +11,7 @@ import { Field } from './field';
 import { SegmentedControl } from './segmented-control';
 import { Text } from './text';
 import { TextField } from './text-field';
-import { layout } from './theme';
+import { layout, spacing, useIsLargeText } from './theme';
 
 const PERIODS = ['AM', 'PM'] as const;
 
@@ -45,6 +45,7 @@ interface TimePickerProps {
 /** Shows AM/PM whatever the device's clock setting, which the system pickers of iOS and browsers cannot do. */
 export function TimePicker({ label, initialTime, onChange, error }: TimePickerProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState(() => formatTimeText(initialTime));
   const clockTime = parseTimeText(text);
   const normalizedText = clockTime ? formatTimeText(clockTime) : text;
@@ -72,7 +73,7 @@ export function TimePicker({ label, initialTime, onChange, error }: TimePickerPr
 
   return (
     <Field label={label} error={clockTime ? error : t('common.invalidTime')}>
-      <View role="group" aria-label={label} style={layout.row}>
+      <View role="group" aria-label={label} style={[layout.wrap, styles.parts]}>
         {renderPart('hour')}
         <Text variant="title" aria-hidden>
           :
@@ -85,11 +86,15 @@ export function TimePicker({ label, initialTime, onChange, error }: TimePickerPr
           getOptionLabel={(period) => t(`common.periods.${period}`)}
           value={normalizedText.period}
           onChange={(period) => changeText({ ...normalizedText, period })}
-          style={styles.period}
+          style={isLargeText ? styles.wrappedPeriod : styles.period}
         />
       </View>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ period: { flex: 2 } });
+const styles = StyleSheet.create({
+  parts: { rowGap: spacing.sm },
+  period: { flex: 2 },
+  wrappedPeriod: { width: '100%' },
+});

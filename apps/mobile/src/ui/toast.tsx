@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createRequiredContext } from './required-context';
 import { Text } from './text';
-import { createThemedStyles, layout, radius, spacing } from './theme';
+import { createThemedStyles, layout, maxTextScale, radius, spacing } from './theme';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 interface Toast {
   message: string;
@@ -22,10 +23,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + TOAST_BOTTOM_OFFSET;
   const [toast, setToast] = useState<Toast | null>(null);
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
@@ -41,12 +42,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
       <View role="status" style={[styles.anchor, { bottom }]}>
         {toast && (
           <View style={[layout.column, layout.row, styles.toast]}>
-            <Text color="background" style={styles.message}>
+            <Text color="background" maxScale={maxTextScale.bar} style={styles.message}>
               {toast.message}
             </Text>
             {toast.action && (
               <Touchable onPress={runAction} style={layout.center}>
-                <Text variant="heading" color="primaryContainer">
+                <Text variant="heading" color="primaryContainer" maxScale={maxTextScale.bar}>
                   {toast.action.label}
                 </Text>
               </Touchable>

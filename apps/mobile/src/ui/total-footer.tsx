@@ -16,7 +16,7 @@ interface TotalFooterProps {
 export function TotalFooter({ kcal, action, children }: TotalFooterProps): ReactNode {
   const { formatKcal } = useFormatter();
   return (
-    <View style={layout.spread}>
+    <View style={layout.row}>
       {!Number.isNaN(kcal) && (
         <View style={styles.total}>
           <Text variant="title" color="primary" testID="total-kcal">
@@ -31,6 +31,6 @@ export function TotalFooter({ kcal, action, children }: TotalFooterProps): React
 }
 
 const styles = StyleSheet.create({
-  total: { flexGrow: 1, flexShrink: 1, minWidth: 140 },
+  total: { flexGrow: 1, flexShrink: 1 },
   action: { flexGrow: 1, minWidth: 112 },
 });

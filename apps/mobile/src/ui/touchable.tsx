@@ -7,20 +7,48 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { MIN_TOUCH_SIZE } from './theme';
+import { MIN_TOUCH_SIZE, spacing } from './theme';
+
+const ARROW_KEY_DIRECTIONS: Partial<Record<string, Direction>> = {
+  ArrowUp: 'up',
+  ArrowDown: 'down',
+  ArrowLeft: 'left',
+  ArrowRight: 'right',
+};
+
+export type Direction = 'up' | 'down' | 'left' | 'right';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  onArrowKey?: (direction: Direction) => void;
   style?: StyleProp<ViewStyle>;
 }
 
+/** Does nothing unless `option` is in a radio group or a tab list. */
+function focusAdjacentOption(option: Element, direction: Direction): void {
+  const group = option.closest('[role=radiogroup], [role=tablist]');
+  const options = Array.from(group?.querySelectorAll<HTMLElement>('[tabindex="0"]') ?? []);
+  const step = direction === 'down' || direction === 'right' ? 1 : -1;
+  options.at((options.findIndex((element) => element === option) + step) % options.length)?.focus();
+}
+
 /** The base of every control: a thumb-sized target that shows its pressed and disabled states. */
-export function Touchable({ role = 'button', style, onPress, ...props }: TouchableProps): ReactNode {
-  /** react-native-web handles the space key only for the `button` role. */
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  onArrowKey,
+  ...props
+}: TouchableProps): ReactNode {
   function handleKeyDown(event: KeyboardEvent): void {
-    if (event.key !== ' ' || role === 'button' || props.disabled) return;
+    // react-native-web handles the space key only for the `button` role.
+    if (role === 'button' || props.disabled || event.altKey || event.metaKey) return;
+    const direction = role === 'radio' || role === 'tab' ? ARROW_KEY_DIRECTIONS[event.key] : undefined;
+    if (event.key !== ' ' && !direction) return;
     event.preventDefault();
-    onPress();
+    if (!direction) onPress();
+    else if (onArrowKey) onArrowKey(direction);
+    else focusAdjacentOption(event.currentTarget, direction);
   }
 
   return (
@@ -40,7 +68,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Touchab
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, borderRadius: spacing.sm, outlineOffset: 2 },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

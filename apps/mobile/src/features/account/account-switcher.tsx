@@ -42,7 +42,7 @@ export const AccountSwitcher = observer(function AccountSwitcher({
             icon={UserRound}
             title={email}
             subtitle={token === null ? t('account.expired') : undefined}
-            trailing={index === 0 ? <Badge label={t('account.active')} /> : undefined}
+            value={index === 0 && <Badge label={t('account.active')} />}
             onPress={index === 0 ? undefined : () => accountSwitch.run(userId)}
           />
         ))}

@@ -79,7 +79,7 @@ export function CodeVerification({
       )}
       <ErrorBanner code={resend.errorCode ?? submit.errorCode} />
       {challengeId !== verification.challengeId && !resend.errorCode && (
-        <Banner icon={MailCheck} message={t('auth.verification.resent')} />
+        <Banner isAlert icon={MailCheck} message={t('auth.verification.resent')} />
       )}
       <Button
         label={t('auth.verification.resend')}

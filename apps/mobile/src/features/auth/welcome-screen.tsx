@@ -5,12 +5,14 @@ import { Button } from '../../ui/button';
 import { IllustratedMessage } from '../../ui/illustrated-message';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
+import { useDocumentTitle } from '../../ui/use-document-title';
 import { PetFigure } from '../pet/pet-figure';
 import { useSessionStore } from '../session/session-context';
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const isAddingAccount = useSessionStore().accounts.length > 0;
+  useDocumentTitle(t('auth.welcome.documentTitle'));
   return (
     <Screen
       header={isAddingAccount && <ScreenHeader title={null} leading="close" />}

@@ -41,11 +41,11 @@ it('opens the Paywall on a 429, keeps a purchase that cannot be verified, and re
   await pressButton('Add a meal');
   await pressButton('Camera');
   await pressButton('Analyze');
-  expect(await screen.findByText(/used today's free analyses/)).toBeOnTheScreen();
+  expect(await screen.findByText(/used today’s free analyses/)).toBeOnTheScreen();
 
   server.purchaseErrorCode = 'store_unavailable';
   await pressButton(/^Subscribe/);
-  expect(await screen.findByText(/couldn't confirm it yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/couldn’t confirm it yet/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeDisabled();
   expect(services.billing.purchases).toMatchObject([{ isFinished: false }]);
 
@@ -60,7 +60,7 @@ it('opens the Paywall on a 429, keeps a purchase that cannot be verified, and re
 it('sells nothing when the server cannot verify purchases of this store', async () => {
   server.storeNames = ['apple'];
   renderApp(services, '/paywall');
-  expect(await screen.findByText("Subscriptions aren't set up on this server.")).toBeOnTheScreen();
+  expect(await screen.findByText('Subscriptions aren’t set up on this server.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
 });
 

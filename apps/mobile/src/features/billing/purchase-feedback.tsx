@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { ScrollTarget } from '../../ui/scroll-area';
 import type { PurchaseActions } from './use-purchase-actions';
@@ -15,9 +14,7 @@ export function PurchaseFeedback({
   return (
     <ScrollTarget>
       {outcome ? (
-        <View role="alert">
-          <Banner message={t(`billing.outcomes.${outcome}`)} />
-        </View>
+        <Banner isAlert message={t(`billing.outcomes.${outcome}`)} />
       ) : (
         <ErrorBanner code={errorCode} />
       )}

@@ -90,7 +90,7 @@ const Capture = observer(function Capture({ draft }: { draft: Draft }): ReactNod
         <FoodSearch
           text={searchText}
           onChangeText={setSearchText}
-          onFocus={() => setIsSearching(true)}
+          onSearchStart={() => setIsSearching(true)}
           onAdd={addFoods}
         >
           <RepeatSuggestions

@@ -6,7 +6,8 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../ui/banner';
+import { Banner, ErrorBanner } from '../../ui/banner';
+import { ScrollTarget } from '../../ui/scroll-area';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { NoteField } from '../analysis/note-field';
@@ -48,12 +49,17 @@ export const CaptureSources = observer(function CaptureSources({
 
   return (
     <>
-      {analysisErrorCode === 'no_food_found' ? (
-        <Banner
-          icon={ScanBarcode}
-          message={t('capture.packagedFood')}
-          action={{ label: t('capture.scanInstead'), onPress: openScanner }}
-        />
+      {status === 'failed' ? (
+        <ScrollTarget>
+          <ErrorBanner
+            code={analysisErrorCode ?? 'unexpected'}
+            action={
+              analysisErrorCode === 'no_food_found'
+                ? { label: t('capture.scanInstead'), onPress: openScanner }
+                : undefined
+            }
+          />
+        </ScrollTarget>
       ) : (
         <Banner icon={Clock} message={t('capture.afterEating')} />
       )}

@@ -39,7 +39,7 @@ export const SelectionFooter = observer(function SelectionFooter({
       </View>
       <View style={layout.row}>
         <Button
-          label={t('capture.review')}
+          label={t('review.title')}
           variant="secondary"
           onPress={() => draft.addFoods([])}
           style={layout.fill}

@@ -1,28 +1,28 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmDialog, Sheet } from '../../ui/sheet';
+import { Sheet } from '../../ui/sheet';
+import { DiscardDialog } from './discard-dialog';
 import { useBrowserBackGuard } from './use-browser-back-guard';
 
 interface FormSheetProps extends ComponentProps<typeof Sheet> {
   isDirty: boolean;
+  subject?: 'typedText' | 'changes';
 }
 
 /** A sheet that asks before it closes with typed text. */
-export function FormSheet({ isDirty, onClose, children, ...sheetProps }: FormSheetProps): ReactNode {
-  const { t } = useTranslation();
+export function FormSheet({
+  isDirty,
+  subject = 'typedText',
+  onClose,
+  children,
+  ...sheetProps
+}: FormSheetProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   useBrowserBackGuard(isDirty, () => setIsConfirming(true));
   return (
     <Sheet {...sheetProps} onClose={isDirty ? () => setIsConfirming(true) : onClose}>
       {children}
       {isConfirming && (
-        <ConfirmDialog
-          title={t('drafts.leave.typedText.title')}
-          message={t('drafts.leave.typedText.message')}
-          actions={[{ label: t('drafts.discard'), variant: 'attention', onPress: onClose }]}
-          cancelLabel={t('drafts.keepEditing')}
-          onClose={() => setIsConfirming(false)}
-        />
+        <DiscardDialog subject={subject} onDiscard={onClose} onClose={() => setIsConfirming(false)} />
       )}
     </Sheet>
   );

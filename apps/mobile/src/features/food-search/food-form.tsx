@@ -12,11 +12,10 @@ import {
 import type { ReactNode } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { InferType } from 'yup';
+import { FieldRow } from '../../ui/field';
 import { FormNumberField, FormTextField } from '../../ui/form-fields';
 import type { TextFieldProps } from '../../ui/text-field';
-import { layout } from '../../ui/theme';
 
 /** An empty weight field gives NaN, so only a form without that field submits null grams. */
 const formSchema = foodEstimateSchema
@@ -69,7 +68,7 @@ export function KcalField(props: FoodFieldProps): ReactNode {
 export function MacroFields(props: FoodFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View style={layout.fieldRow}>
+    <FieldRow>
       {MACRO_KEYS.map((macroKey) => (
         <FormNumberField
           key={macroKey}
@@ -78,9 +77,8 @@ export function MacroFields(props: FoodFieldProps): ReactNode {
           label={t(`nutrition.macros.${macroKey}`)}
           suffix={t('nutrition.gram')}
           errorMessage={t('review.validation.macro')}
-          style={layout.fill}
         />
       ))}
-    </View>
+    </FieldRow>
   );
 }

@@ -5,6 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useServices } from '../../services/services-provider';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
@@ -33,7 +34,8 @@ interface FoodSearchProps {
   /** Turns typed meals off. */
   isSingleFood?: boolean;
   autoFocus?: boolean;
-  onFocus?: () => void;
+  /** Called at a tap on the field and at each keystroke, but not when the Tab key passes through it. */
+  onSearchStart?: () => void;
   /** Shown between the field and the results. */
   children?: ReactNode;
 }
@@ -44,8 +46,9 @@ export function FoodSearch({
   onChangeText,
   onAdd,
   isSingleFood,
+  autoFocus,
+  onSearchStart,
   children,
-  ...fieldProps
 }: FoodSearchProps): ReactNode {
   const { t } = useTranslation();
   const { createId } = useServices();
@@ -75,7 +78,8 @@ export function FoodSearch({
   return (
     <>
       <TextField
-        {...fieldProps}
+        {...Platform.select<object>({ web: { onClick: onSearchStart }, default: { onFocus: onSearchStart } })}
+        autoFocus={autoFocus}
         label={t('foodSearch.label')}
         isLabelHidden
         icon={Search}
@@ -83,7 +87,10 @@ export function FoodSearch({
         autoCorrect={false}
         enterKeyHint="done"
         value={text}
-        onChangeText={onChangeText}
+        onChangeText={(nextText) => {
+          onSearchStart?.();
+          onChangeText(nextText);
+        }}
         onSubmitEditing={submitText}
         error={
           isTooLong ? t('foodSearch.tooLong', { limit: MAX_NOTE_LENGTH, length: text.length }) : undefined

@@ -1,13 +1,12 @@
 import type { FoodItem, FoodPortion } from '@meal-logging/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useServices } from '../../services/services-provider';
 import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { FieldRow } from '../../ui/field';
 import { FormNumberField } from '../../ui/form-fields';
 import { Text } from '../../ui/text';
-import { layout } from '../../ui/theme';
 import { useAsyncAction } from '../../ui/use-async-action';
 import { FormSheet } from '../drafts/form-sheet';
 import { useAccount } from '../session/session-context';
@@ -50,17 +49,16 @@ export function ManualFoodSheet({ initialValues, barcode, onAdd, onClose }: Manu
       footer={<Button label={t('common.add')} onPress={submission.run} />}
     >
       <NameField {...fieldProps} autoFocus={!hasName} />
-      <View style={layout.fieldRow}>
+      <FieldRow>
         <FormNumberField
           {...fieldProps}
           name="grams"
           label={t('review.weight')}
           suffix={t('nutrition.gram')}
           errorMessage={t('review.validation.grams')}
-          style={layout.fill}
         />
-        <KcalField {...fieldProps} autoFocus={hasName} style={layout.fill} />
-      </View>
+        <KcalField {...fieldProps} autoFocus={hasName} />
+      </FieldRow>
       <MacroFields {...fieldProps} />
       <Text variant="caption" color="textMuted">
         {t(barcode ? 'foodSearch.customFood.barcodeHint' : 'foodSearch.customFood.hint')}

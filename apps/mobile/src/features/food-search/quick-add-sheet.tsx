@@ -46,7 +46,7 @@ export function QuickAddSheet({ onAdd, onSave, onClose }: QuickAddSheetProps): R
       footer={
         <View style={layout.row}>
           <Button
-            label={t(onSave ? 'capture.review' : 'common.add')}
+            label={t(onSave ? 'review.title' : 'common.add')}
             variant={onSave ? 'secondary' : 'primary'}
             onPress={() => submission.run(onAdd)}
             style={layout.fill}

@@ -33,7 +33,7 @@ export function TypedMealPart({ part, onResolve, onEnterByHand }: TypedMealPartP
         leading={<Icon source={Minus} color="textMuted" />}
         title={quotedText}
         subtitle={t('typedMeal.omitted')}
-        trailing={<Chip label={t('typedMeal.include')} onPress={() => onResolve({ isNegated: false })} />}
+        value={<Chip label={t('typedMeal.include')} onPress={() => onResolve({ isNegated: false })} />}
       />
     );
   }
@@ -45,7 +45,7 @@ export function TypedMealPart({ part, onResolve, onEnterByHand }: TypedMealPartP
         icon={Check}
         title={food.name}
         subtitle={part.isExactName ? portion : t('typedMeal.looseMatch', { portion, text })}
-        trailing={<KcalFigure kcal={food.kcal} />}
+        value={<KcalFigure kcal={food.kcal} />}
       />
     );
   }

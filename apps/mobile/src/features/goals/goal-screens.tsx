@@ -5,10 +5,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
-import { navigateBack, ScreenHeader } from '../../ui/screen-header';
+import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { TotalFooter } from '../../ui/total-footer';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { DiscardDialog } from '../drafts/discard-dialog';
+import { useBackInterception } from '../drafts/use-back-interception';
+import { useBrowserBackGuard } from '../drafts/use-browser-back-guard';
 import { useAccount } from '../session/session-context';
 import { useToday } from '../session/use-today';
 import { createGoalFormSchema, resolveGoalValues } from './goal-form-model';
@@ -46,11 +49,15 @@ function GoalForm({ currentGoal }: { currentGoal?: Goal }): ReactNode {
     defaultValues: { ...(currentGoal ?? DEFAULT_VALUES), effectiveDate: today },
   });
   const values = resolveGoalValues(useWatch({ control }) as Goal, isTargetCustom, currentYear);
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  const hasChanges = Object.keys(formState.dirtyFields).length > 0;
+  useBrowserBackGuard(hasChanges, () => setIsConfirmingLeave(true));
+  const leaveScreen = useBackInterception(hasChanges, () => setIsConfirmingLeave(true));
   const save = useAsyncAction(
     handleSubmit(async (goal) => {
       await saveGoal(records, { ...goal, effectiveDate: today });
       // After the first goal, the route guard replaces the onboarding screens with Home.
-      if (currentGoal) navigateBack();
+      if (currentGoal) leaveScreen();
     }),
   );
   const cardProps = { control, values, currentYear };
@@ -79,6 +86,13 @@ function GoalForm({ currentGoal }: { currentGoal?: Goal }): ReactNode {
       <ProfileCard {...cardProps} />
       <HabitsCard {...cardProps} />
       <TargetCard {...cardProps} onTargetCustomChange={setIsTargetCustom} />
+      {isConfirmingLeave && (
+        <DiscardDialog
+          subject="changes"
+          onDiscard={leaveScreen}
+          onClose={() => setIsConfirmingLeave(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { convertCmToFeetAndInches, convertFeetAndInchesToCm, type Goal } from '@
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Field } from '../../ui/field';
 import { NumberField } from '../../ui/number-field';
 import { layout } from '../../ui/theme';
@@ -21,11 +21,7 @@ export function ImperialHeightField({ control }: { control: Control<Goal> }): Re
   }
 
   return (
-    <Field
-      label={t('goals.height')}
-      error={error && t('goals.validation.height.imperial')}
-      style={styles.field}
-    >
+    <Field label={t('goals.height')} error={error && t('goals.validation.height.imperial')}>
       <View style={layout.row}>
         <NumberField
           ref={ref}
@@ -48,5 +44,3 @@ export function ImperialHeightField({ control }: { control: Control<Goal> }): Re
     </Field>
   );
 }
-
-const styles = StyleSheet.create({ field: { flex: 1.5 } });

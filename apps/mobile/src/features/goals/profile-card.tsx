@@ -2,10 +2,9 @@ import { MAX_AGE, MIN_AGE, SEXES, UNIT_SYSTEMS, type Goal } from '@meal-logging/
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../ui/card';
+import { FieldRow } from '../../ui/field';
 import { FormNumberField, FormSegmentedControl } from '../../ui/form-fields';
-import { layout } from '../../ui/theme';
 import { ImperialHeightField } from './imperial-height-field';
 import { WeightField } from './weight-field';
 
@@ -17,6 +16,7 @@ export interface GoalCardProps {
 
 export function ProfileCard({ control, values, currentYear }: GoalCardProps): ReactNode {
   const { t } = useTranslation();
+  const weightField = <WeightField control={control} name="weightKg" unitSystem={values.unitSystem} />;
   return (
     <Card title={t('goals.aboutYou')}>
       <FormSegmentedControl
@@ -27,7 +27,7 @@ export function ProfileCard({ control, values, currentYear }: GoalCardProps): Re
         options={SEXES}
         getOptionLabel={(sex) => t(`goals.sexes.${sex}`)}
       />
-      <View style={layout.fieldRow}>
+      <FieldRow>
         <FormNumberField
           control={control}
           name="birthYear"
@@ -37,7 +37,6 @@ export function ProfileCard({ control, values, currentYear }: GoalCardProps): Re
             maxYear: currentYear - MIN_AGE,
           })}
           inputMode="numeric"
-          style={layout.fill}
         />
         <FormSegmentedControl
           control={control}
@@ -45,24 +44,25 @@ export function ProfileCard({ control, values, currentYear }: GoalCardProps): Re
           label={t('goals.unitSystem')}
           options={UNIT_SYSTEMS}
           getOptionLabel={(unitSystem) => t(`goals.unitSystems.${unitSystem}`)}
-          style={layout.fill}
         />
-      </View>
-      <View style={layout.fieldRow}>
-        {values.unitSystem === 'metric' ? (
+      </FieldRow>
+      {values.unitSystem === 'metric' ? (
+        <FieldRow>
           <FormNumberField
             control={control}
             name="heightCm"
             label={t('goals.height')}
             suffix={t('goals.units.cm')}
             errorMessage={t('goals.validation.height.metric')}
-            style={layout.fill}
           />
-        ) : (
+          {weightField}
+        </FieldRow>
+      ) : (
+        <>
           <ImperialHeightField control={control} />
-        )}
-        <WeightField control={control} name="weightKg" unitSystem={values.unitSystem} style={layout.fill} />
-      </View>
+          {weightField}
+        </>
+      )}
     </Card>
   );
 }

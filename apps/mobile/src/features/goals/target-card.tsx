@@ -8,6 +8,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { Chip } from '../../ui/chip';
+import { FieldRow } from '../../ui/field';
 import { FormNumberField } from '../../ui/form-fields';
 import { NumberField } from '../../ui/number-field';
 import { layout } from '../../ui/theme';
@@ -59,7 +60,7 @@ export function TargetCard({
           />
         </View>
       )}
-      <View style={layout.fieldRow}>
+      <FieldRow>
         {MACRO_KEYS.map((macroKey) => (
           <FormNumberField
             key={macroKey}
@@ -74,10 +75,9 @@ export function TargetCard({
             }
             errorMessage={t('goals.validation.percentage')}
             inputMode="numeric"
-            style={layout.fill}
           />
         ))}
-      </View>
+      </FieldRow>
       {splitTotal >= 0 && splitTotal !== 100 && (
         <Banner
           tone="attention"

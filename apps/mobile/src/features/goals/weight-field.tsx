@@ -8,7 +8,7 @@ import type { TextFieldProps } from '../../ui/text-field';
 
 type WeightFieldProps<Values extends FieldValues> = Omit<FormFieldProps<Values>, 'errorMessage'> &
   Pick<Goal, 'unitSystem'> &
-  Pick<TextFieldProps, 'style' | 'autoFocus' | 'onSubmitEditing'>;
+  Pick<TextFieldProps, 'autoFocus' | 'onSubmitEditing'>;
 
 /** The form value is in kilograms in both unit systems. */
 export function WeightField<Values extends FieldValues>({

@@ -68,10 +68,10 @@ export function CalorieRing({ kcal, kcalTarget }: { kcal: number; kcalTarget: nu
       style={[layout.center, styles.ring]}
     >
       <ProgressArc progress={Math.min(1, kcal / kcalTarget)} />
-      <Text variant="display" color="primary" maxFontSizeMultiplier={1.2}>
+      <Text variant="display" color="primary" maxScale={1.2}>
         {labels.consumed}
       </Text>
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.1}>
+      <Text variant="caption" color="textMuted" maxScale={1.1}>
         {t('home.ringTarget', labels)}
       </Text>
     </View>

@@ -15,6 +15,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useDocumentTitle } from '../../ui/use-document-title';
 import { useSelectedDate } from '../meals/selected-date';
 import { useRecords } from '../session/use-local-query';
 import { useToday } from '../session/use-today';
@@ -28,6 +29,7 @@ export function DayHeader(): ReactNode {
   // After westward travel, the latest meal can be dated tomorrow.
   const tomorrow = addLocalDays(today, 1);
   const maxDate = useRecords('meal', { startDate: tomorrow, endDate: tomorrow })?.length ? tomorrow : today;
+  useDocumentTitle(t('shell.tabs.index'));
 
   function chooseDate(localDate: string): void {
     selectDate(localDate);

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
-import { Badge } from '../../ui/badge';
 import { Card } from '../../ui/card';
 import { MACRO_COLORS } from '../../ui/nutrients';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { layout, spacing } from '../../ui/theme';
+import { OverTargetBadge } from '../meals/over-target-badge';
 import { CalorieRing } from './calorie-ring';
 
 interface DaySummaryCardProps {
@@ -24,13 +24,7 @@ export function DaySummaryCard({ consumed, target, isToday }: DaySummaryCardProp
     <Card style={styles.card}>
       <View style={styles.ringColumn}>
         <CalorieRing kcal={consumed.kcal} kcalTarget={target.kcal} />
-        {Math.round(consumed.kcal) > target.kcal && (
-          <Badge
-            label={t(isToday ? 'home.overToday' : 'home.overThatDay')}
-            color="textMuted"
-            background="track"
-          />
-        )}
+        {Math.round(consumed.kcal) > target.kcal && <OverTargetBadge isToday={isToday} />}
       </View>
       <View style={styles.macroColumn}>
         {MACRO_KEYS.map((macroKey) => (

@@ -1,6 +1,6 @@
 import { calculateTargetNutrients, sumMealNutrients } from '@meal-logging/domain';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
@@ -16,7 +16,7 @@ import { DaySummaryCard } from './day-summary-card';
 import { MealList } from './meal-list';
 import { UnfinishedDrafts } from './unfinished-drafts';
 
-export function HomeScreen(): ReactNode {
+export const HomeScreen = memo(function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { token } = useAccount();
   const { selectedDate } = useSelectedDate();
@@ -42,4 +42,4 @@ export function HomeScreen(): ReactNode {
       {meals && <MealList meals={meals} isToday={isToday} />}
     </Screen>
   );
-}
+});

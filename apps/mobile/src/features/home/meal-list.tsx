@@ -1,6 +1,6 @@
 import { getWallTime, MEAL_SLOTS, sumNutrients, type Meal, type MealSlot } from '@meal-logging/domain';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -14,7 +14,7 @@ import { MealThumbnail } from '../meals/meal-thumbnail';
 import { useSelectedDate } from '../meals/selected-date';
 import { summarizeFoodNames } from '../meals/summarize-food-names';
 
-function MealRow({ meal }: { meal: Meal }): ReactNode {
+const MealRow = memo(function MealRow({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const total = sumNutrients(meal.foods);
@@ -30,7 +30,7 @@ function MealRow({ meal }: { meal: Meal }): ReactNode {
         </>
       }
       subtitle={summarizeFoodNames(meal.foods, t)}
-      trailing={
+      value={
         <View>
           <KcalFigure kcal={total.kcal} />
           <MealBackupIcon meal={meal} />
@@ -41,7 +41,7 @@ function MealRow({ meal }: { meal: Meal }): ReactNode {
       <MacroLine nutrients={total} />
     </ListRow>
   );
-}
+});
 
 export function MealList({ meals, isToday }: { meals: readonly Meal[]; isToday: boolean }): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-formatter';
 import { ErrorBanner } from '../../ui/banner';
@@ -18,6 +18,7 @@ import { Text } from '../../ui/text';
 import { TotalFooter } from '../../ui/total-footer';
 import { Touchable } from '../../ui/touchable';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { useDocumentTitle } from '../../ui/use-document-title';
 import { MealBackupStatus } from '../backup/meal-backup-status';
 import { openDraft } from '../drafts/draft-route';
 import { useDraftStore } from '../drafts/draft-store-provider';
@@ -29,7 +30,7 @@ import { useAccount } from '../session/session-context';
 import { useRecord } from '../session/use-local-query';
 import { useToday } from '../session/use-today';
 
-function MealDetail({ meal }: { meal: Meal }): ReactNode {
+const MealDetail = memo(function MealDetail({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
@@ -38,6 +39,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
   const selection = useFoodSelection(meal);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const total = sumNutrients(meal.foods);
+  useDocumentTitle(t(`meals.slots.${meal.slot}`));
   const deletion = useAsyncAction(async () => {
     await draftStore.findDraft(meal.id)?.discard();
     await meals.remove(meal.id);
@@ -117,7 +119,7 @@ function MealDetail({ meal }: { meal: Meal }): ReactNode {
       )}
     </Screen>
   );
-}
+});
 
 export function MealDetailScreen(): ReactNode {
   const { t } = useTranslation();

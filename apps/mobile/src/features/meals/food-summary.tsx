@@ -1,5 +1,5 @@
 import type { FoodItem } from '@meal-logging/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../ui/badge';
@@ -18,14 +18,18 @@ interface FoodSummaryProps {
   isSelected: boolean;
 }
 
-export function FoodSummary({ food, number, isSelected }: FoodSummaryProps): ReactNode {
+export const FoodSummary = memo(function FoodSummary({
+  food,
+  number,
+  isSelected,
+}: FoodSummaryProps): ReactNode {
   const { t } = useTranslation();
   const formatPortion = usePortionLabel();
   return (
     <ListRow
       leading={<MarkerNumber number={number} isSelected={isSelected} />}
       title={food.name.trim() || t('meals.unnamedFood')}
-      trailing={<KcalFigure kcal={food.kcal} />}
+      value={<KcalFigure kcal={food.kcal} />}
     >
       <MacroLine prefix={formatPortion(food)} nutrients={food} />
       <View style={layout.wrap}>
@@ -37,4 +41,4 @@ export function FoodSummary({ food, number, isSelected }: FoodSummaryProps): Rea
       </View>
     </ListRow>
   );
-}
+});

@@ -5,7 +5,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import { Badge } from '../../ui/badge';
-import { createThemedStyles, layout, radius, spacing } from '../../ui/theme';
+import { MaxTextScaleContext } from '../../ui/text';
+import { createThemedStyles, layout, maxTextScale, radius, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { PhotoImage } from './photo-image';
 import { clampFraction, PhotoMarker, type MarkerDragHandlers, type MarkerPosition } from './photo-marker';
@@ -74,10 +75,17 @@ export function MarkedPhotos({
           label={t('meals.photo', { number: meal.photos.indexOf(photo) + 1 })}
           style={[StyleSheet.absoluteFill, styles.photo]}
         />
-        {estimateBadge}
-        {markableFood?.photoId === null && (
-          <Badge icon={MapPin} label={t('review.tapToMark')} background="surface" style={styles.markerHint} />
-        )}
+        <MaxTextScaleContext value={maxTextScale.graphic}>
+          {estimateBadge}
+          {markableFood?.photoId === null && (
+            <Badge
+              icon={MapPin}
+              label={t('review.tapToMark')}
+              background="surface"
+              style={styles.markerHint}
+            />
+          )}
+        </MaxTextScaleContext>
         {markableFood && (
           <View
             style={StyleSheet.absoluteFill}

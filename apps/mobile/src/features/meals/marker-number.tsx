@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../ui/text';
-import { createThemedStyles, layout, radius } from '../../ui/theme';
+import { createThemedStyles, layout, maxTextScale, radius } from '../../ui/theme';
 
 interface MarkerNumberProps {
   number: number;
@@ -13,7 +13,12 @@ export function MarkerNumber({ number, isSelected, isOnPhoto }: MarkerNumberProp
   const styles = useStyles();
   return (
     <View style={[layout.center, styles.circle, isSelected && styles.selected, isOnPhoto && styles.onPhoto]}>
-      <Text variant="captionBold" color={isSelected ? 'onPrimary' : 'primary'} selectable={false}>
+      <Text
+        variant="captionBold"
+        color={isSelected ? 'onPrimary' : 'primary'}
+        maxScale={maxTextScale.graphic}
+        selectable={false}
+      >
         {number}
       </Text>
     </View>

@@ -1,10 +1,20 @@
 import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { layout, MIN_TOUCH_SIZE } from '../../ui/theme';
-import { Touchable } from '../../ui/touchable';
+import { Touchable, type Direction } from '../../ui/touchable';
 import { MarkerNumber } from './marker-number';
 
 const DRAG_THRESHOLD = 4;
+/** The distance of one arrow key press or screen reader action, as a fraction of the photo. */
+const STEP_SIZE = 0.05;
+const STEP_OFFSETS: Record<Direction, [number, number]> = {
+  up: [0, -STEP_SIZE],
+  down: [0, STEP_SIZE],
+  left: [-STEP_SIZE, 0],
+  right: [STEP_SIZE, 0],
+};
+const DIRECTIONS = Object.keys(STEP_OFFSETS) as Direction[];
 
 /** Fractions of the photo's width and height. */
 export interface MarkerPosition {
@@ -41,6 +51,7 @@ export function PhotoMarker({
   onMove,
   onTouchChange,
 }: PhotoMarkerProps): ReactNode {
+  const { t } = useTranslation();
   const touchStart = useRef({ pageX: 0, pageY: 0 });
   const [dragPosition, setDragPosition] = useState<MarkerPosition | null>(null);
   const { markerX, markerY } = dragPosition ?? position;
@@ -49,12 +60,20 @@ export function PhotoMarker({
     return [nativeEvent.pageX - touchStart.current.pageX, nativeEvent.pageY - touchStart.current.pageY];
   }
 
+  function offsetPosition(offsetX: number, offsetY: number): MarkerPosition {
+    return {
+      markerX: clampFraction(position.markerX + offsetX),
+      markerY: clampFraction(position.markerY + offsetY),
+    };
+  }
+
   function calculatePosition(event: GestureResponderEvent): MarkerPosition {
     const [offsetX, offsetY] = measureOffset(event);
-    return {
-      markerX: clampFraction(position.markerX + offsetX / photoSize.width),
-      markerY: clampFraction(position.markerY + offsetY / photoSize.height),
-    };
+    return offsetPosition(offsetX / photoSize.width, offsetY / photoSize.height);
+  }
+
+  function stepMarker(direction: Direction): void {
+    onMove?.(offsetPosition(...STEP_OFFSETS[direction]));
   }
 
   return (
@@ -86,6 +105,11 @@ export function PhotoMarker({
         aria-label={label}
         aria-checked={isSelected}
         onPress={onPress}
+        onArrowKey={onMove && stepMarker}
+        accessibilityActions={
+          onMove && DIRECTIONS.map((name) => ({ name, label: t(`review.moveMarker.${name}`) }))
+        }
+        onAccessibilityAction={({ nativeEvent }) => stepMarker(nativeEvent.actionName as Direction)}
         style={layout.center}
       >
         <MarkerNumber number={number} isSelected={isSelected} isOnPhoto />

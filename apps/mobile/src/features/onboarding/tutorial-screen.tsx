@@ -8,6 +8,7 @@ import { Icon } from '../../ui/icon';
 import { IllustratedMessage } from '../../ui/illustrated-message';
 import { Screen } from '../../ui/screen';
 import { createThemedStyles, layout, radius } from '../../ui/theme';
+import { useDocumentTitle } from '../../ui/use-document-title';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
 import { SwitchAccountButton } from '../account/switch-account-button';
 import { PetFigure } from '../pet/pet-figure';
@@ -43,6 +44,7 @@ export function TutorialScreen(): ReactNode {
   const [cardWidth, setCardWidth] = useState(0);
   const [cardIndex, setCardIndex] = useState(0);
   const isLastCard = cardIndex === CARDS.length - 1;
+  useDocumentTitle(t('tutorial.title'));
 
   function showNextCard(): void {
     pagerRef.current?.scrollTo({ x: (cardIndex + 1) * cardWidth, animated: !isMotionReduced });

@@ -3,10 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ErrorBanner } from '../../ui/banner';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
+import { useIsNarrowerThan } from '../../ui/text-scaling';
 import { createThemedStyles, layout, radius, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAsyncAction } from '../../ui/use-async-action';
@@ -25,8 +26,7 @@ interface AccessoryTileProps {
 function AccessoryTile({ accessory, status, onToggle }: AccessoryTileProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const tileStyle = [styles.tile, width / fontScale < FOUR_COLUMN_MIN_WIDTH && styles.wideTile];
+  const tileStyle = [styles.tile, useIsNarrowerThan(FOUR_COLUMN_MIN_WIDTH) && styles.wideTile];
   const isLocked = status === 'locked';
   const name = t(`pet.accessories.names.${accessory.id}`);
   const content = (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { createThemedStyles, layout, radius, spacing } from '../../ui/theme';
+import { createThemedStyles, layout, maxTextScale, radius, spacing } from '../../ui/theme';
 import { useIncrementAnimation } from './use-increment-animation';
 
 const LANDING_DURATION_MS = 550;
@@ -52,7 +52,7 @@ function StampMark({
             <Text
               variant={isCurrent ? 'captionBold' : 'caption'}
               color={isCurrent ? 'primary' : 'textMuted'}
-              maxFontSizeMultiplier={1.4}
+              maxScale={maxTextScale.graphic}
             >
               {placeholder}
             </Text>

@@ -10,7 +10,7 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { MacroLine } from '../../ui/nutrients';
 import { Text } from '../../ui/text';
-import { layout, radius, spacing } from '../../ui/theme';
+import { layout, radius, spacing, useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useToday } from '../session/use-today';
 import { IdeaPicture } from './idea-picture';
@@ -25,11 +25,12 @@ interface IdeaCardProps {
 
 function IdeaCard({ idea, isReasonShown, onPress }: IdeaCardProps): ReactNode {
   const { formatKcal } = useFormatter();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={onPress} style={styles.target}>
       <Card style={styles.card}>
         <View style={[layout.row, styles.summary]}>
-          <IdeaPicture idea={idea} />
+          {!isLargeText && <IdeaPicture idea={idea} />}
           <View style={layout.fill}>
             <Text variant="label">{idea.name}</Text>
             <View style={layout.wrap}>

@@ -55,8 +55,8 @@ export function IdeaSheet({ idea, isReasonShown, onClose }: IdeaSheetProps): Rea
         </View>
       </Card>
       {isReasonShown && <Banner icon={Lightbulb} message={idea.reason} />}
-      {/* The sheet's content has no control, so a keyboard needs this stop to scroll it. */}
-      <Card title={t('recommendations.ingredients')} tabIndex={0}>
+
+      <Card title={t('recommendations.ingredients')}>
         {idea.ingredients.map((ingredient, index) => (
           <Fragment key={ingredient.name}>
             {index > 0 && <Divider />}

@@ -5,12 +5,14 @@ import { View } from 'react-native';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layout, radius, spacing } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { PICTURE_SIZE } from './idea-picture';
 
 /** Has the outline of an IdeaList, so that little moves when the ideas arrive. */
 export function IdeaSkeletons(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(t('recommendations.progress'));
   return (
     <>
       <Text role="status" variant="captionBold" color="textMuted" style={styles.status}>

@@ -1,16 +1,14 @@
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { TabHeader } from '../../ui/screen-header';
 import { ScrollTarget } from '../../ui/scroll-area';
 import { EmptyState } from '../../ui/status-views';
-import { spacing } from '../../ui/theme';
 import { QuotaNote } from '../billing/quota-note';
 import { IdeaList } from './idea-list';
 import { isSuitableForDiet } from './idea-set';
@@ -20,7 +18,7 @@ import { useIdeaRequest } from './use-idea-request';
 import { useIsOnline } from './use-is-online';
 import { useSuggestion } from './use-suggestion';
 
-export function IdeasScreen(): ReactNode {
+export const IdeasScreen = memo(function IdeasScreen(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { isLoaded, ideaSet, suggestMeals, isPending, errorCode } = useSuggestion();
@@ -39,8 +37,21 @@ export function IdeasScreen(): ReactNode {
     );
   }
 
+  const footer = request && (
+    <>
+      <Button
+        label={t('recommendations.suggest')}
+        icon={Sparkles}
+        isBusy={isPending}
+        isDisabled={!isOnline}
+        onPress={() => suggestMeals(request)}
+      />
+      <QuotaNote kind="recommendations" />
+    </>
+  );
+
   return (
-    <Screen isTab header={<TabHeader title={t('recommendations.title')} />}>
+    <Screen isTab footer={isLoaded && footer} header={<TabHeader title={t('recommendations.title')} />}>
       {isLoaded && request && (
         <>
           {!isOnline && (
@@ -49,25 +60,15 @@ export function IdeasScreen(): ReactNode {
               message={t(hasIdeas ? 'recommendations.offlineWithIdeas' : 'recommendations.offline')}
             />
           )}
+          {isOnline && errorCode && (
+            <ScrollTarget>
+              <ErrorBanner code={errorCode} />
+            </ScrollTarget>
+          )}
           <NextMealCard request={request} onSlotChange={selectSlot} />
           {renderIdeas()}
-          <View style={styles.action}>
-            {isOnline && <ErrorBanner code={errorCode} />}
-            <Button
-              label={t('recommendations.suggest')}
-              icon={Sparkles}
-              isBusy={isPending}
-              isDisabled={!isOnline}
-              onPress={() => suggestMeals(request)}
-            />
-            <QuotaNote kind="recommendations" />
-            {/* The banner can push the button out of view. */}
-            {errorCode && <ScrollTarget>{null}</ScrollTarget>}
-          </View>
         </>
       )}
     </Screen>
   );
-}
-
-const styles = StyleSheet.create({ action: { marginTop: 'auto', gap: spacing.sm } });
+});

@@ -7,9 +7,9 @@ import { ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { FormTextField } from '../../ui/form-fields';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { useUndoToast } from '../../ui/use-undo-toast';
 import { FormSheet } from '../drafts/form-sheet';
 import { useAccount } from '../session/session-context';
-import { useUndoToast } from './use-undo-toast';
 
 export type FavoriteMeal = RecordDataByType['favoriteMeal'];
 

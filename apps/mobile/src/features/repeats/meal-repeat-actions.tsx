@@ -12,13 +12,13 @@ import { ErrorBanner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { useUndoToast } from '../../ui/use-undo-toast';
 import { useSelectedDate } from '../meals/selected-date';
 import { summarizeFoodNames } from '../meals/summarize-food-names';
 import { useAccount } from '../session/session-context';
 import { useRecords } from '../session/use-local-query';
 import { useToday } from '../session/use-today';
 import { FavoriteSheet, type FavoriteMeal } from './favorite-sheet';
-import { useUndoToast } from './use-undo-toast';
 
 function FavoriteRow({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation();

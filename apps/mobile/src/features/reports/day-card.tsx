@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
-import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import { Card, Divider } from '../../ui/card';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { createThemedStyles, layout, spacing } from '../../ui/theme';
+import { OverTargetBadge } from '../meals/over-target-badge';
 import { useSelectedDate } from '../meals/selected-date';
 import { KcalHeadline } from './kcal-headline';
 
@@ -37,13 +37,7 @@ function TargetBar({ day, isToday }: DayCardProps): ReactNode {
         <View style={[styles.targetMarker, { left: calculateOffset(kcalTarget) }]} />
       </View>
       <View style={layout.spread}>
-        {day.isOverTarget && (
-          <Badge
-            label={t(isToday ? 'home.overToday' : 'home.overThatDay')}
-            color="textMuted"
-            background="track"
-          />
-        )}
+        {day.isOverTarget && <OverTargetBadge isToday={isToday} />}
         <Text aria-hidden variant="caption" color="textMuted" style={styles.targetLabel}>
           {t('reports.targetValue', { kcal: formatNumber(kcalTarget) })}
         </Text>

@@ -117,6 +117,6 @@ const useStyles = createThemedStyles((colors) => ({
   barArea: { height: PLOT_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   bar: { width: '68%', borderRadius: spacing.sm, backgroundColor: colors.primary },
   emptyBar: { backgroundColor: colors.outline },
-  monthLabel: { width: spacing.xl, alignSelf: 'center' },
+  monthLabel: { minWidth: spacing.xl, alignSelf: 'center' },
   targetLabel: { height: TARGET_LABEL_HEIGHT, justifyContent: 'center', paddingLeft: spacing.sm },
 }));

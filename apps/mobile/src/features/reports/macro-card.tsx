@@ -2,12 +2,12 @@ import { MACRO_KEYS, type MacroKey } from '@meal-logging/domain';
 import type { ReportAverage } from '@meal-logging/domain/reports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Card } from '../../ui/card';
 import { MACRO_COLORS, MacroDot } from '../../ui/nutrients';
 import { Text } from '../../ui/text';
-import { layout, radius, spacing, useColors } from '../../ui/theme';
+import { layout, radius, spacing, useColors, useIsLargeText } from '../../ui/theme';
 
 interface MacroFigureProps {
   macroKey: MacroKey;
@@ -19,7 +19,7 @@ const MIN_FIGURE_WIDTH = 76;
 
 function MacroFigure({ macroKey, percentage, average }: MacroFigureProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const name = t(`nutrition.macros.${macroKey}`);
   const grams = useFormatter().formatNumber(average.nutrients[macroKey]);
   const targetPercentage = average.targetMacroPercentages[macroKey];
@@ -29,7 +29,7 @@ function MacroFigure({ macroKey, percentage, average }: MacroFigureProps): React
       accessible
       role="img"
       aria-label={description}
-      style={{ flexGrow: 1, flexBasis: MIN_FIGURE_WIDTH * fontScale }}
+      style={{ flexGrow: 1, flexBasis: isLargeText ? '100%' : MIN_FIGURE_WIDTH }}
     >
       <View style={[layout.row, styles.name]}>
         <MacroDot macroKey={macroKey} />

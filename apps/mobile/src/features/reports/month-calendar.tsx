@@ -49,7 +49,7 @@ export function MonthCalendar({ days, today, onOpenDay }: DayListProps): ReactNo
           >
             <AxisLabel isEmphasized={day.localDate === today}>{index + 1}</AxisLabel>
             {day.mealCount > 0 && (
-              <Text variant="footnote" color="primary" numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="footnote" color="primary" maxScale={1} numberOfLines={1} adjustsFontSizeToFit>
                 {formatNumber(day.nutrients.kcal)}
               </Text>
             )}

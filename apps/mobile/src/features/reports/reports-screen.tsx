@@ -1,7 +1,7 @@
 import type { LocalDate } from '@meal-logging/domain';
 import { REPORT_PERIODS } from '@meal-logging/domain/reports';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
@@ -25,7 +25,7 @@ function openDay(localDate: LocalDate): void {
   selectReport({ period: 'day', localDate });
 }
 
-export function ReportsScreen(): ReactNode {
+export const ReportsScreen = memo(function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -68,4 +68,4 @@ export function ReportsScreen(): ReactNode {
       {report ? <ReportContent report={report} today={today} onOpenDay={openDay} /> : <LoadingState />}
     </Screen>
   );
-}
+});

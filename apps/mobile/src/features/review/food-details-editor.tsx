@@ -13,8 +13,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/button';
+import { FieldRow } from '../../ui/field';
 import { TextField } from '../../ui/text-field';
-import { layout, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { useFoodIndex } from '../food-search/use-food-index';
 import { clearInvalidInputs, FoodNumberField, type FoodEditorProps } from './food-number-field';
 import { ReplacementChips } from './replacement-chips';
@@ -49,7 +50,7 @@ export function FoodDetailsEditor({ draft, food }: FoodEditorProps): ReactNode {
       <ReplacementChips
         draft={draft}
         food={food}
-        label={t('review.didYouMean')}
+        label={t('review.useValuesOf')}
         replacements={matchingRows.map((row) => convertRowToEstimate(row))}
       />
       <FoodNumberField
@@ -70,7 +71,7 @@ export function FoodDetailsEditor({ draft, food }: FoodEditorProps): ReactNode {
         errorMessage={t('review.validation.kcal')}
         applyValue={overrideFoodKcal}
       />
-      <View style={layout.fieldRow}>
+      <FieldRow>
         {MACRO_KEYS.map((macroKey) => (
           <FoodNumberField
             key={macroKey}
@@ -83,10 +84,9 @@ export function FoodDetailsEditor({ draft, food }: FoodEditorProps): ReactNode {
             isValid={(grams) => macroGramsSchema.isValidSync(grams)}
             errorMessage={t('review.validation.macro')}
             applyValue={(currentFood, grams) => setFoodMacro(currentFood, macroKey, grams)}
-            style={layout.fill}
           />
         ))}
-      </View>
+      </FieldRow>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/button';
 import { Chip } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
+import { useIsNarrowerThan } from '../../ui/text-scaling';
 import { layout, spacing } from '../../ui/theme';
 import { FoodSearch } from '../food-search/food-search';
 import { FoodDetailsEditor } from './food-details-editor';
@@ -16,6 +17,9 @@ import { clearInvalidInputs, type FoodEditorProps } from './food-number-field';
 import { PortionEditor } from './portion-editor';
 import { replaceWithSearchResult } from './replace-food';
 import { ReplacementChips } from './replacement-chips';
+
+/** In a narrower window, the Remove button would leave the amount field too little room. */
+const MIN_INLINE_REMOVE_WIDTH = 360;
 
 function hasInvalidDetails({ draft, food }: FoodEditorProps): boolean {
   const inputKeys = Object.keys(draft.state.invalidInputs);
@@ -33,6 +37,12 @@ export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEdit
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   if (!areDetailsOpen && hasInvalidDetails({ draft, food })) setAreDetailsOpen(true);
   const hasAlternatives = food.alternatives.length > 0;
+  const isNarrow = useIsNarrowerThan(MIN_INLINE_REMOVE_WIDTH);
+  const removeAction = {
+    icon: Trash,
+    label: t('review.removeFood', { name: food.name }),
+    onPress: removeFood,
+  };
 
   /** The food becomes an "Also had" chip, so one tap undoes the removal. */
   function removeFood(): void {
@@ -54,14 +64,9 @@ export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEdit
 
   return (
     <View style={styles.editor}>
-      <View style={layout.fieldRow}>
+      <View style={layout.topRow}>
         <PortionEditor draft={draft} food={food} />
-        <IconButton
-          variant="muted"
-          icon={Trash}
-          label={t('review.removeFood', { name: food.name })}
-          onPress={removeFood}
-        />
+        {!isNarrow && <IconButton {...removeAction} variant="muted" />}
       </View>
       <ReplacementChips
         draft={draft}
@@ -82,6 +87,7 @@ export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEdit
           isChecked={areDetailsOpen}
           onPress={() => setAreDetailsOpen(!areDetailsOpen)}
         />
+        {isNarrow && <Chip {...removeAction} isLabelHidden />}
       </ReplacementChips>
       {areDetailsOpen && <FoodDetailsEditor draft={draft} food={food} />}
       {searchText !== null && (

@@ -7,38 +7,33 @@ import {
   type ClockTime,
   type MealSlot,
 } from '@meal-logging/domain';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../i18n/use-formatter';
 import { Button } from '../../ui/button';
-import { Calendar } from '../../ui/calendar';
 import { Card } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
+import { DateRow } from '../../ui/date-row';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { Sheet } from '../../ui/sheet';
 import { TimePicker } from '../../ui/time-picker';
 import type { Draft } from '../drafts/draft';
+import { FormSheet } from '../drafts/form-sheet';
 import { useToday } from '../session/use-today';
 
 export function MealTimeSheet({ draft, onClose }: { draft: Draft; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatter();
   const today = useToday();
   const { meal, isSlotChosen } = draft.state;
   const wallTime = getWallTime(meal);
   const [date, setDate] = useState(wallTime.date);
   const [time, setTime] = useState<ClockTime | null>(wallTime.time);
   const [chosenSlot, setChosenSlot] = useState<MealSlot | null>(isSlotChosen ? meal.slot : null);
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [futureEatenAt, setFutureEatenAt] = useState<string | null>(null);
   const mealTime = time === null ? null : changeWallTime(meal, date, time);
   const slot = chosenSlot ?? inferMealSlot(time ?? wallTime.time);
+  const isTimeChanged = date !== wallTime.date || time !== wallTime.time;
 
   function applyChanges(): void {
     if (!mealTime) return;
     if (new Date(mealTime.eatenAt) > new Date()) return setFutureEatenAt(mealTime.eatenAt);
-    const isTimeChanged = date !== wallTime.date || time !== wallTime.time;
     // Correcting the time within the same night keeps "Count toward yesterday".
     const { localDate } = date === wallTime.date && canCountTowardYesterday(mealTime) ? meal : mealTime;
     void draft.update({
@@ -50,7 +45,9 @@ export function MealTimeSheet({ draft, onClose }: { draft: Draft; onClose: () =>
   }
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={isTimeChanged || (chosenSlot !== null && chosenSlot !== meal.slot)}
+      subject="changes"
       title={t('review.time.title')}
       onClose={onClose}
       footer={<Button label={t('common.done')} isDisabled={!mealTime} onPress={applyChanges} />}
@@ -69,14 +66,8 @@ export function MealTimeSheet({ draft, onClose }: { draft: Draft; onClose: () =>
         error={mealTime?.eatenAt === futureEatenAt ? t('review.validation.futureTime') : undefined}
       />
       <Card isList>
-        <ListRow
-          icon={CalendarDays}
-          title={t('review.time.date')}
-          subtitle={formatRelativeDate(date, today)}
-          onPress={() => setIsCalendarOpen(!isCalendarOpen)}
-        />
-        {isCalendarOpen && <Calendar value={date} maxDate={today} onChange={setDate} />}
+        <DateRow value={date} today={today} onChange={setDate} />
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

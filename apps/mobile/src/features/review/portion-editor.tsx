@@ -6,29 +6,27 @@ import {
   servingsSchema,
   setFoodAmount,
 } from '@meal-logging/domain';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { IconButton } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { ListRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
+import { OptionSheet } from '../../ui/option-sheet';
 import { Text } from '../../ui/text';
-import { layout, radius, spacing } from '../../ui/theme';
+import { layout, radius, spacing, useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { clearInvalidInputs, FoodNumberField, type FoodEditorProps } from './food-number-field';
 import { stepPortion } from './step-portion';
 
-/** The stepper, amount field and unit menu, as siblings for the parent's row. */
+/** The stepper, amount field and unit menu. */
 export function PortionEditor({ draft, food }: FoodEditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const isLargeText = useIsLargeText();
   // A packaged drink lists millilitres as its most usual unit.
   const [unitName, setUnitName] = useState(food.units[0]?.name === 'ml' ? 'ml' : GRAM_UNIT.name);
   const [isAmountRequested] = useState(draft.amountRequestFoodId === food.id);
@@ -50,7 +48,7 @@ export function PortionEditor({ draft, food }: FoodEditorProps): ReactNode {
           clearInvalidInputs(draft, `${food.id}.amount`);
           draft.updateFood(food.id, (currentFood) => setFoodAmount(currentFood, amount));
         }}
-        style={styles.stepButton}
+        style={[styles.stepButton, isLargeText && styles.wideStepButton]}
       />
     );
   }
@@ -69,8 +67,8 @@ export function PortionEditor({ draft, food }: FoodEditorProps): ReactNode {
   );
 
   return (
-    <>
-      {renderStepButton(-1)}
+    <View style={[layout.topRow, styles.editor]}>
+      {!isLargeText && renderStepButton(-1)}
       <FoodNumberField
         draft={draft}
         food={food}
@@ -85,37 +83,37 @@ export function PortionEditor({ draft, food }: FoodEditorProps): ReactNode {
         isValid={(count) => amountSchema.isValidSync(count * unit.grams)}
         errorMessage={t(hasWeight ? 'review.validation.grams' : 'review.validation.servings')}
         applyValue={(currentFood, count) => setFoodAmount(currentFood, count * unit.grams)}
-        style={layout.fill}
+        style={isLargeText ? styles.wideField : layout.fill}
       />
+      {isLargeText && renderStepButton(-1)}
       {renderStepButton(1)}
       {isUnitMenuOpen && (
-        <Sheet title={t('review.chooseUnit')} onClose={() => setIsUnitMenuOpen(false)}>
-          <Card isList>
-            {units.map(({ name, grams }) => (
-              <ListRow
-                key={name}
-                title={name}
-                subtitle={
-                  name === GRAM_UNIT.name
-                    ? undefined
-                    : t('nutrition.gramsValue', { grams: formatNumber(grams, 2) })
-                }
-                trailing={name === unit.name && <Icon source={Check} color="primary" />}
-                onPress={() => {
-                  clearInvalidInputs(draft, `${food.id}.amount`);
-                  setUnitName(name);
-                  setIsUnitMenuOpen(false);
-                }}
-              />
-            ))}
-          </Card>
-        </Sheet>
+        <OptionSheet
+          title={t('review.chooseUnit')}
+          options={units.map(({ name, grams }) => ({
+            value: name,
+            title: name,
+            subtitle:
+              name === GRAM_UNIT.name
+                ? undefined
+                : t('nutrition.gramsValue', { grams: formatNumber(grams, 2) }),
+          }))}
+          selectedValue={unit.name}
+          onSelect={(name) => {
+            clearInvalidInputs(draft, `${food.id}.amount`);
+            setUnitName(name);
+          }}
+          onClose={() => setIsUnitMenuOpen(false)}
+        />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  editor: { flex: 1, flexWrap: 'wrap' },
+  wideField: { width: '100%' },
   stepButton: { height: 48, borderRadius: radius.field },
+  wideStepButton: { flexGrow: 1 },
   unitButton: { justifyContent: 'flex-end', gap: spacing.xs, maxWidth: '55%', paddingRight: spacing.md },
 });

@@ -7,6 +7,7 @@ import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
+import { useDocumentTitle } from '../../ui/use-document-title';
 import type { Draft } from '../drafts/draft';
 import { DraftRoute } from '../drafts/draft-route';
 import { FormSheet } from '../drafts/form-sheet';
@@ -38,6 +39,7 @@ const Review = observer(function Review({ draft }: { draft: Draft }): ReactNode 
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isMarkerTouched, setIsMarkerTouched] = useState(false);
   const [searchText, setSearchText] = useState('');
+  useDocumentTitle(t('review.title'));
   const hasTypedText = needsDiscardConfirmation(searchText);
   const isEmpty = meal.foods.length === 0;
   const finderProps = { draft, text: searchText, onChangeText: setSearchText, onAdded: showAddedFood };

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Target from 'lucide-react-native/icons/target';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Card } from '../../ui/card';
@@ -18,7 +18,7 @@ import { TransferRows } from '../transfer/transfer-rows';
 
 const CREDIT_KEYS = ['usda', 'openFoodFacts', 'model'] as const;
 
-export function SettingsScreen(): ReactNode {
+export const SettingsScreen = memo(function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatKcal } = useFormatter();
   const { kcalTarget } = useGoal(useToday());
@@ -49,4 +49,4 @@ export function SettingsScreen(): ReactNode {
       </Card>
     </Screen>
   );
-}
+});

@@ -9,8 +9,8 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { Badge } from '../../ui/badge';
 import { Card, Divider } from '../../ui/card';
 import { MacroLine } from '../../ui/nutrients';
-import { Text } from '../../ui/text';
-import { createThemedStyles, layout, radius, spacing } from '../../ui/theme';
+import { MaxTextScaleContext, Text } from '../../ui/text';
+import { createThemedStyles, layout, maxTextScale, radius, spacing } from '../../ui/theme';
 import { PetFigure } from '../pet/pet-figure';
 import { usePetStore } from '../pet/pet-provider';
 import { PetScenery } from '../pet/pet-scenery';
@@ -77,21 +77,17 @@ export const ShareCard = observer(function ShareCard({
     <View role="group" aria-label={t('share.card.label')} style={styles.frame}>
       {/* The captured view has square corners, because many apps draw transparent pixels in black. */}
       <View ref={viewRef} collapsable={false} style={styles.card}>
-        <Text
-          variant="display"
-          color="primary"
-          align="center"
-          maxFontSizeMultiplier={1.3}
-          style={styles.dayCount}
-        >
-          {t('share.card.dayCount', { count: loggedDayCount, dayCount: formatNumber(loggedDayCount) })}
-        </Text>
-        <Text variant="heading" align="center" style={styles.caption}>
-          {t('share.card.caption', { count: loggedDayCount })}
-        </Text>
-        <PetScenery footer={details}>
-          <PetFigure size={190} expression="excited" accessories={accessories} />
-        </PetScenery>
+        <MaxTextScaleContext value={maxTextScale.graphic}>
+          <Text variant="hero" color="primary" align="center">
+            {t('share.card.dayCount', { count: loggedDayCount, dayCount: formatNumber(loggedDayCount) })}
+          </Text>
+          <Text variant="heading" align="center" style={styles.caption}>
+            {t('share.card.caption', { count: loggedDayCount })}
+          </Text>
+          <PetScenery footer={details}>
+            <PetFigure size={190} expression="excited" accessories={accessories} />
+          </PetScenery>
+        </MaxTextScaleContext>
       </View>
     </View>
   );
@@ -100,7 +96,6 @@ export const ShareCard = observer(function ShareCard({
 const useStyles = createThemedStyles((colors) => ({
   frame: { width: '100%', maxWidth: 360, alignSelf: 'center', borderRadius: radius.card, overflow: 'hidden' },
   card: { paddingTop: spacing.lg, backgroundColor: colors.primaryContainer },
-  dayCount: { fontSize: 40 },
   caption: { marginTop: -spacing.xs, marginBottom: spacing.sm },
   details: { borderRadius: radius.field, padding: spacing.md, gap: spacing.sm },
 }));

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { createThemedStyles, layout, radius, spacing } from '../../ui/theme';
+import { createThemedStyles, layout, maxTextScale, radius, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useStartMeal } from '../drafts/use-start-meal';
 import { useSelectedDate } from '../meals/selected-date';
@@ -34,7 +34,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
         style={[layout.center, styles.tab]}
       >
         <Icon source={TAB_ICONS[name]} color={color} size={24} />
-        <Text variant="footnote" color={color} maxFontSizeMultiplier={1.3}>
+        <Text variant="footnote" color={color} maxScale={maxTextScale.graphic}>
           {t(`shell.tabs.${name}`)}
         </Text>
       </Touchable>

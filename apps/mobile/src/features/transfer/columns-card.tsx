@@ -1,5 +1,4 @@
 import type { ColumnField, ColumnMapping, CsvTable } from '@meal-logging/domain/transfer';
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { View } from 'react-native';
 import { Card, Divider } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
+import { OptionSheet } from '../../ui/option-sheet';
 import { Text } from '../../ui/text';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -48,11 +47,6 @@ export function ColumnsCard({ table, columns, missingFields, onChange }: Columns
     return table.header[index] || t('transfer.columns.unnamed', { number: index + 1 });
   }
 
-  function selectColumn(field: EditableField, index: number | undefined): void {
-    setEditedField(null);
-    onChange({ ...columns, [field]: index });
-  }
-
   return (
     <Card isList title={t('transfer.columns.title')}>
       {EDITABLE_FIELDS.map((field, index) => {
@@ -90,27 +84,17 @@ export function ColumnsCard({ table, columns, missingFields, onChange }: Columns
         </>
       )}
       {editedField && (
-        <Sheet
+        <OptionSheet
           title={t('transfer.columns.sheetTitle', { field: t(`transfer.columns.fields.${editedField}`) })}
+          options={[undefined, ...columnIndexes].map((index) => ({
+            value: index,
+            title: getColumnLabel(index),
+            subtitle: table.sampleValues[index ?? -1] || undefined,
+          }))}
+          selectedValue={columns[editedField]}
+          onSelect={(index) => onChange({ ...columns, [editedField]: index })}
           onClose={() => setEditedField(null)}
-        >
-          <Card isList role="radiogroup" aria-label={t(`transfer.columns.fields.${editedField}`)}>
-            {[undefined, ...columnIndexes].map((index) => (
-              <Touchable
-                key={index ?? 'none'}
-                role="radio"
-                aria-checked={index === columns[editedField]}
-                onPress={() => selectColumn(editedField, index)}
-              >
-                <ListRow
-                  title={getColumnLabel(index)}
-                  subtitle={table.sampleValues[index ?? -1] || undefined}
-                  trailing={index === columns[editedField] && <Icon source={Check} color="primary" />}
-                />
-              </Touchable>
-            ))}
-          </Card>
-        </Sheet>
+        />
       )}
     </Card>
   );

@@ -48,7 +48,7 @@ export function WeightChart({ trend, startDate, endDate, description }: WeightCh
   const trendPath = `M${coordinates.map(({ x, trendY }) => `${x} ${trendY}`).join('L')}`;
 
   return (
-    <View accessible role="img" aria-label={description} style={layout.fieldRow}>
+    <View accessible role="img" aria-label={description} style={layout.topRow}>
       <View style={layout.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <Svg width={width} height={HEIGHT} fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Path d={gridPath} stroke={colors.track} />

@@ -47,7 +47,7 @@ function MonthEntries({ trend, isCurrentMonth, onEdit }: MonthEntriesProps): Rea
             key={entry.localDate}
             title={formatDate(entry.localDate, 'weekdayMonthDay')}
             subtitle={t('weight.trendValue', { weight: formatWeight(trendKg) })}
-            trailing={<Text variant="heading">{formatWeight(entry.weightKg)}</Text>}
+            value={<Text variant="heading">{formatWeight(entry.weightKg)}</Text>}
             onPress={() => onEdit(entry)}
           />
         ))}

@@ -1,22 +1,18 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { recordSchemas } from '@meal-logging/domain';
 import type { WeightEntry } from '@meal-logging/domain/weight';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { useFormatter } from '../../i18n/use-formatter';
-import { getErrorCode } from '../../services/app-error';
 import { Banner, ErrorBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Calendar } from '../../ui/calendar';
 import { Card } from '../../ui/card';
+import { DateRow } from '../../ui/date-row';
 import { ListRow } from '../../ui/list-row';
-import { Sheet } from '../../ui/sheet';
-import { useShowToast } from '../../ui/toast';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { useUndoToast } from '../../ui/use-undo-toast';
+import { FormSheet } from '../drafts/form-sheet';
 import { WeightField } from '../goals/weight-field';
 import { useAccount } from '../session/session-context';
 import { useRecord } from '../session/use-local-query';
@@ -32,13 +28,11 @@ interface WeightSheetProps {
 
 export function WeightSheet({ entry, onSaved, onClose }: WeightSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeDate } = useFormatter();
   const { records } = useAccount().repositories;
   const { unitSystem, formatWeight } = useWeightUnit();
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
   const today = useToday();
-  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const { control, handleSubmit, setValue } = useForm<WeightEntry>({
+  const { control, handleSubmit, setValue, formState } = useForm<WeightEntry>({
     resolver: yupResolver(recordSchemas.weight),
     defaultValues: { localDate: entry?.localDate ?? today, weightKg: entry?.weightKg },
   });
@@ -55,23 +49,15 @@ export function WeightSheet({ entry, onSaved, onClose }: WeightSheetProps): Reac
     }),
   );
 
-  function restoreEntry(deletedEntry: WeightEntry): void {
-    records
-      .put('weight', deletedEntry)
-      .catch((error: unknown) => showToast({ message: t(`errors.${getErrorCode(error)}`) }));
-  }
-
   const remove = useAsyncAction(async (deletedEntry: WeightEntry) => {
     await records.remove('weight', deletedEntry.localDate);
     onClose();
-    showToast({
-      message: t('weight.deleted'),
-      action: { label: t('common.undo'), onPress: () => restoreEntry(deletedEntry) },
-    });
+    showUndoToast(t('weight.deleted'), () => records.put('weight', deletedEntry));
   });
 
   return (
-    <Sheet
+    <FormSheet
+      isDirty={Boolean(formState.dirtyFields.weightKg)}
       title={t(entry ? 'weight.edit' : 'weight.add')}
       onClose={onClose}
       footer={
@@ -92,25 +78,7 @@ export function WeightSheet({ entry, onSaved, onClose }: WeightSheetProps): Reac
         <Banner message={t('weight.replacesEntry', { weight: formatWeight(storedEntry.weightKg) })} />
       )}
       <Card isList>
-        <ListRow
-          icon={CalendarDays}
-          title={t('weight.date')}
-          subtitle={formatRelativeDate(localDate, today)}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsCalendarOpen(!isCalendarOpen);
-          }}
-        />
-        {isCalendarOpen && (
-          <Calendar
-            value={localDate}
-            maxDate={today}
-            onChange={(selectedDate) => {
-              setValue('localDate', selectedDate);
-              setIsCalendarOpen(false);
-            }}
-          />
-        )}
+        <DateRow value={localDate} today={today} onChange={(date) => setValue('localDate', date)} />
         {entry && (
           <ListRow
             icon={Trash}
@@ -121,6 +89,6 @@ export function WeightSheet({ entry, onSaved, onClose }: WeightSheetProps): Reac
           />
         )}
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -14,8 +14,8 @@ export const account = {
     'Not backed up yet: {{items}}. So that nothing is lost, your diary stays on this device until you sign in again.',
   firstSync: {
     loading: 'Getting your diary…',
-    failure: "Couldn't get your diary",
-    offline: "You're offline. Your diary will load as soon as you're connected.",
+    failure: 'Couldn’t get your diary',
+    offline: 'You’re offline. Your diary will load as soon as you’re connected.',
   },
   deletion: {
     title: 'Delete account',
@@ -23,11 +23,11 @@ export const account = {
       'This deletes {{email}} with all its meals, photos, goals and pet progress, from the backup and from your devices.',
     exportHint: 'To keep a copy, export your diary from Settings first.',
     subscription:
-      "Deleting your account doesn't cancel a Premium subscription. Cancel it in the App Store or Google Play, so you aren't charged again.",
+      'Deleting your account doesn’t cancel a Premium subscription. Cancel it in the App Store or Google Play, so you aren’t charged again.',
     requestCode: 'Email me a code instead',
     submit: 'Delete my account',
     confirmTitle: 'Delete everything?',
-    confirmMessage: "This can't be undone.",
+    confirmMessage: 'This can’t be undone.',
     confirm: 'Delete everything',
     doneTitle: 'Account deleted',
     doneMessage: '{{email}} was deleted, and its diary has been removed from this device.',
@@ -43,9 +43,9 @@ export const backup = {
   restoring: 'Bringing in the rest of your diary…',
   start: 'Back up now',
   signIn: 'Sign in to back up',
-  offline: "You're offline. Backup continues when you're connected.",
-  rejected_one: "1 entry couldn't be backed up",
-  rejected_other: "{{count}} entries couldn't be backed up",
+  offline: 'You’re offline. Backup continues when you’re connected.',
+  rejected_one: '1 entry couldn’t be backed up',
+  rejected_other: '{{count}} entries couldn’t be backed up',
   rejectedHint: 'Nothing is lost from this device. Try editing and saving again.',
   counts: {
     meals_one: '1 meal',
@@ -68,7 +68,7 @@ export const backup = {
     photoFailed: 'Photo upload failed',
   },
   mealFailures: {
-    rejected: "This meal couldn't be backed up. It's safe on this device. Try editing and saving it again.",
-    photoFailed: "Photo upload failed. It's safe on this device, and we'll keep trying.",
+    rejected: 'This meal couldn’t be backed up. It’s safe on this device. Try editing and saving it again.',
+    photoFailed: 'Photo upload failed. It’s safe on this device, and we’ll keep trying.',
   },
 } as const;

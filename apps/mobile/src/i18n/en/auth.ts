@@ -1,5 +1,6 @@
 export const auth = {
   welcome: {
+    documentTitle: 'Welcome',
     title: 'Snap it. Check it. Done.',
     message: 'A calm food diary that names and estimates your meals from a photo.',
   },
@@ -12,7 +13,7 @@ export const auth = {
   hidePassword: 'Hide password',
   code: 'Code',
   passwordHint: 'At least 8 characters.',
-  signUpMessage: "We'll email you a code to confirm your address.",
+  signUpMessage: 'We’ll email you a code to confirm your address.',
   signInMessage: 'Welcome back! Use your password, or a code by email.',
   requestCode: 'Email me a code',
   forgotPassword: 'Forgot password?',

@@ -8,8 +8,8 @@ export const billing = {
   },
   paywall: {
     exhausted: {
-      analyses: "You've used today's free analyses. They start again at {{time}}.",
-      recommendations: "You've used today's free suggestions. They start again at {{time}}.",
+      analyses: 'You’ve used today’s free analyses. They start again at {{time}}.',
+      recommendations: 'You’ve used today’s free suggestions. They start again at {{time}}.',
     },
     headline: 'No daily limit',
     benefit: 'Analyze photos and get meal ideas as often as you like. Everything else is already free.',
@@ -23,7 +23,7 @@ export const billing = {
     typeThisMeal: 'Keep photos and type it in',
     typeAMeal: 'Log a meal by hand',
     phoneOnly: 'Subscribing happens in the phone app. Premium then works here too, on the same account.',
-    noPlans: "The store isn't offering any plans right now.",
+    noPlans: 'The store isn’t offering any plans right now.',
     termsUrl: 'Terms of use',
     privacyUrl: 'Privacy policy',
   },
@@ -33,7 +33,7 @@ export const billing = {
     inactive: 'No active subscription was found for this account.',
     pending: 'The store is still confirming your payment. Premium starts as soon as it does.',
     unconfirmed:
-      "Your purchase went through, but we couldn't confirm it yet. We'll try again when you next open the app, or you can tap Restore purchases.",
+      'Your purchase went through, but we couldn’t confirm it yet. We’ll try again when you next open the app, or you can tap Restore purchases.',
   },
   settings: {
     title: 'Subscription',

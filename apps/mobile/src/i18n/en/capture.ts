@@ -4,11 +4,9 @@ export const capture = {
   camera: 'Camera',
   gallery: 'Gallery',
   barcode: 'Barcode',
-  review: 'Review',
   skipAnalysis: 'Continue without analyzing',
   endSearch: 'Show photos and other ways to add',
-  packagedFood: 'Packaged food?',
-  scanInstead: 'Scan its barcode',
+  scanInstead: 'Packaged food? Scan its barcode',
   addPhoto: 'Add photo',
   removePhoto: 'Remove photo {{number}}',
   photoLimit: 'Up to 3 photos',
@@ -26,7 +24,7 @@ export const foodSearch = {
   clear: 'Clear search',
   tooLong: 'Use up to {{limit}} characters. This has {{length}}.',
   noMatch: 'No match for “{{query}}”.',
-  unavailable: "The food list couldn't be loaded. You can still enter a food by hand.",
+  unavailable: 'The food list couldn’t be loaded. You can still enter a food by hand.',
   enterByHand: 'Enter a food by hand',
   problems: {
     gramsOutOfRange: 'The amount must come to 1 to 5,000 g.',
@@ -40,7 +38,7 @@ export const foodSearch = {
     remove: 'Remove',
     removeLabel: 'Remove {{name}} from your foods',
     removeTitle: 'Remove “{{name}}”?',
-    removeMessage: "Search won't find it any more. Meals that you've logged stay as they are.",
+    removeMessage: 'Search won’t find it anymore. Meals that you’ve logged stay as they are.',
   },
 } as const;
 
@@ -101,17 +99,17 @@ export const barcode = {
   lookingUp: 'Looking it up…',
   credit: 'Product data from Open Food Facts (ODbL)',
   cameraDenied: 'Camera access is off. You can still type the digits under the barcode.',
-  cameraUnavailable: "The scanner couldn't start. You can still type the digits under the barcode.",
+  cameraUnavailable: 'The scanner couldn’t start. You can still type the digits under the barcode.',
   enterLabel: 'Enter it from the label',
   scanAgain: 'Scan another',
   problems: {
     length: 'Enter all 8, 12, 13 or 14 digits, including any small ones at the ends.',
-    checkDigit: "Those digits don't make a valid barcode. Check them for a typo.",
+    checkDigit: 'Those digits don’t make a valid barcode. Check them for a typo.',
   },
   failures: {
     unknown: {
       title: 'A new one!',
-      message: "Open Food Facts doesn't know {{code}} yet. Enter it once, and it will be remembered.",
+      message: 'Open Food Facts doesn’t know {{code}} yet. Enter it once, and it will be remembered.',
     },
     incomplete: {
       title: 'Unnamed product',
@@ -122,9 +120,9 @@ export const barcode = {
       message: 'Open Food Facts needs a short break. Try {{code}} again in a minute.',
     },
     unreachable: {
-      title: "Can't reach Open Food Facts",
+      title: 'Can’t reach Open Food Facts',
       message:
-        "Check your connection and try {{code}} again. Products that you've scanned before work offline.",
+        'Check your connection and try {{code}} again. Products that you’ve scanned before work offline.',
     },
   },
 } as const;

@@ -11,6 +11,7 @@ export const common = {
   undo: 'Undo',
   loading: 'Loading',
   openSettings: 'Open settings',
+  date: 'Date',
   today: 'Today',
   yesterday: 'Yesterday',
   previousMonth: 'Previous month',
@@ -32,23 +33,24 @@ export const nutrition = {
   gramsValue: '{{grams}} g',
   servingsValue_one: '{{amount}} serving',
   servingsValue_other: '{{amount}} servings',
-  householdMeasure: '{{amount}} {{unit}} ({{grams}} g)',
+  householdMeasure: '{{amount}} {{unit}} ({{grams}}\u00A0g)',
   macros: { carbsG: 'Carbs', proteinG: 'Protein', fatG: 'Fat' },
   macroInitials: { carbsG: 'C', proteinG: 'P', fatG: 'F' },
   macroDescription: '{{name}} {{grams}} g',
 } as const;
 
 export const shell = {
+  documentTitle: '{{title}} · AI Meal Logging',
   tabs: { index: 'Home', reports: 'Reports', ideas: 'Ideas', pet: 'Pet' },
   addMeal: 'Add a meal',
   otherTab: {
     title: 'Open in another tab',
-    message: 'Your diary is open in another tab. Close that one and it will carry on here.',
+    message: 'Your diary is open in another tab. Close that one to continue here.',
   },
   recovery: {
     title: 'Something went wrong',
-    message: 'This screen could not be shown. Your saved meals are still on this device.',
+    message: 'This screen couldn’t be shown. Your saved meals are still on this device.',
     action: 'Try again',
   },
-  notFound: { title: 'Nothing here', message: 'This page does not exist.', action: 'Go to Home' },
+  notFound: { title: 'Nothing here', message: 'This page doesn’t exist.', action: 'Go to Home' },
 } as const;

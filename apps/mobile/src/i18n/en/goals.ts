@@ -1,4 +1,5 @@
 export const tutorial = {
+  title: 'Getting started',
   skip: 'Skip',
   next: 'Next',
   finish: 'Set my goals',
@@ -43,8 +44,8 @@ export const goals = {
   goal: 'Goal',
   weightGoals: { lose: 'Lose', maintain: 'Maintain', gain: 'Gain' },
   weightLossRestrictions: {
-    age: "While you're still growing, we don't offer a goal to lose weight. A doctor can help if it's on your mind.",
-    bmi: "At this height and weight, we don't offer a goal to lose weight. A doctor can help if it's on your mind.",
+    age: 'While you’re still growing, we don’t offer a goal to lose weight. A doctor can help if it’s on your mind.',
+    bmi: 'At this height and weight, we don’t offer a goal to lose weight. A doctor can help if it’s on your mind.',
   },
   mealsPerDay: 'Meals per day',
   dietStyle: 'Diet style (optional)',
@@ -59,7 +60,7 @@ export const goals = {
     high_protein: 'High-protein',
   },
   kcalTarget: 'Calorie target',
-  kcalTargetHint: 'Worked out from your details. You can type your own.',
+  kcalTargetHint: 'Calculated from your details. You can type your own.',
   useSuggestedTarget: 'Use suggested {{kcal}}',
   perDay: 'a day',
   validation: {

@@ -28,7 +28,7 @@ export const home = {
   overThatDay: 'a bit over that day',
   macroProgress: '{{consumed}} / {{target}} g',
   emptySlotToday: 'Add it now or after you eat',
-  emptySlotEarlier: "It's never too late to add it",
+  emptySlotEarlier: 'It’s never too late to add it',
   unfinished: {
     title: 'Unfinished',
     draft: 'Ready to analyze',

@@ -3,61 +3,61 @@ import type { AccessoryId, PetSituation } from '@meal-logging/domain/pet';
 /** The pet talks about logging and food. It never scolds, mentions calories, amounts or weight, or regrets a gap. */
 const lines = {
   introduction: [
-    "Hi, I'm Mossy! Show me something you ate and we're off.",
-    "Oh, hello! I'm Mossy. I grow when you log, so let's eat.",
-    "Hey, I'm Mossy. I'm very nosy about food. Show me yours?",
+    'Hi, I’m Mossy! Show me something you ate and we’re off.',
+    'Oh, hello! I’m Mossy. I grow when you log, so let’s eat.',
+    'Hey, I’m Mossy. I’m very nosy about food. Show me yours?',
   ],
   firstMeal: [
-    "Our very first meal! I'm keeping this one forever.",
-    "And that's how it's done. Easy, right?",
+    'Our very first meal! I’m keeping this one forever.',
+    'And that’s how it’s done. Easy, right?',
     'First one in the book! My leaves are tingling.',
   ],
   emptyMorning: [
-    "Morning! I'm having sunshine. What about you?",
-    "New day, fresh page. What's cooking?",
+    'Morning! I’m having sunshine. What about you?',
+    'New day, fresh page. What’s cooking?',
     'Good morning! Is that toast I smell?',
     'Just stretching my leaves. Ready when you are.',
   ],
   emptyMidday: [
     'Hey, you! Had anything tasty yet?',
     'Ate already? Tell me about it whenever you like.',
-    "I've been daydreaming about noodles. And you?",
+    'I’ve been daydreaming about noodles. And you?',
     'No photo? No problem. Just tell me what it was.',
   ],
   emptyEvening: [
     'Evening! What was the tastiest part of your day?',
-    "Busy day? Pop a meal in whenever. I'm not going anywhere.",
+    'Busy day? Add a meal whenever. I’m not going anywhere.',
     'Pull up a chair and tell me what you had.',
     'Ah, my favorite hour. Everything smells like cooking.',
   ],
   beforeLunch: [
     'Got it! That looked like a lovely start.',
-    "Off we go! I'm already curious about the next plate.",
+    'Off we go! I’m already curious about the next plate.',
     'Noted, with a little leaf doodle next to it.',
     'Thanks for showing me. Mornings are better with company.',
   ],
   beforeDinner: [
-    "Logged, nice! So, what's on the menu tonight?",
+    'Logged, nice! So, what’s on the menu tonight?',
     'Ooh, good pick. Save me a crumb next time?',
-    "All noted. I'll be over here, soaking up the sun.",
+    'All noted. I’ll be over here, soaking up the sun.',
     'I love seeing what you eat. Any plans for tonight?',
   ],
   afterDinner: [
     'What a tasty way to end the day.',
-    "Got it! I'd help with the dishes, but... tiny arms.",
+    'Got it! I’d help with the dishes, but… tiny arms.',
     'Thanks for bringing me to the table.',
     'All written down. Time to put your feet up.',
   ],
   night: [
-    "Mm? I'm up, I'm up. You can log any time.",
+    'Mm? I’m up, I’m up. You can log anytime.',
     'Just resting my leaves. The diary never closes.',
-    'I was dreaming about dumplings...',
-    "Cozy hours. Anything else can wait till you've slept.",
+    'I was dreaming about dumplings…',
+    'Cozy hours. Anything else can wait till you’ve slept.',
   ],
   welcomeBack: [
-    "Hey, it's you! What are we eating?",
+    'Hey, it’s you! What are we eating?',
     'So good to see you! Tried anything tasty lately?',
-    "Hello again! I've got a fresh page all ready.",
+    'Hello again! I’ve got a fresh page all ready.',
   ],
   dailyReward: [
     'Mission done! I could do a cartwheel. Almost.',
@@ -67,7 +67,7 @@ const lines = {
   streakReward: [
     'Three days in a row! We make a good team.',
     'Day after day, there you are. Love it!',
-    "We're on a roll! Mmm, rolls.",
+    'We’re on a roll! Mmm, rolls.',
   ],
   levelUp: [
     'Whoa, I grew! Can you tell?',
@@ -75,10 +75,7 @@ const lines = {
     'I feel extra leafy. Thanks, friend!',
   ],
   accessoryWorn: ['New {{accessory}}! How do I look?', 'Check out my {{accessory}}! Fancy, huh?'],
-  accessoryUnlocked: [
-    'Ooh, can I try on my new {{accessory}}?',
-    'I grew! Come and see my new {{accessory}}.',
-  ],
+  accessoryUnlocked: ['Ooh, can I try on my new {{accessory}}?', 'I grew! Come see my new {{accessory}}.'],
 } as const satisfies Record<PetSituation, readonly string[]>;
 
 const accessories = {
@@ -109,9 +106,9 @@ export const pet = {
   },
   reportComments: {
     day: 'Thanks for sharing this day with me!',
-    week_one: "We shared a day this week. I'm glad we did!",
+    week_one: 'We shared a day this week. I’m glad we did!',
     week_other: '{{count}} days together this week. Look at us!',
-    fullWeek: "Every single day this week! I'm beaming.",
+    fullWeek: 'Every single day this week! I’m beaming.',
     month_one: 'We shared a day this month. It was a tasty one!',
     month_other: '{{count}} days together this month. So many good plates!',
   },

@@ -6,7 +6,7 @@ export const reminders = {
     title: 'Meals',
     lunch: { toggle: 'Lunch reminder', time: 'Lunch time' },
     dinner: { toggle: 'Dinner reminder', time: 'Dinner time' },
-    hint: "Skipped if you've already logged it",
+    hint: 'Skipped if you’ve already logged it',
   },
   weekly: {
     title: 'Weekly report',
@@ -26,18 +26,18 @@ export const reminders = {
   notifications: {
     lunch: {
       channel: 'Lunch reminder',
-      title: "What's for lunch?",
+      title: 'What’s for lunch?',
       body: 'Snap it for Mossy. Already ate? You can still log it.',
     },
     dinner: {
       channel: 'Dinner reminder',
-      title: "What's for dinner?",
+      title: 'What’s for dinner?',
       body: 'Mossy would love to see. Logging after you eat is fine too.',
     },
     weeklyReport: {
       channel: 'Weekly report',
       title: 'Your weekly report is ready',
-      body: "Take a look back at last week's meals.",
+      body: 'Take a look back at last week’s meals.',
     },
   },
 } as const;

@@ -1,4 +1,5 @@
 export const review = {
+  title: 'Review',
   addFood: 'Add food',
   replaceFood: 'Change food',
   removeFood: 'Remove {{name}}',
@@ -10,7 +11,7 @@ export const review = {
   chooseUnit: 'Choose a unit',
   servings: 'servings',
   orWasIt: 'Or was it',
-  didYouMean: 'Use values of',
+  useValuesOf: 'Use values of',
   alsoHad: 'Also had',
   iAte: 'I ate',
   // Nunito has no glyph for one third, but composes it around the fraction slash.
@@ -21,13 +22,13 @@ export const review = {
   resetKcal: 'Reset calories',
   placeMarker: 'Mark on photo',
   tapToMark: 'Tap the photo to mark this food',
+  moveMarker: { up: 'Move up', down: 'Move down', left: 'Move left', right: 'Move right' },
   photos: 'Photos',
   analyzePhotos: 'Find foods in photo',
   removePhoto: 'Remove photo',
   time: {
     title: 'Meal and time',
     slot: 'Meal',
-    date: 'Date',
     time: 'Time',
     countTowardYesterday: 'Count toward yesterday',
   },
@@ -45,7 +46,7 @@ export const review = {
     noFoods: 'Add at least one food to save.',
     tooManyFoods: 'A meal can have up to 50 foods.',
     invalidFood: 'One food needs a fix before you can save.',
-    futureTime: "That time is in the future. Choose one that's already passed.",
+    futureTime: 'That time is in the future. Choose one that’s already passed.',
   },
 } as const;
 
@@ -56,10 +57,11 @@ export const drafts = {
   leave: {
     capture: {
       title: 'Keep this meal for later?',
-      message: "It will wait on Home as unfinished, and won't count until you save it.",
+      message: 'It will wait on Home as unfinished, and won’t count until you save it.',
     },
-    review: { title: 'Discard this meal?', message: "It hasn't been saved to your diary yet." },
-    typedText: { title: 'Discard what you typed?', message: "It hasn't been saved yet." },
+    review: { title: 'Discard this meal?', message: 'It hasn’t been saved to your diary yet.' },
+    typedText: { title: 'Discard what you typed?', message: 'It hasn’t been saved yet.' },
+    changes: { title: 'Discard your changes?', message: 'They haven’t been saved yet.' },
     edit: { title: 'Discard your changes?', message: 'The saved meal stays as it was.' },
   },
 } as const;

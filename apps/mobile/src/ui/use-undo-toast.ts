@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../services/app-error';
-import { useShowToast } from '../../ui/toast';
+import { getErrorCode } from '../services/app-error';
+import { useShowToast } from './toast';
 
 /** The toast outlives the screen that showed it, so a failed `undo` is reported in another toast. */
 export function useUndoToast(): (message: string, undo: () => Promise<void>) => void {
