@@ -66,6 +66,10 @@ testRoutes('onboarding', [...ONBOARDING_ROUTES, '/', '/reports'], async ({ app, 
   await app.getField('Email').fill(email);
   await app.getField('Password').fill(TEST_PASSWORD);
   await open('Create account', 'code', 'We sent a six-digit code');
+  await page.evaluate(() => history.back());
+  await expect(app.getField('Email')).toHaveValue(email);
+  await app.pressButton('Create account');
+  await expect(app.getField('Code')).toBeFocused();
   await app.getField('Code').fill(app.backend.inbox.getLatestCode(email));
   await page.route('**/sync', (route) => route.abort());
   await open('Confirm', 'first-sync', 'Couldn’t get your diary');

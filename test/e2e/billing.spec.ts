@@ -96,6 +96,10 @@ test('the cached status lasts 24 hours while the server is unreachable', async (
   const premiumStatus = app.getText('Active until Jul 10, 2026');
   await expect(premiumStatus).toBeVisible();
 
+  // The status is shown before it is stored, and the database answers this later query after that write.
+  await app.pressButton(/^Export diary/);
+  await expect(app.getText('Nothing to export yet')).toBeVisible();
+
   await page.route('**/entitlement', (route) => route.abort());
   await app.setTime('2026-06-11T11:50:00Z');
   await page.reload();

@@ -84,7 +84,7 @@ test('shows each day against its own target, by touch, keyboard and link', async
   await app.pressButton('Log a meal');
   await app.enterFood({ name: 'Soup', kcal: 200 });
   await app.saveMeal();
-  await expect(page.getByRole('heading', { name: /^Thursday, Jun 4/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Thursday Jun 4' })).toBeVisible();
   await app.expectRingKcal('200');
 });
 

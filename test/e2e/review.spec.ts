@@ -177,6 +177,15 @@ test('adds a searched food in household units, and replaces a food from the tabl
   await expect(app.getButton(/^3 Banana 2 medium \(236 g\)/)).toBeVisible();
 });
 
+test('the second click of a double click reaches only the control that got the first', async ({ app }) => {
+  await app.logMeal({ name: 'Soup', kcal: 100 });
+  await app.pressButton(/^Lunch 12:0/);
+  // Save appears where Edit was.
+  await app.getButton('Edit').dblclick({ delay: 100 });
+  await app.getButton('Larger portion').dblclick();
+  await expect(app.getField('Portion')).toHaveValue('120');
+});
+
 test('the slot follows the time, and a meal after midnight can count toward yesterday', async ({
   app,
   page,

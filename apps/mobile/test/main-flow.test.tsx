@@ -1,7 +1,7 @@
 import { createTestFood, createTestMeal } from '@meal-logging/domain/test';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { DraftStore } from '../src/features/drafts/draft-store';
 import { createEmptyAccountApiClient } from './fakes/empty-account-api-client';
 import { PICKED_PHOTO } from './fakes/fake-photo-picker';
@@ -77,6 +77,37 @@ it('asks for confirmation when Back is pressed on Review', async () => {
   await pressButton('Discard');
   expect(await screen.findByLabelText('0 of 2,000 kcal')).toBeOnTheScreen();
   expect(await drafts.list()).toEqual([]);
+});
+
+it('lets a screen reader move a marker, hear an error and leave stacked sheets', async () => {
+  const { records } = await seedAccount(services);
+  renderApp(services);
+  await pressButton('Add a meal');
+  await pressButton('Camera');
+  await pressButton('Analyze');
+  const marker = await screen.findByLabelText(/^Marker 1/);
+  expect(marker).toHaveProp(
+    'accessibilityActions',
+    expect.arrayContaining([{ name: 'left', label: 'Move left' }]),
+  );
+  for (let stepCount = 0; stepCount < 20; stepCount++)
+    fireEvent(marker, 'accessibilityAction', { nativeEvent: { actionName: 'left' } });
+
+  await pressButton('Add food');
+  await pressButton('Quick add');
+  await fillField('Calories', '99999');
+  await pressButton('Add');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Calories: Enter 0 to 20,000 kcal.',
+    { queue: true },
+  );
+  fireEvent(screen.getByLabelText('Calories'), 'accessibilityEscape');
+  await pressButton('Discard');
+  await pressButton('Close');
+
+  await pressButton('Save');
+  await screen.findByLabelText(/^[1-9]\d* of 2,000 kcal$/);
+  expect((await records.list('meal'))[0].foods[0].markerX).toBe(0);
 });
 
 it('opens Capture with a photo that was picked while the activity was destroyed', async () => {

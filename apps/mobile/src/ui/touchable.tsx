@@ -1,8 +1,9 @@
-import type { KeyboardEvent, ReactNode } from 'react';
+import { useRef, type KeyboardEvent, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -40,6 +41,16 @@ export function Touchable({
   onArrowKey,
   ...props
 }: TouchableProps): ReactNode {
+  const lastClickCount = useRef(0);
+
+  /** A browser changes screens at once, so the second tap of a double tap can land on another control. */
+  function handlePress(event?: GestureResponderEvent): void {
+    const clickCount = (event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 0;
+    if (clickCount > 1 && lastClickCount.current !== clickCount - 1) return;
+    lastClickCount.current = clickCount;
+    onPress();
+  }
+
   function handleKeyDown(event: KeyboardEvent): void {
     // react-native-web handles the space key only for the `button` role.
     if (role === 'button' || props.disabled || event.altKey || event.metaKey) return;
@@ -56,7 +67,7 @@ export function Touchable({
       role={role}
       {...(Platform.OS === 'web' && { onKeyDown: handleKeyDown })}
       {...props}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,6 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type RefObject } from 'react';
 
+function focusHeading(heading: HTMLElement): void {
+  heading.tabIndex = -1;
+  heading.style.outline = 'none';
+  heading.focus({ preventScroll: true });
+}
+
 /**
  * Moves the focus into a screen when it is shown: back to the control that had it, or else to the heading. A field
  * with `autoFocus` keeps it.
@@ -14,12 +20,7 @@ export function useScreenFocus(screenRef: RefObject<HTMLElement | null>): void {
     if (!screen || !isFocused) return;
     const hasFocus = (): boolean => screen.contains(document.activeElement);
     if (!hasFocus()) lastControl.current?.focus({ preventScroll: true });
-    if (!hasFocus()) {
-      const heading = screen.querySelector('h1') ?? screen;
-      heading.tabIndex = -1;
-      heading.style.outline = 'none';
-      heading.focus({ preventScroll: true });
-    }
+    if (!hasFocus()) focusHeading(screen.querySelector('h1') ?? screen);
     // Returning to a text field would open the on-screen keyboard.
     const rememberControl = ({ target }: FocusEvent): void => {
       lastControl.current = target instanceof HTMLButtonElement && screen.contains(target) ? target : null;

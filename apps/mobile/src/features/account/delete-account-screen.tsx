@@ -1,6 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { codeSchema, passwordSchema, type DeleteAccountRequest } from '@meal-logging/domain';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { ConfirmDialog } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { useAsyncAction } from '../../ui/use-async-action';
 import { PasswordField } from '../auth/credential-fields';
+import { ExpiredSignInBanner } from '../auth/expired-sign-in-banner';
 import { useFreshBillingContext } from '../billing/billing-context';
 import { requireToken, useAccount, useSessionStore } from '../session/session-context';
 
@@ -61,6 +61,13 @@ export function DeleteAccountScreen(): ReactNode {
     reset();
   });
 
+  function renderError(): ReactNode {
+    if (account.token === null) return <ExpiredSignInBanner />;
+    const errorCode = codeRequest.errorCode ?? deletion.errorCode;
+    if (errorCode !== 'invalid_credentials') return <ErrorBanner code={errorCode} />;
+    return !challengeId && <Banner tone="attention" message={t('account.deletion.wrongPassword')} />;
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={t('account.deletion.title')} />}
@@ -99,14 +106,7 @@ export function DeleteAccountScreen(): ReactNode {
           onSubmitEditing={submit.run}
         />
       )}
-      {account.token === null ? (
-        <ErrorBanner
-          code="unauthorized"
-          action={{ label: t('auth.signIn'), onPress: () => router.navigate('/sign-in') }}
-        />
-      ) : (
-        <ErrorBanner code={codeRequest.errorCode ?? deletion.errorCode} />
-      )}
+      {renderError()}
       <Button
         label={t(challengeId ? 'auth.verification.resend' : 'account.deletion.requestCode')}
         variant="plain"

@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH } from '@meal-logging/domain';
+import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { layout, spacing, useColors } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { QuotaNote } from '../billing/quota-note';
 import type { Draft } from '../drafts/draft';
+import { useAccount } from '../session/session-context';
 import { useAnalysis } from './use-analysis';
 
 interface AnalysisFooterProps {
@@ -24,6 +26,7 @@ export const AnalysisFooter = observer(function AnalysisFooter({
 }: AnalysisFooterProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { token } = useAccount();
   const { startAnalysis, cancelAnalysis, enterManually, isCheckingQuota } = useAnalysis(draft);
   const { status, note } = draft.state;
   const canAnalyze = !isDisabled && draft.meal.photos.length > 0 && note.length <= MAX_NOTE_LENGTH;
@@ -50,7 +53,15 @@ export const AnalysisFooter = observer(function AnalysisFooter({
           onPress={enterManually}
           style={styles.action}
         />
-        <Button label={t('common.retry')} {...startButtonProps} style={styles.action} />
+        {token === null ? (
+          <Button
+            label={t('auth.signIn')}
+            onPress={() => router.navigate('/sign-in')}
+            style={styles.action}
+          />
+        ) : (
+          <Button label={t('common.retry')} {...startButtonProps} style={styles.action} />
+        )}
       </View>
     );
   }

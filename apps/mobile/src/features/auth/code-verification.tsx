@@ -13,6 +13,8 @@ import { Screen } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Text } from '../../ui/text';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { useBackInterception } from '../../ui/use-back-interception';
+import { useBrowserBackGuard } from '../../ui/use-browser-back-guard';
 import { PasswordField } from './credential-fields';
 import { useCompleteSignIn } from './use-complete-sign-in';
 
@@ -43,6 +45,9 @@ export function CodeVerification({
     resolver: yupResolver(formSchema),
     defaultValues: { code: '', newPassword: isPasswordReset ? '' : null },
   });
+  // This screen replaces a form within one route, so going back must not leave the route.
+  useBackInterception(true, onBack);
+  useBrowserBackGuard(true, onBack);
   const resend = useAsyncAction(async () => setChallengeId((await sendCode()).challengeId));
   const submit = useAsyncAction(
     handleSubmit(async ({ code, newPassword }) =>

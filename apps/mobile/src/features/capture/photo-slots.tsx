@@ -35,6 +35,7 @@ export function PhotoSlots({ meal, isAdding, onAdd, onRemove }: PhotoSlotsProps)
           />
           {onRemove && (
             <Touchable
+              key={photo.id}
               aria-label={t('capture.removePhoto', { number: index + 1 })}
               onPress={() => onRemove(photo.id)}
               style={[layout.center, styles.removeTarget]}

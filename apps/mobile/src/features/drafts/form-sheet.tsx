@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Sheet } from '../../ui/sheet';
+import { useBrowserBackGuard } from '../../ui/use-browser-back-guard';
 import { DiscardDialog } from './discard-dialog';
-import { useBrowserBackGuard } from './use-browser-back-guard';
 
 interface FormSheetProps extends ComponentProps<typeof Sheet> {
   isDirty: boolean;

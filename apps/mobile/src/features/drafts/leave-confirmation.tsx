@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
+import { useBackInterception } from '../../ui/use-back-interception';
+import { useBrowserBackGuard } from '../../ui/use-browser-back-guard';
 import { DiscardDialog } from './discard-dialog';
 import type { Draft } from './draft';
-import { useBackInterception } from './use-back-interception';
-import { useBrowserBackGuard } from './use-browser-back-guard';
 
 interface LeaveConfirmationProps {
   draft: Draft;

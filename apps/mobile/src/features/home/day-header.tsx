@@ -29,6 +29,7 @@ export function DayHeader(): ReactNode {
   // After westward travel, the latest meal can be dated tomorrow.
   const tomorrow = addLocalDays(today, 1);
   const maxDate = useRecords('meal', { startDate: tomorrow, endDate: tomorrow })?.length ? tomorrow : today;
+  const isTitleRelative = selectedDate === today || selectedDate === addLocalDays(today, -1);
   useDocumentTitle(t('shell.tabs.index'));
 
   function chooseDate(localDate: string): void {
@@ -41,7 +42,7 @@ export function DayHeader(): ReactNode {
       <View role="heading" aria-level={1} style={layout.shrink}>
         <Touchable accessibilityHint={t('home.chooseDay')} onPress={() => setIsCalendarOpen(true)}>
           <Text variant="caption" color="textMuted">
-            {formatDate(selectedDate, 'weekdayMonthDay')}
+            {formatDate(selectedDate, isTitleRelative ? 'weekdayMonthDay' : 'weekday')}
           </Text>
           <View style={layout.row}>
             <Text variant="display" style={layout.shrink}>

@@ -1,9 +1,8 @@
 import { calculateTargetNutrients, sumMealNutrients } from '@meal-logging/domain';
-import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
+import { ExpiredSignInBanner } from '../auth/expired-sign-in-banner';
 import { useGoal } from '../goals/use-goal';
 import { useSelectedDate } from '../meals/selected-date';
 import { PetGreeting } from '../pet/pet-greeting';
@@ -25,12 +24,7 @@ export const HomeScreen = memo(function HomeScreen(): ReactNode {
   const meals = useRecords('meal', { startDate: selectedDate, endDate: selectedDate });
   return (
     <Screen isTab header={<DayHeader />}>
-      {token === null && (
-        <ErrorBanner
-          code="unauthorized"
-          action={{ label: t('auth.signIn'), onPress: () => router.navigate('/sign-in') }}
-        />
-      )}
+      {token === null && <ExpiredSignInBanner />}
       <DaySummaryCard
         consumed={sumMealNutrients(meals ?? [])}
         target={calculateTargetNutrients(goal)}

@@ -3,21 +3,17 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LocalizationProvider } from '../../i18n/localization-provider';
-import { Screen } from '../../ui/screen';
-import { EmptyState } from '../../ui/status-views';
+import { MessageScreen } from '../../ui/message-screen';
 
 export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <EmptyState
-        headingLevel={1}
-        icon={LifeBuoy}
-        title={t('shell.recovery.title')}
-        message={t('shell.recovery.message')}
-        action={{ label: t('shell.recovery.action'), onPress: onRetry }}
-      />
-    </Screen>
+    <MessageScreen
+      icon={LifeBuoy}
+      title={t('shell.recovery.title')}
+      message={t('shell.recovery.message')}
+      action={{ label: t('shell.recovery.action'), onPress: onRetry }}
+    />
   );
 }
 

@@ -24,6 +24,7 @@ export const account = {
     exportHint: 'To keep a copy, export your diary from Settings first.',
     subscription:
       'Deleting your account doesn’t cancel a Premium subscription. Cancel it in the App Store or Google Play, so you aren’t charged again.',
+    wrongPassword: 'That password isn’t right. Try again, or use a code.',
     requestCode: 'Email me a code instead',
     submit: 'Delete my account',
     confirmTitle: 'Delete everything?',

@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { navigateBack } from '../../ui/screen-header';
+import { navigateBack } from './screen-header';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
