@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DEFAULT_SETTINGS } from '@meal-logging/domain';
+import { addDays } from 'date-fns/addDays';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, afterEach, expect, it } from 'vitest';
 import { expectApiError } from '../test/api-assertions.ts';
@@ -88,23 +89,29 @@ it("deletes a deleted account's token hashes after a year, in as many batches as
   }
 });
 
-it('deletes a subscription without an account two years after its last purchase', async () => {
+it('keeps a subscription without an account only while it can be claimed or replayed', async () => {
   const { id: userId } = await createTestUser(testApp);
-  const createRow = (id, changes) => ({
+  const row = {
     storeName: 'apple',
-    id,
     purchasedAt: clock.now(),
     observedAt: clock.now(),
-    ...changes,
-  });
-  const rows = [createRow('old'), createRow('owned', { userId })];
-  clock.advanceTime({ days: 732 });
-  await database.insert(storeSubscriptions).values([...rows, createRow('recent')]);
-  await runJob('delete-unowned-subscriptions');
-  expect((await database.select().from(storeSubscriptions)).map(({ id }) => id).sort()).toEqual([
-    'owned',
-    'recent',
+    expiresAt: clock.now(),
+  };
+  await database.insert(storeSubscriptions).values([
+    { ...row, id: 'active', expiresAt: addDays(clock.now(), 30) },
+    { ...row, id: 'expired' },
+    { ...row, id: 'expired on Google Play', storeName: 'google', expiresAt: null },
+    { ...row, id: 'owned', userId },
+    { ...row, id: 'refunded', expiresAt: null },
+    { ...row, id: 'replaced', isReplaced: true },
   ]);
+  async function listIdsAfter(days) {
+    clock.advanceTime({ days });
+    await runJob('delete-unowned-subscriptions');
+    return (await database.select().from(storeSubscriptions)).map(({ id }) => id).sort();
+  }
+  expect(await listIdsAfter(1)).toEqual(['active', 'owned', 'refunded', 'replaced']);
+  expect(await listIdsAfter(400)).toEqual(['owned']);
 });
 
 it('deletes a job that has used all its attempts, and keeps one that will be retried', async () => {

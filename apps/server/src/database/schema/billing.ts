@@ -8,7 +8,7 @@ export const storeSubscriptions = pgTable(
   {
     storeName: text().notNull(),
     id: text().notNull(),
-    /** The row outlives its account, unlinked. Otherwise a new account could replay a refunded purchase. */
+    /** Null until an account claims the purchase, and for a replay marker that outlives its account. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     expiresAt: createInstantColumn(),
     purchasedAt: createInstantColumn().notNull(),

@@ -13,11 +13,12 @@ import { createTestApp } from '../../../test/test-app.ts';
 import { createFormData, createTestPhoto } from '../../../test/test-photo.ts';
 import { createTestUser } from '../../../test/test-user.ts';
 import { waitForBlockedQueries } from '../../../test/blocked-queries.ts';
+import { applySubscriptionState } from '../billing/subscriptions.ts';
 import { lockSyncCounter } from '../sync/sync-counter.ts';
 
 const password = 'plum-tractor-violin';
 const testApp = await createTestApp();
-const { app, database, mailer } = testApp;
+const { app, clock, database, mailer } = testApp;
 afterAll(() => testApp.close());
 
 async function deleteAccount({ headers }, body) {
@@ -55,6 +56,9 @@ it('leaves no row or file but the token hashes, with uploads and a push in fligh
   await client.putPhoto(getPhotoUrl(user.id, createMealWithPhotos()));
   expect((await injectAnalysis(testApp, user)).statusCode).toBe(200);
   await requestCode(user);
+  const state = { id: 'purchase', accountId: user.id, purchasedAt: clock.now(), observedAt: clock.now() };
+  await applySubscriptionState(database, 'apple', { ...state, expiresAt: new Date('2027-01-01') });
+  await applySubscriptionState(database, 'google', { ...state, expiresAt: null });
   expectApiError(await deleteAccount(user, { password: 'incorrect' }), 'invalid_credentials');
 
   const slowBody = new PassThrough();

@@ -10,6 +10,7 @@ import { deleteAttemptsForEmail } from '../auth/attempt-limits.ts';
 import { lockUser } from '../auth/lock-user.ts';
 import { markTokensDeleted } from '../auth/sessions.ts';
 import { reauthenticate } from '../auth/sign-in.ts';
+import { deleteUserSubscriptions } from '../billing/subscription-retention.ts';
 import { removeUserPhotoFiles } from '../photos/photo-files.ts';
 
 const DELETE_FILES_JOB = 'delete-account-files';
@@ -26,6 +27,7 @@ export function registerAccountModule(app: FastifyInstance, dependencies: AppDep
       // Waits for the uploads, pushes and sign-ins in progress. Later ones find no user.
       await lockUser(transaction, userId, 'update');
       await markTokensDeleted(transaction, userId, dependencies.now());
+      await deleteUserSubscriptions(transaction, userId);
       await transaction.delete(users).where(eq(users.id, userId));
       await transaction.delete(challenges).where(eq(challenges.email, email));
       await deleteAttemptsForEmail(transaction, APP_SECRET, email);

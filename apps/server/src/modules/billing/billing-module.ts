@@ -7,11 +7,8 @@ import { parseInput } from '../../http/parse-input.ts';
 import { recordAttempt } from '../auth/attempt-limits.ts';
 import { getEntitlement } from '../quota/entitlement.ts';
 import type { Store } from './store.ts';
-import {
-  applySubscriptionState,
-  deleteUnownedSubscriptions,
-  findSubscriptionStoreName,
-} from './subscriptions.ts';
+import { deleteUnownedSubscriptions } from './subscription-retention.ts';
+import { applySubscriptionState, findSubscriptionStoreName } from './subscriptions.ts';
 
 interface StoreRoute {
   Params: { storeName: string };

@@ -1,10 +1,8 @@
 import { compareAsc } from 'date-fns/compareAsc';
-import { subYears } from 'date-fns/subYears';
-import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { string } from 'yup';
 import { acquireTransactionLock } from '../../database/advisory-lock.ts';
 import type { Database, QueryExecutor } from '../../database/database.ts';
-import { deleteInBatches } from '../../database/delete-rows.ts';
 import { users } from '../../database/schema/auth.ts';
 import { storeSubscriptions } from '../../database/schema/billing.ts';
 import { updatePremiumExpiry } from './premium-expiry.ts';
@@ -15,8 +13,6 @@ interface SubscriptionOwner {
   premiumExpiresAt: Date | null;
 }
 
-/** Longer than a yearly plan and its grace period, after which a replayed purchase grants nothing. */
-const UNOWNED_RETENTION_YEARS = 2;
 const PRIMARY_KEY = [storeSubscriptions.storeName, storeSubscriptions.id];
 
 /** A store repeats whichever `accountId` the buyer's app sent, so it may be any text. */
@@ -119,9 +115,4 @@ export async function findSubscriptionStoreName(
     .orderBy(sql`${storeSubscriptions.expiresAt} desc nulls last`)
     .limit(1);
   return subscription?.storeName;
-}
-
-export function deleteUnownedSubscriptions(database: Database, now: Date): Promise<void> {
-  const isExpired = lte(storeSubscriptions.purchasedAt, subYears(now, UNOWNED_RETENTION_YEARS));
-  return deleteInBatches(database, storeSubscriptions, and(isNull(storeSubscriptions.userId), isExpired));
 }
