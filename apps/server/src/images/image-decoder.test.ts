@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { createTestPhoto } from '../../test/test-photo.ts';
-import { createImageDecoder, encodeJpeg } from './image-decoder.ts';
+import { createImageDecoder } from './image-decoder.ts';
 
-const { decodeImage } = createImageDecoder();
+const { convertToJpeg, decodeImage } = createImageDecoder();
 const photo = await createTestPhoto({ background: 'black' });
 
 it.each([
@@ -21,11 +21,13 @@ it.each([
   async (orientation, expectedWidth, cornerX, cornerY) => {
     const whiteCorner = await createTestPhoto({ width: 16, height: 16, background: 'white' });
     const source = sharp(photo).composite([{ input: whiteCorner, left: 0, top: 0 }]);
-    const image = await decodeImage(await source.withMetadata({ orientation }).toBuffer());
+    const bytes = await source.withMetadata({ orientation }).toBuffer();
+    const image = await decodeImage(bytes);
 
     expect(image.width).toBe(expectedWidth);
     expect(image.data[(cornerY * image.width + cornerX) * 3]).toBeGreaterThan(240);
-    expect((await sharp(await encodeJpeg(image)).metadata()).exif).toBeUndefined();
+    const { width, exif } = await sharp(await convertToJpeg(bytes)).metadata();
+    expect({ width, exif }).toEqual({ width: expectedWidth });
   },
 );
 
@@ -48,7 +50,9 @@ it('scales down to maxEdge and never up', async () => {
   expect(await decodeImage(photo, { maxEdge: 1280 })).toMatchObject({ width: 64, height: 48 });
 });
 
-const noisePhoto = await encodeJpeg({ data: randomBytes(200 * 200 * 3), width: 200, height: 200 });
+const noisePhoto = await sharp(randomBytes(200 * 200 * 3), { raw: { width: 200, height: 200, channels: 3 } })
+  .jpeg()
+  .toBuffer();
 
 it.each([
   ['an empty file', Buffer.alloc(0)],

@@ -22,7 +22,6 @@ export interface ImageDecoder {
 const SIGNATURE_PATTERN = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 /** Above what the app sends. */
 const LARGE_IMAGE_PIXELS = 2_000_000;
-const JPEG_OPTIONS = { quality: 85 };
 
 function throwInvalidImage(): never {
   throw new ApiError('invalid_image', 'a photo must be a complete JPEG, PNG or WebP image');
@@ -73,12 +72,6 @@ export function createImageDecoder(): ImageDecoder {
       return { data, width: info.width, height: info.height };
     },
     convertToJpeg: (bytes, options = {}) =>
-      processImage(bytes, options, (image) => image.jpeg(JPEG_OPTIONS).toBuffer()),
+      processImage(bytes, options, (image) => image.jpeg({ quality: 85 }).toBuffer()),
   };
-}
-
-export function encodeJpeg({ data, width, height }: RgbImage): Promise<Buffer> {
-  return sharp(data, { raw: { width, height, channels: 3 } })
-    .jpeg(JPEG_OPTIONS)
-    .toBuffer();
 }

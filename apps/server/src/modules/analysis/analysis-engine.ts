@@ -1,12 +1,24 @@
 import type { FoodEstimate, ModelStatus } from '@meal-logging/domain';
-import type { CorrectionExample, RecognitionRequest, RecognitionResult } from '@meal-logging/vision';
+import type {
+  CorrectionExample,
+  RecognitionRequest,
+  RecognitionResult,
+  RgbImage,
+} from '@meal-logging/vision';
 
 export interface Correction extends CorrectionExample {
   /** What the analysis had returned. Only the generative engine reads it. */
   estimate?: Pick<FoodEstimate, 'name' | 'grams'>;
 }
 
-export interface EngineRequest extends RecognitionRequest {
+/** Both forms are upright sRGB without metadata. An engine decodes only the one that it needs. */
+export interface EnginePhoto {
+  decodePixels(): Promise<RgbImage>;
+  convertToJpeg(): Promise<Buffer>;
+}
+
+export interface EngineRequest extends Omit<RecognitionRequest, 'images'> {
+  photos: EnginePhoto[];
   examples: Correction[];
 }
 

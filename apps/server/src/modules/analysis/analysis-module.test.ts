@@ -8,11 +8,14 @@ import {
   createFoodsCompletion,
   SAMPLE_FOODS,
 } from '../../../test/fakes/fake-model-server.ts';
+import { triggerModelTimeout } from '../../../test/model-timeout.ts';
 import { createTestApp } from '../../../test/test-app.ts';
 import { createFormData, createTestPhoto } from '../../../test/test-photo.ts';
 import { createTestUser } from '../../../test/test-user.ts';
 
-const testApp = await createTestApp({ environment: { MODEL_API_KEY: 'model-key' } });
+const testApp = await createTestApp({
+  environment: { MODEL_API_KEY: 'model-key', ANALYSIS_TIMEOUT_MS: '15000' },
+});
 const { app, modelServer } = testApp;
 const serverUrl = await app.listen({ host: '127.0.0.1', port: 0 });
 const photo = await createTestPhoto();
@@ -103,15 +106,8 @@ describe('model failures', () => {
   }
 
   it('aborts the model request after ANALYSIS_TIMEOUT_MS and charges nothing', async () => {
-    const replica = await createReplica({ ANALYSIS_TIMEOUT_MS: '1500' });
-    const { receivedRequest, sendResponse } = replica.modelServer.deferResponse();
-
-    expectApiError(await injectAnalysis(replica, user), 'model_timeout');
-    await (
-      await receivedRequest
-    ).closed;
-    sendResponse();
-    expect(await getUsage(replica, user)).toMatchObject({ analyses: 0, analysisTimeoutMs: 1500 });
+    expectApiError(await triggerModelTimeout(testApp, () => injectAnalysis(testApp, user)), 'model_timeout');
+    expect(await getUsage(testApp, user)).toMatchObject({ analyses: 0, analysisTimeoutMs: 15_000 });
   });
 
   it('reports the status of the model server in /health', async () => {

@@ -1,13 +1,12 @@
 import { analysisResponseSchema, type AnalysisResponse, type AnalyzedFood } from '@meal-logging/domain';
-import type { RecognitionResult, RecognizedFood, RgbImage } from '@meal-logging/vision';
+import type { RecognitionResult, RecognizedFood } from '@meal-logging/vision';
 import { ApiError } from '../../api-error.ts';
-import type { ImageDecoder } from '../../images/image-decoder.ts';
 import { runWithModelTimeout } from '../../model-server/model-timeout.ts';
 import type { AnalysisDependencies } from './analysis-dependencies.ts';
 import type { EngineRequest } from './analysis-engine.ts';
 import { refineResult } from './refine-result.ts';
 
-interface AnalysisRequest extends Partial<Omit<EngineRequest, 'images'>> {
+interface AnalysisRequest extends Partial<Omit<EngineRequest, 'photos'>> {
   /** Encoded image files. */
   photos: Uint8Array[];
 }
@@ -17,17 +16,6 @@ export type EmbeddingIds = ReadonlyMap<RecognizedFood, string>;
 /** The long edge that the app sends. */
 const MAX_IMAGE_EDGE = 1280;
 
-async function decodePhotos(
-  imageDecoder: ImageDecoder,
-  photos: Uint8Array[],
-  signal: AbortSignal,
-): Promise<RgbImage[]> {
-  const options = { maxEdge: MAX_IMAGE_EDGE, signal };
-  const images = await Promise.all(photos.map((photo) => imageDecoder.decodeImage(photo, options)));
-  signal.throwIfAborted();
-  return images;
-}
-
 /** Decodes, recognises and refines within ANALYSIS_TIMEOUT_MS. Needs neither HTTP nor a database. */
 export function analyzeMeal(
   { config, analysisEngine, catalogIndex, imageDecoder }: AnalysisDependencies,
@@ -35,10 +23,12 @@ export function analyzeMeal(
   callerSignal?: AbortSignal,
 ): Promise<RecognitionResult> {
   return runWithModelTimeout(config.ANALYSIS_TIMEOUT_MS, callerSignal, async (signal) => {
-    // A local variable would keep the pixels in memory until the model answers.
-    const result = await decodePhotos(imageDecoder, photos, signal).then((images) =>
-      analysisEngine.recognize({ images, note, dietTags, examples }, signal),
-    );
+    const options = { maxEdge: MAX_IMAGE_EDGE, signal };
+    const enginePhotos = photos.map((bytes) => ({
+      decodePixels: () => imageDecoder.decodeImage(bytes, options),
+      convertToJpeg: () => imageDecoder.convertToJpeg(bytes, options),
+    }));
+    const result = await analysisEngine.recognize({ photos: enginePhotos, note, dietTags, examples }, signal);
     if (result.foods.length === 0) throw new ApiError('no_food_found', 'the photos show no food');
     return refineResult(result, catalogIndex);
   });

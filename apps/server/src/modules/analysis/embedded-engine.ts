@@ -5,10 +5,12 @@ import type { AnalysisEngine } from './analysis-engine.ts';
 export function createEmbeddedEngine(model: EmbeddedModel): AnalysisEngine {
   return {
     getStatus: async () => model.getStatus(),
-    recognize(request, signal) {
+    async recognize({ photos, ...request }, signal) {
+      const images = await Promise.all(photos.map((photo) => photo.decodePixels()));
+      signal.throwIfAborted();
       // A food that had no region, or that the generative engine named, has an empty embedding.
       const examples = request.examples.filter(({ embedding }) => embedding.length > 0);
-      return model.recognize({ ...request, examples }, signal).catch((error: unknown) => {
+      return model.recognize({ ...request, images, examples }, signal).catch((error: unknown) => {
         throw error instanceof ModelError ? new ApiError(error.code, error.message) : error;
       });
     },

@@ -11,16 +11,10 @@ export function createGenerativeEngine(
 ): AnalysisEngine {
   return {
     getStatus: () => modelServer.getStatus(),
-    // No closure or suspended function holds `request`, so its pixels are freed while the model server works.
-    recognize(request, signal) {
-      const { examples } = request;
-      const photoCount = request.images.length;
-      return createMealPrompt(request)
-        .then((prompt) => modelServer.completeJson(prompt, signal))
-        .then((reply) => ({
-          foods: applyCorrections(parseMealReply(reply, photoCount), examples, catalogIndex),
-          suggestions: [],
-        }));
+    async recognize(request, signal) {
+      const reply = await modelServer.completeJson(await createMealPrompt(request), signal);
+      const foods = parseMealReply(reply, request.photos.length);
+      return { foods: applyCorrections(foods, request.examples, catalogIndex), suggestions: [] };
     },
   };
 }

@@ -1,9 +1,7 @@
 import { MAX_FOOD_COUNT, MAX_FOOD_NAME_LENGTH, MAX_GRAMS, MIN_GRAMS } from '@meal-logging/domain';
-import type { RgbImage } from '@meal-logging/vision';
-import { encodeJpeg } from '../../images/image-decoder.ts';
 import type { ContentPart, JsonCompletionRequest } from '../../model-server/model-server-client.ts';
 import { createDataPart } from '../../model-server/prompt-data.ts';
-import type { Correction, EngineRequest } from './analysis-engine.ts';
+import type { Correction, EnginePhoto, EngineRequest } from './analysis-engine.ts';
 
 /** Vision models are trained to give positions on this scale. */
 export const COORDINATE_SCALE = 1000;
@@ -68,8 +66,8 @@ function listCorrectedFoods(corrections: readonly Correction[]): object[] {
     }));
 }
 
-async function createPhotoParts(image: RgbImage, photoIndex: number): Promise<ContentPart[]> {
-  const url = `data:image/jpeg;base64,${(await encodeJpeg(image)).toString('base64')}`;
+async function createPhotoParts(photo: EnginePhoto, photoIndex: number): Promise<ContentPart[]> {
+  const url = `data:image/jpeg;base64,${(await photo.convertToJpeg()).toString('base64')}`;
   return [
     { type: 'text', text: `Photo ${photoIndex}:` },
     { type: 'image_url', image_url: { url } },
@@ -77,12 +75,12 @@ async function createPhotoParts(image: RgbImage, photoIndex: number): Promise<Co
 }
 
 export async function createMealPrompt({
-  images,
+  photos,
   note,
   dietTags,
   examples,
 }: EngineRequest): Promise<JsonCompletionRequest> {
-  const photoParts = await Promise.all(images.map(createPhotoParts));
+  const photoParts = await Promise.all(photos.map(createPhotoParts));
   return {
     instructions: INSTRUCTIONS,
     content: [
@@ -90,7 +88,7 @@ export async function createMealPrompt({
       createDataPart({ note, dietTags, correctedFoods: listCorrectedFoods(examples) }),
     ],
     schemaName: 'meal',
-    schema: createReplySchema(images.length),
+    schema: createReplySchema(photos.length),
     maxTokens: MAX_REPLY_TOKENS,
   };
 }

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { fetchAnalysis, getUsage, injectAnalysis } from '../../../test/analysis-client.ts';
 import { countStatusCodes, expectApiError } from '../../../test/api-assertions.ts';
 import { createAuthClient } from '../../../test/auth-client.ts';
@@ -163,8 +163,11 @@ describe('reservations', () => {
   });
 
   it('renews the lease while the model runs', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
     const finishAnalysis = await startAnalysis();
     clock.advanceTime({ seconds: 10 });
+    vi.advanceTimersByTime(2000);
     await expect.poll(async () => (await listRequestRows())[0].expiresAt > clock.now()).toBe(true);
     expect(await postAnalyses(3)).toEqual({ 200: 2, 429: 1 });
     expect((await finishAnalysis()).statusCode).toBe(200);

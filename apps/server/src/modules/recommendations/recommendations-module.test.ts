@@ -7,6 +7,7 @@ import {
   createErrorResponse,
   readPromptData,
 } from '../../../test/fakes/fake-model-server.ts';
+import { triggerModelTimeout } from '../../../test/model-timeout.ts';
 import { createTestApp } from '../../../test/test-app.ts';
 import { createTestUser } from '../../../test/test-user.ts';
 
@@ -16,7 +17,7 @@ const BODY = {
   slot: 'lunch',
 };
 
-const testApp = await createTestApp({ environment: { ANALYSIS_TIMEOUT_MS: '1500' } });
+const testApp = await createTestApp();
 const { modelServer } = testApp;
 let user;
 
@@ -75,13 +76,12 @@ it.each([
   expect(await requestCandidateIndices()).toEqual(expectedIndices);
 });
 
-it.each([
-  ['invalid_model_reply', () => modelServer.enqueueResponse(createCompletion('{"choices":["Cake"]}'))],
-  ['model_busy', () => modelServer.enqueueResponse(createErrorResponse(503))],
-  ['model_timeout', () => modelServer.deferResponse()],
-])('returns %s from the model server and charges nothing', async (expectedCode, prepareModel) => {
-  prepareModel();
-  expectApiError(await injectRecommendation(), expectedCode);
+it("returns the model server's failure or timeout, and charges nothing", async () => {
+  modelServer.enqueueResponse(createCompletion('{"choices":["Cake"]}'));
+  expectApiError(await injectRecommendation(), 'invalid_model_reply');
+  modelServer.enqueueResponse(createErrorResponse(503));
+  expectApiError(await injectRecommendation(), 'model_busy');
+  expectApiError(await triggerModelTimeout(testApp, injectRecommendation), 'model_timeout');
   expect((await getUsage(testApp, user)).recommendations).toBe(0);
 });
 
