@@ -1,14 +1,13 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileSharing } from './file-sharing';
+import { resetSharedFilesDirectory } from './shared-files-directory';
 
 export function createDeviceFileSharing(): FileSharing {
   return {
     async share({ name, mimeType, bytes }) {
-      // The receiving app may read the file after `shareAsync` resolves, so it is removed by the next call.
-      const directory = new Directory(Paths.cache, 'shared');
-      if (directory.exists) directory.delete();
-      const file = new File(directory, name);
+      // The receiving app may read the file after `shareAsync` resolves, so it stays until the next call or a sign-out.
+      const file = new File(resetSharedFilesDirectory(), name);
       file.create({ intermediates: true });
       file.write(bytes);
       await shareAsync(file.uri, { mimeType });

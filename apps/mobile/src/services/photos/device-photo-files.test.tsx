@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { createDevicePhotoFiles } from './device-photo-files';
 
 const photoFiles = createDevicePhotoFiles();
@@ -35,9 +35,12 @@ it('prunes the photos of one meal that are not retained', async () => {
   expect(await listStoredPaths()).toEqual(['a/dinner/3']);
 });
 
-it('removes the photos of one user, also when there are none', async () => {
+it('removes the photos of one user and the last shared file', async () => {
+  const sharedFile = new File(Paths.cache, 'shared/diary.csv');
+  sharedFile.create({ intermediates: true });
   const listStoredPaths = await writePhotos(['b/lunch/1', 'c/lunch/1']);
   await photoFiles.removeUser('b');
   await photoFiles.removeUser('b');
   expect(await listStoredPaths()).toEqual(['c/lunch/1']);
+  expect(sharedFile.exists).toBe(false);
 });

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { resetSharedFilesDirectory } from '../files/shared-files-directory';
 import type { PhotoFiles, PhotoKey } from './photo-files';
 
 function getDirectory(...segments: string[]): Directory {
@@ -33,6 +34,8 @@ export function createDevicePhotoFiles(): PhotoFiles {
       }
     },
     async removeUser(userId) {
+      // The last shared file can be an export of this user's diary.
+      resetSharedFilesDirectory();
       const directory = getDirectory(userId);
       if (directory.exists) directory.delete();
     },

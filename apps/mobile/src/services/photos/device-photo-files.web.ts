@@ -7,6 +7,7 @@ function getPath({ userId, mealId, photoId }: PhotoKey): string {
 
 export function createDevicePhotoFiles(): PhotoFiles {
   const store = createStore('meal-photos', 'photos');
+  // Screens cache these for as long as the account is active, and another device can restore a deleted photo.
   const objectUrls = new Map<string, string>();
 
   async function readBlob(key: PhotoKey): Promise<Blob | null> {
@@ -20,10 +21,6 @@ export function createDevicePhotoFiles(): PhotoFiles {
     );
     const paths = storedKeys.map(String).filter((path) => !retainedNames.includes(path.slice(prefix.length)));
     if (paths.length > 0) await delMany(paths, store);
-    for (const path of paths) {
-      URL.revokeObjectURL(objectUrls.get(path) ?? '');
-      objectUrls.delete(path);
-    }
   }
 
   return {
@@ -31,11 +28,20 @@ export function createDevicePhotoFiles(): PhotoFiles {
     read: readBlob,
     async findUri(key) {
       const path = getPath(key);
-      const blob = objectUrls.has(path) ? null : await readBlob(key);
-      if (blob && !objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(blob));
-      return objectUrls.get(path) ?? null;
+      const blob = await readBlob(key);
+      if (!blob) return null;
+      const url = objectUrls.get(path) ?? URL.createObjectURL(blob);
+      objectUrls.set(path, url);
+      return url;
     },
     pruneMeal: (userId, mealId, retainedPhotoIds) => removePaths(`${userId}/${mealId}/`, retainedPhotoIds),
-    removeUser: (userId) => removePaths(`${userId}/`, []),
+    async removeUser(userId) {
+      await removePaths(`${userId}/`, []);
+      for (const [path, url] of objectUrls) {
+        if (!path.startsWith(`${userId}/`)) continue;
+        URL.revokeObjectURL(url);
+        objectUrls.delete(path);
+      }
+    },
   };
 }
