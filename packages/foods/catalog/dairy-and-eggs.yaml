@@ -12,13 +12,13 @@ Quail eggs: {kind: item, commonness: 1, serving: 45, units: {egg: 9}, appearance
   usda: 'Egg, quail, whole, fresh, raw', contains: [egg]}
 Deviled eggs: {kind: item, commonness: 2, serving: 62, units: {half: 31}, aliases: [devilled eggs], appearance: egg halves piped with yellow filling and paprika,
   recipe: {Boiled egg: 50, Mayonnaise: 10, Mustard: 2}, cookedWeight: 62}
-Milk: {kind: drink, commonness: 5, serving: 244, units: {cup: 244, glass: 250, splash: 30, tbsp: 15}, aliases: [whole milk, full fat milk, cows milk, 우유], appearance: a glass of opaque white milk,
+Milk: {kind: drink, commonness: 5, serving: 244, units: {cup: 244, glass: 250, splash: 30, tbsp: 15, ml: 1.03}, aliases: [whole milk, full fat milk, cows milk, 우유], appearance: a glass of opaque white milk,
   usda: 'Milk, whole, 3.25% milkfat, with added vitamin D', contains: [dairy]}
-Semi-skimmed milk: {kind: drink, commonness: 4, serving: 244, units: {cup: 244, glass: 250, splash: 30}, aliases: ['2% milk', reduced fat milk], appearance: null,
+Semi-skimmed milk: {kind: drink, commonness: 4, serving: 244, units: {cup: 244, glass: 250, splash: 30, ml: 1.03}, aliases: ['2% milk', reduced fat milk], appearance: null,
   usda: 'Milk, reduced fat, fluid, 2% milkfat, with added vitamin A and vitamin D', contains: [dairy]}
-Low-fat milk: {kind: drink, commonness: 3, serving: 244, units: {cup: 244, glass: 250, splash: 30}, aliases: ['1% milk'], appearance: null,
+Low-fat milk: {kind: drink, commonness: 3, serving: 244, units: {cup: 244, glass: 250, splash: 30, ml: 1.03}, aliases: ['1% milk'], appearance: null,
   usda: 'Milk, lowfat, fluid, 1% milkfat, with added vitamin A and vitamin D', contains: [dairy]}
-Skim milk: {kind: drink, commonness: 3, serving: 245, units: {cup: 245, glass: 250, splash: 30}, aliases: [skimmed milk, nonfat milk, fat free milk], appearance: null,
+Skim milk: {kind: drink, commonness: 3, serving: 245, units: {cup: 245, glass: 250, splash: 30, ml: 1.03}, aliases: [skimmed milk, nonfat milk, fat free milk], appearance: null,
   usda: 'Milk, nonfat, fluid, with added vitamin A and vitamin D (fat free or skim)', contains: [dairy]}
 Oat milk: {kind: drink, commonness: 3, serving: 240, units: {cup: 240, glass: 250, splash: 30}, appearance: null,
   usda: Oat milk, contains: [gluten]}

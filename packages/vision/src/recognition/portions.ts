@@ -26,6 +26,7 @@ const CONTAINERS: Record<Container, VolumeEstimate & { margin: number }> = {
   none: { milliliters: 300, reliability: 0.15, margin: 0.01 },
 };
 const CONTAINER_LOGIT_SCALE = 200;
+const MAX_SEPARATE_CONTACT = 0.3;
 const MAX_COVERAGE = 0.8;
 /** A heap grows in height as it grows in width. */
 const HEAP_EXPONENT = 1.5;
@@ -54,16 +55,27 @@ export function estimateVolumes(
   const foodArea = calculateSum(photo.regions.map(({ area }) => area));
   const coverage = Math.min(MAX_COVERAGE, foodArea / measureContainerArea(photo.overview));
 
-  return groups.map((group) => {
+  const separateGroups = groups.slice(1).filter((group) => {
     const otherPatches = groups.flatMap((other) => (other === group ? [] : other.patches));
-    const isSeparate = group !== groups[0] && measureContact(group.patches, otherPatches) < 0.3;
-    // A plate holds separate heaps, but a food apart from a bowl or pan is in a dish of its own.
-    const estimates = containers.map((name) => CONTAINERS[isSeparate && name !== 'plate' ? 'table' : name]);
+    return measureContact(group.patches, otherPatches) < MAX_SEPARATE_CONTACT;
+  });
+  const mainShare = 1 - calculateSum(separateGroups.map(({ share }) => share));
+
+  /** A plate holds separate heaps, but a food apart from a bowl or pan is in a dish of its own. */
+  function estimateInContainer(group: FoodGroup, name: Container): VolumeEstimate {
+    const holdsAllFood = name === 'plate' || name === 'table';
+    if (!holdsAllFood && separateGroups.includes(group)) return estimateInContainer(group, 'table');
+    const { milliliters, reliability } = CONTAINERS[name];
+    const share = holdsAllFood ? group.share : group.share / mainShare;
+    return { milliliters: milliliters * (2 * coverage) ** HEAP_EXPONENT * share, reliability };
+  }
+
+  return groups.map((group) => {
+    const estimates = containers.map((name) => estimateInContainer(group, name));
     const calculateExpectation = (getValue: (estimate: VolumeEstimate) => number): number =>
       calculateSum(estimates.map((estimate, index) => probabilities[index]! * getValue(estimate)));
-    const halfCoveredVolume = Math.exp(calculateExpectation(({ milliliters }) => Math.log(milliliters)));
     return {
-      milliliters: halfCoveredVolume * (2 * coverage) ** HEAP_EXPONENT * group.share,
+      milliliters: Math.exp(calculateExpectation(({ milliliters }) => Math.log(milliliters))),
       reliability: calculateExpectation(({ reliability }) => reliability),
     };
   });
