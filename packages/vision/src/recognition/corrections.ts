@@ -3,7 +3,7 @@ import { findMax } from '../math/statistics.ts';
 import { calculateDotProduct } from '../math/vectors.ts';
 import type { CorrectionExample, RecognizedFood } from '../types.ts';
 
-const MIN_SIMILARITY = 0.87;
+const MIN_SIMILARITY = 0.885;
 /** When the model gives the corrected name by itself, the picture need not match as closely. */
 const MIN_SIMILARITY_WITH_EQUAL_NAME = 0.78;
 /** Among examples this close to the best one the newest wins, so that correcting a food again takes effect. */

@@ -4,9 +4,11 @@ import {
   calculateSoftmax,
   calculateSum,
   clampValue,
+  findMax,
   findMaxIndex,
   findTopIndices,
 } from '../math/statistics.ts';
+import { calculateDotProduct } from '../math/vectors.ts';
 import { findInnermostPatch, getPatchCenter } from '../segmentation/patch-grid.ts';
 import type { SegmentedPhoto } from '../segmentation/segment-photo.ts';
 import type { RecognizedFood } from '../types.ts';
@@ -21,6 +23,8 @@ const KCAL_RISK_WEIGHT = 0.015;
 /** Keeps the ratio of two small kcal values from counting as a large error. */
 const KCAL_RATIO_OFFSET = 20;
 const MAX_PORTION_ADJUSTMENT = 1.3;
+/** The score that an alternative loses per unit of cosine with a name that is already offered. */
+const REDUNDANCY_PENALTY = 0.4;
 /** A logistic model of whether the name is right. */
 const CONFIDENCE_MODEL = { intercept: -0.1, logProbability: 1.6, score: 22 };
 
@@ -30,6 +34,25 @@ function calculateConfidence(probability: number, score: number): number {
     CONFIDENCE_MODEL.logProbability * Math.log(probability) +
     CONFIDENCE_MODEL.score * score;
   return 1 / (1 + Math.exp(-logit));
+}
+
+/** Returns the index of the runner-up, then those of likely names that are not variants of the ones before. */
+function selectAlternatives(
+  candidates: { food: VocabularyFood; score: number }[],
+  bestIndex: number,
+): number[] {
+  const indices = [bestIndex];
+  while (indices.length < Math.min(candidates.length, 1 + MAX_ALTERNATIVE_COUNT)) {
+    const penalty = indices.length === 1 ? 0 : REDUNDANCY_PENALTY;
+    const scores = candidates.map(({ food, score }, index) => {
+      const cosines = indices.map((other) =>
+        calculateDotProduct(food.embedding, candidates[other]!.food.embedding),
+      );
+      return indices.includes(index) ? -Infinity : score - penalty * findMax(cosines);
+    });
+    indices.push(findMaxIndex(scores));
+  }
+  return indices.slice(1);
 }
 
 /**
@@ -70,7 +93,7 @@ export function nameGroup(
     ...estimates[bestIndex]!,
     ...getPatchCenter(findInnermostPatch(group.patches), photo.box),
     confidence: calculateConfidence(probabilities[bestIndex]!, candidates[bestIndex]!.score),
-    alternatives: estimates.toSpliced(bestIndex, 1).slice(0, MAX_ALTERNATIVE_COUNT),
+    alternatives: selectAlternatives(candidates, bestIndex).map((index) => estimates[index]!),
     isLearned: false,
     embedding: group.embedding,
   };
