@@ -60,6 +60,14 @@ it('does not count codes that the SMTP server refused', async () => {
   expect((await client.requestCode(email)).statusCode).toBe(200);
 });
 
+it('counts the addresses of an IPv6 /64 network as one IP', async () => {
+  const email = createTestEmail();
+  const requestCode = (ip) => createAuthClient(testApp, ip).requestCode(email);
+  for (const host of [1, 2, 3, 4, 5]) await requestCode(`2001:db8:0:1::${host}`);
+  expectApiError(await requestCode('2001:db8:0:1:ffff::6'), 'rate_limited');
+  expect((await requestCode('2001:db8:0:2::1')).statusCode).toBe(200);
+});
+
 it('limits code failures across challenges, without affecting the password or tokens', async () => {
   const { email, token } = await createTestUser(testApp, { password: PASSWORD });
   const challenge = await client.createChallenge(email);

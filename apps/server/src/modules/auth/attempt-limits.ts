@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns/subHours';
 import { and, count, eq, gt, or, sql, type SQL } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import { ApiError } from '../../api-error.ts';
 import { acquireTransactionLock } from '../../database/advisory-lock.ts';
 import type { QueryExecutor } from '../../database/database.ts';
@@ -35,6 +36,11 @@ function calculateEmailHmac(secret: string, email: string): string {
   return calculateHmac(secret, 'attempt-email', email);
 }
 
+/** One IPv6 client can use any address of its /64 network. A trusted X-Forwarded-For may hold any text. */
+function getClientNetwork(ip: string): string {
+  return ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8).join('.') : ip;
+}
+
 function countMatches(condition: SQL | undefined): SQL<number> {
   return sql`${count()} filter (where ${condition})`.mapWith(Number);
 }
@@ -48,7 +54,7 @@ export function recordAttempt(
   { kind, email, ip }: { kind: AttemptKind; email: string; ip: string },
 ): Promise<string> {
   const emailHmac = calculateEmailHmac(config.APP_SECRET, email);
-  const ipHmac = calculateHmac(config.APP_SECRET, 'attempt-ip', ip);
+  const ipHmac = calculateHmac(config.APP_SECRET, 'attempt-ip', getClientNetwork(ip));
   const matchesEmail = eq(authAttempts.emailHmac, emailHmac);
   const matchesIp = eq(authAttempts.ipHmac, ipHmac);
 
