@@ -8,6 +8,7 @@ import {
   type SyncResponse,
 } from '@meal-logging/domain/sync';
 import type { FastifyInstance } from 'fastify';
+import PQueue from 'p-queue';
 import type { StoredRecord } from '../../database/schema/sync.ts';
 import type { AppDependencies } from '../../dependencies.ts';
 import { parseInput } from '../../http/parse-input.ts';
@@ -40,6 +41,8 @@ function createAcknowledgement(mutation: ValidMutation, stored: StoredRecord | u
 
 export function registerSyncModule(app: FastifyInstance, { config, database, now }: AppDependencies): void {
   const limitMegabytes = config.ACCOUNT_RECORD_LIMIT_MB;
+  // Interleaved, the time slices of many large pushes would add up to a long delay for every other request.
+  const validationQueue = new PQueue({ concurrency: 1 });
   app.decorate('mealListeners', []);
 
   app.post('/sync', { onRequest: app.authenticate }, async (request): Promise<SyncResponse> => {
@@ -57,7 +60,10 @@ export function registerSyncModule(app: FastifyInstance, { config, database, now
       }
     }
 
-    const { mutations: validMutations, rejections } = await validateMutations(body.mutations);
+    const { mutations: validMutations, rejections } = await validationQueue.add(
+      () => validateMutations(body.mutations),
+      { priority: -body.mutations.length },
+    );
     const { recordsByKey, refusedMutations } = await applyMutations(
       { database, now, mealListeners: app.mealListeners, maxRecordBytes: limitMegabytes * 2 ** 20 },
       { userId, deviceId: body.deviceId },
