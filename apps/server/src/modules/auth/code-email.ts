@@ -16,10 +16,10 @@ export function createCodeEmail({
 }: CodeEmailDetails): MailMessage {
   const paragraphs = [
     `Your code is ${code}`,
-    `Enter it in your food diary within ${lifetimeMinutes} minutes. It works once. Please don't share it with anyone.`,
+    `Enter it in your food diary within ${lifetimeMinutes} minutes. It works once. Please don’t share it with anyone.`,
     isRepeatedSignUp &&
       'You already have an account. This code signs you in to it, and the password you just chose replaces your old one.',
-    "If you didn't ask for a code, you can ignore this email.",
+    'If you didn’t ask for a code, you can ignore this email.',
   ];
   return {
     to: email,

@@ -34,7 +34,7 @@ function describeProtein(
 const HIGHLIGHTS: Highlight[] = [
   (meal, { lackingMacro }) =>
     lackingMacro && isMacroSource(meal, lackingMacro)
-      ? `Tops up this week's ${MACRO_NAMES[lackingMacro]} by ${formatAmount(meal.nutrients[lackingMacro])} g`
+      ? `Tops up this week’s ${MACRO_NAMES[lackingMacro]} by ${formatAmount(meal.nutrients[lackingMacro])} g`
       : null,
   ({ nutrients }, { dietTags }) =>
     dietTags.includes('low_carb') && calculateEnergyShares(nutrients).carbsG <= LOW_CARB_SHARE
@@ -61,9 +61,9 @@ function describeLightMeal(kcalText: string, remainingKcal: number, mealIndex: n
   const status =
     remainingKcal > 0
       ? `You have ${formatAmount(remainingKcal)} kcal left today`
-      : "You've met today's target";
+      : 'You’ve met today’s target';
   const endings = [
-    `and it's fine to eat if you're hungry. This one is light, at ${kcalText} kcal`,
+    `and it’s fine to eat if you’re hungry. This one is light, at ${kcalText} kcal`,
     `so here is something small and tasty, at ${kcalText} kcal`,
     `and there is always room for a light bite of ${kcalText} kcal`,
   ];

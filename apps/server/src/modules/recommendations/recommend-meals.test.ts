@@ -112,7 +112,7 @@ describe('500 generated profiles', async () => {
     for (const { request, idea } of results) {
       const remainingKcal = Math.round(request.remainingNutrients.kcal);
       expect(idea.reason).toContain(
-        remainingKcal > 0 ? ` ${remainingKcal.toLocaleString('en-US')} kcal left` : "met today's target",
+        remainingKcal > 0 ? ` ${remainingKcal.toLocaleString('en-US')} kcal left` : 'met today’s target',
       );
       expect(idea.reason).not.toMatch(/-\d|NaN|undefined|null|\bover\b|exceed/);
     }
@@ -169,7 +169,7 @@ it("makes up for the week's protein shortfall", async () => {
   }));
   const ideas = await getIdeas({ dailyTotals });
   expect(sumNutrients(ideas).proteinG).toBeGreaterThan(sumNutrients(await getIdeas()).proteinG);
-  expect(ideas[0].reason).toContain("this week's protein");
+  expect(ideas[0].reason).toContain('this week’s protein');
 });
 
 it.each([[[]], [['vegetarian']]])('follows the macro tags together with %j', async (dietTags) => {
@@ -182,5 +182,5 @@ it.each([[[]], [['vegetarian']]])('follows the macro tags together with %j', asy
 it('offers light meals in kind words when nothing remains', async () => {
   const ideas = await getIdeas({ remainingNutrients: multiplyNutrients(TARGET_NUTRIENTS, -0.2) });
   expect(Math.max(...ideas.map(({ kcal }) => kcal))).toBeLessThan(240);
-  expect(ideas[0].reason).toContain("it's fine to eat if you're hungry");
+  expect(ideas[0].reason).toContain('it’s fine to eat if you’re hungry');
 });

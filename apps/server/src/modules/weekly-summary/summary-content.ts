@@ -39,7 +39,7 @@ const INTEGER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0
 
 function selectEncouragement(loggedDayCount: number): string {
   if (loggedDayCount === 7) return 'Every day of the week is in your diary. Nicely done!';
-  if (loggedDayCount >= 4) return "Most of your week is in your diary. That's how a habit grows.";
+  if (loggedDayCount >= 4) return 'Most of your week is in your diary. That’s how a habit grows.';
   return 'Every meal you log counts, and you can always add one after you eat.';
 }
 

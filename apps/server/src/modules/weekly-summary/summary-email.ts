@@ -19,7 +19,7 @@ function renderSummaryText(content: SummaryContent): string {
     content.encouragement,
     content.reportUrl && `Open your report: ${content.reportUrl}`,
     content.disclaimer,
-    "You can turn this email off in the app's Settings.",
+    'You can turn this email off in the app’s Settings.',
     content.unsubscribeUrl && `Unsubscribe: ${content.unsubscribeUrl}`,
   ];
   return paragraphs.filter(Boolean).join('\n\n');

@@ -50,7 +50,7 @@ function renderKcalCard({ averageKcal, averageKcalTarget, loggedDays, days }: Su
 </td>
 <td align="right"><span ${badgeStyle}>${loggedDays}</span></td>`);
   const hasOneTarget = days.every((day) => day.kcalTarget === averageKcalTarget);
-  const legend = hasOneTarget ? `your target, ${averageKcalTarget}&nbsp;kcal` : "each day's target";
+  const legend = hasOneTarget ? `your target, ${averageKcalTarget}&nbsp;kcal` : 'each day’s target';
   return renderCard(`${headline}
 <table aria-label="Calories per day" ${TABLE_ATTRIBUTES} style="margin:12px 0">${days.map(renderDayRow).join('')}</table>
 <div ${CAPTION_STYLE}>The dashed line is ${legend}.</div>`);
@@ -94,7 +94,7 @@ ${renderMacroCard(content)}
 <p ${encouragementStyle}>${encouragement}</p>
 ${reportUrl ? renderLink(reportUrl, 'Open your report', BUTTON_STYLE) : ''}
 <p ${formatStyle('margin:24px 0 0;font-size:13px;text-align:center', { color: 'textMuted' })}>
-${disclaimer}<br>${optOutHtml} turn this email off in the app's Settings.
+${disclaimer}<br>${optOutHtml} turn this email off in the app’s Settings.
 </p>`,
   );
 }

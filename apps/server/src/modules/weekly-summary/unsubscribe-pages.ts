@@ -18,11 +18,11 @@ export const UNSUBSCRIBE_PAGES = {
     `<form method="post" style="margin-top:24px"><button ${BUTTON_STYLE}>Unsubscribe</button></form>`,
   ),
   unsubscribed: renderPage(
-    "You're unsubscribed",
-    "You won't get the weekly email any more. If you miss it, turn it back on in the app's Settings.",
+    'You’re unsubscribed',
+    'You won’t get the weekly email any more. If you miss it, turn it back on in the app’s Settings.',
   ),
   invalidLink: renderPage(
-    "This link doesn't work",
-    "Part of it may be missing. You can also turn the weekly email off in the app's Settings.",
+    'This link doesn’t work',
+    'Part of it may be missing. You can also turn the weekly email off in the app’s Settings.',
   ),
 };

@@ -180,7 +180,7 @@ describe('content', () => {
     await replica.runJob('enqueue-weekly-summaries');
     const [{ text, html, headers }] = mailer.messages;
     for (const part of [text, html])
-      expect(part).toContain("You can turn this email off in the app's Settings");
+      expect(part).toContain('You can turn this email off in the app’s Settings');
     expect(text + html + Object.keys(headers)).not.toMatch(/http|href|Unsubscribe/);
   });
 
