@@ -1,11 +1,11 @@
-import type { FoodItem, LocalDate, Meal } from '@meal-logging/domain';
+import type { AnalysisHistory, FoodItem, LocalDate, Meal } from '@meal-logging/domain';
 import { and, eq } from 'drizzle-orm';
 import type { ErrorCode } from '../services/app-error';
 import type { Database, Queries } from './database';
 import { draftsTable } from './schema';
 
 /** A meal that is being logged, or a copy of a saved meal that is being edited. */
-export interface DraftState {
+export interface DraftState extends AnalysisHistory {
   meal: Meal;
   status: 'draft' | 'analyzing' | 'review' | 'failed';
   isEdit: boolean;
@@ -19,7 +19,6 @@ export interface DraftState {
   /** Stored before the analysis request is sent, and cleared when the photos or the note change. */
   idempotencyKey: string | null;
   analysisErrorCode: ErrorCode | null;
-  analyzedPhotoIds: string[];
   suggestions: FoodItem[];
   /** Text that failed validation, keyed by `foodId.field`. Any entry blocks saving. */
   invalidInputs: Record<string, string>;

@@ -6,20 +6,23 @@ export function isEditedFood({ editedFields, kcalOverride }: FoodItem): boolean 
   return editedFields.length > 0 || kcalOverride !== null;
 }
 
-/**
- * Adds the foods of an analysis. After an earlier one, of `analyzedPhotoIds`, only foods on the other photos are added,
- * so that a food that the user renamed or removed does not return.
- */
+/** What the earlier analyses of one meal were given and returned. */
+export interface AnalysisHistory {
+  analyzedPhotoIds: string[];
+  analyzedFoodNames: string[];
+}
+
+/** Adds only foods that no earlier analysis covered, so that one that the user renamed or removed does not return. */
 export function mergeAnalyzedFoods(
   meal: Meal,
   analyzedFoods: readonly FoodItem[],
-  analyzedPhotoIds: readonly string[],
+  { analyzedPhotoIds, analyzedFoodNames }: AnalysisHistory,
 ): Meal {
+  const knownNames = [...analyzedFoodNames, ...meal.foods.map(({ name }) => name)];
   const addedFoods = analyzedFoods
-    .filter(({ photoId }) =>
-      photoId === null ? analyzedPhotoIds.length === 0 : !analyzedPhotoIds.includes(photoId),
+    .filter(
+      ({ name, photoId }) => !knownNames.includes(name) && !analyzedPhotoIds.some((id) => id === photoId),
     )
-    .filter(({ name }) => !meal.foods.some((food) => food.name === name))
     .map((food) => multiplyFoodItem(food, meal.eatenFraction));
   return { ...meal, foods: [...meal.foods, ...addedFoods] };
 }

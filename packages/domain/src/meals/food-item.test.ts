@@ -83,8 +83,11 @@ it('setEatenFraction scales kcalOverride, is reversible, and marks no field as e
 
 it('mergeAnalyzedFoods adds only the new foods of new photos, and applies eatenFraction', () => {
   const meal = setEatenFraction(createMeal([renameFoodItem(food, 'Ghee')]), 1 / 2);
-  const newPhotoFoods = ['Ghee', 'Soup'].map((name) => ({ ...food, name, photoId: randomUUID() }));
-  const { foods } = mergeAnalyzedFoods(meal, [food, ...newPhotoFoods], [marker.photoId]);
+  const newPhotoFoods = ['Ghee', 'Oil', 'Soup'].map((name) => ({ ...food, name, photoId: randomUUID() }));
+  const { foods } = mergeAnalyzedFoods(meal, [{ ...food, name: 'Lard' }, ...newPhotoFoods], {
+    analyzedPhotoIds: [marker.photoId],
+    analyzedFoodNames: ['Oil'],
+  });
   expect(foods.map(({ name, grams }) => `${name} ${grams}`)).toEqual(['Ghee 50', 'Soup 50']);
 });
 

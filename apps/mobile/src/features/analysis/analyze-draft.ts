@@ -79,7 +79,8 @@ export async function analyzeDraft(
       convertAnalyzedFood(food, services.createId(), photos);
     void draft.update({
       status: 'review',
-      meal: mergeAnalyzedFoods(draft.meal, foods.map(convertFood), draft.state.analyzedPhotoIds),
+      meal: mergeAnalyzedFoods(draft.meal, foods.map(convertFood), draft.state),
+      analyzedFoodNames: [...draft.state.analyzedFoodNames, ...foods.map(({ name }) => name)],
       analyzedPhotoIds: photos.map(({ id }) => id),
       suggestions: suggestions.map(convertFood),
     });

@@ -14,6 +14,7 @@ const INITIAL_STATE: Omit<DraftState, 'meal'> = {
   idempotencyKey: null,
   analysisErrorCode: null,
   analyzedPhotoIds: [],
+  analyzedFoodNames: [],
   suggestions: [],
   invalidInputs: {},
 };
