@@ -100,7 +100,7 @@ test('repeats a meal from the usuals, from a favorite, and with "Log again"', as
   await app.expectRingKcal('760');
 });
 
-test('a quick-add is counted in servings, and a weighed food in ounces or millilitres', async ({ app }) => {
+test('a quick-add is counted in servings, and a weighed food in ounces or milliliters', async ({ app }) => {
   await app.openAsNewUser();
   await app.pressButton('Add a meal');
   await app.pressButton('Quick add');

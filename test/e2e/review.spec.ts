@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures.ts';
 
 test.beforeEach(({ app }) => app.openAsNewUser());
 
-/** Returns the centre of each marker as fractions of the photo, rounded to two digits. */
+/** Returns the center of each marker as fractions of the photo, rounded to two digits. */
 async function readMarkerPositions(page) {
   const photo = page.getByTestId('marked-photo').filter({ visible: true });
   const frame = await photo.boundingBox();

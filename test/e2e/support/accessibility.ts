@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect, type CDPSession, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { PHONE_CONTEXT_OPTIONS } from './chromium.ts';
 import { findLayoutDefects } from './find-layout-defects.ts';
@@ -33,7 +33,12 @@ export function listRoutes() {
     );
 }
 
-/** Call it before the app loads. Set E2E_SCREENSHOT_DIRECTORY to keep a picture of each check. */
+/** Changes the browser's own text size setting. Media queries see it at the next resize. */
+export async function setBrowserFontSize(session: CDPSession, fontSize: number) {
+  await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+}
+
+/** Set E2E_SCREENSHOT_DIRECTORY to keep a picture of each check. */
 export async function createAccessibilityChecker(page: Page) {
   const session = await page.context().newCDPSession(page);
   const checkedRoutes = new Set<string>();
@@ -42,8 +47,7 @@ export async function createAccessibilityChecker(page: Page) {
     checkedRoutes.add(new URL(page.url()).pathname.replace(/[\da-f-]{36}$/, '[mealId]'));
     if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
     for (const { name, viewport, colorScheme, fontSize, runsAxe } of CONDITIONS) {
-      // This is the browser's own text size setting. Media queries see it at the next resize.
-      await session.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+      await setBrowserFontSize(session, fontSize);
       await Promise.all([page.setViewportSize(viewport), page.emulateMedia({ colorScheme })]);
       await page.evaluate(waitForStableDom);
       const defects = await page.evaluate(findLayoutDefects);

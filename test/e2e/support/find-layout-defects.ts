@@ -38,8 +38,13 @@ export function findLayoutDefects() {
     }
   }
 
-  for (const input of root.querySelectorAll('input[inputmode=decimal], input[inputmode=numeric]')) {
-    if (input.scrollWidth > input.clientWidth) defects.push(`The value of ${input.ariaLabel} is clipped`);
+  // A long name or address may scroll inside its field, but a number or a placeholder must fit.
+  const canvasContext = document.createElement('canvas').getContext('2d');
+  for (const input of root.querySelectorAll('input')) {
+    const text = input.placeholder || (/decimal|numeric/.test(input.inputMode) ? input.value : '');
+    canvasContext.font = getComputedStyle(input).font;
+    if (input.checkVisibility() && canvasContext.measureText(text).width > input.clientWidth + TOLERANCE)
+      defects.push(`"${text}" is clipped`);
   }
 
   for (const { clientHeight, scrollHeight } of root.querySelectorAll('[data-testid=scroll-area]')) {

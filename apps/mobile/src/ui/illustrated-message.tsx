@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from './text';
-import { createThemedStyles, layout, radius, spacing } from './theme';
+import { createThemedStyles, layout, radius, spacing, useIsLargeText } from './theme';
 
 interface IllustratedMessageProps {
   title: string;
@@ -18,7 +18,7 @@ export function IllustratedMessage({ title, message, children }: IllustratedMess
   const styles = useStyles();
   const scale = Math.min(1, Math.max(0.5, (useWindowDimensions().height - RESERVED_HEIGHT) / BACKDROP_SIZE));
   return (
-    <View style={[layout.center, styles.container]}>
+    <View style={[layout.center, styles.container, useIsLargeText() && styles.topAligned]}>
       <View aria-hidden style={[layout.center, { height: (BACKDROP_SIZE + spacing.xl) * scale }]}>
         <View style={[layout.center, styles.backdrop, { transform: [{ scale }] }]}>{children}</View>
       </View>
@@ -34,6 +34,8 @@ export function IllustratedMessage({ title, message, children }: IllustratedMess
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
+  // In a pager, the tallest page would push the others down.
+  topAligned: { justifyContent: 'flex-start' },
   backdrop: {
     width: BACKDROP_SIZE,
     height: BACKDROP_SIZE,

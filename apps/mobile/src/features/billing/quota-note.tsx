@@ -5,6 +5,9 @@ import { Text } from '../../ui/text';
 import { useFreshBillingContext } from './billing-context';
 import { getRemainingCount } from './quota-status';
 
+/** At this scale the note still fits one line of a 320-point window. */
+const MAX_SINGLE_LINE_SCALE = 1.2;
+
 /** Renders nothing for a subscriber, or while the counter is unknown. */
 export function QuotaNote({ kind }: { kind: QuotaKind }): ReactNode {
   const { t } = useTranslation();
@@ -12,7 +15,7 @@ export function QuotaNote({ kind }: { kind: QuotaKind }): ReactNode {
   const remainingCount = getRemainingCount(status, kind, now);
   if (!status || remainingCount === null) return null;
   return (
-    <Text variant="caption" color="textMuted" align="center">
+    <Text variant="caption" color="textMuted" align="center" maxScale={MAX_SINGLE_LINE_SCALE}>
       {t(`billing.remaining.${kind}`, { remainingCount, count: status.usage.dailyLimit })}
     </Text>
   );

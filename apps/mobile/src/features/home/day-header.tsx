@@ -13,7 +13,7 @@ import { Calendar } from '../../ui/calendar';
 import { Icon } from '../../ui/icon';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
-import { layout } from '../../ui/theme';
+import { layout, useIsLargeText } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useDocumentTitle } from '../../ui/use-document-title';
 import { useSelectedDate } from '../meals/selected-date';
@@ -30,6 +30,7 @@ export function DayHeader(): ReactNode {
   const tomorrow = addLocalDays(today, 1);
   const maxDate = useRecords('meal', { startDate: tomorrow, endDate: tomorrow })?.length ? tomorrow : today;
   const isTitleRelative = selectedDate === today || selectedDate === addLocalDays(today, -1);
+  const isLargeText = useIsLargeText();
   useDocumentTitle(t('shell.tabs.index'));
 
   function chooseDate(localDate: string): void {
@@ -53,19 +54,24 @@ export function DayHeader(): ReactNode {
         </Touchable>
       </View>
       <View style={styles.actions}>
-        <IconButton
-          variant="muted"
-          icon={ChevronLeft}
-          label={t('home.previousDay')}
-          onPress={() => selectDate(addLocalDays(selectedDate, -1))}
-        />
-        <IconButton
-          variant="muted"
-          icon={ChevronRight}
-          label={t('home.nextDay')}
-          isDisabled={selectedDate >= maxDate}
-          onPress={() => selectDate(addLocalDays(selectedDate, 1))}
-        />
+        {/* With large text the arrows would need a second row, and the calendar reaches the same days. */}
+        {!isLargeText && (
+          <>
+            <IconButton
+              variant="muted"
+              icon={ChevronLeft}
+              label={t('home.previousDay')}
+              onPress={() => selectDate(addLocalDays(selectedDate, -1))}
+            />
+            <IconButton
+              variant="muted"
+              icon={ChevronRight}
+              label={t('home.nextDay')}
+              isDisabled={selectedDate >= maxDate}
+              onPress={() => selectDate(addLocalDays(selectedDate, 1))}
+            />
+          </>
+        )}
         <IconButton
           icon={Settings}
           label={t('settings.title')}

@@ -7,6 +7,7 @@ import { EmptyState } from '../../ui/status-views';
 import { Text } from '../../ui/text';
 import { useStartMeal } from '../drafts/use-start-meal';
 import { PetReportComment } from '../pet/pet-report-comment';
+import { WeeklyNotificationCard } from '../reminders/weekly-notification-card';
 import { GoalSuggestionCard } from '../weight/goal-suggestion-card';
 import { WeightCard } from '../weight/weight-card';
 import { DayCard } from './day-card';
@@ -78,6 +79,7 @@ export const ReportContent = memo(function ReportContent(props: ReportContentPro
   return (
     <>
       <NutritionReport {...props} />
+      {report.loggedDayCount > 0 && <WeeklyNotificationCard />}
       <WeightCard trend={report.weightTrend} isCurrent={isCurrent} />
       {isCurrent && <GoalSuggestionCard />}
     </>

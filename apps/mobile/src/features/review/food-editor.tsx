@@ -74,20 +74,22 @@ export const FoodEditor = observer(function FoodEditor({ draft, food }: FoodEdit
         label={t('review.orWasIt')}
         replacements={food.alternatives}
       >
-        <Chip
-          icon={Search}
-          label={t('review.replaceFood')}
-          isLabelHidden={hasAlternatives}
-          onPress={() => setSearchText('')}
-        />
-        <Chip
-          icon={PencilLine}
-          label={t('review.editDetails')}
-          isLabelHidden={hasAlternatives}
-          isChecked={areDetailsOpen}
-          onPress={() => setAreDetailsOpen(!areDetailsOpen)}
-        />
-        {isNarrow && <Chip {...removeAction} isLabelHidden />}
+        <View style={[layout.wrap, layout.shrink]}>
+          <Chip
+            icon={Search}
+            label={t('review.replaceFood')}
+            isLabelHidden={hasAlternatives}
+            onPress={() => setSearchText('')}
+          />
+          <Chip
+            icon={PencilLine}
+            label={t('review.editDetails')}
+            isLabelHidden={hasAlternatives}
+            isChecked={areDetailsOpen}
+            onPress={() => setAreDetailsOpen(!areDetailsOpen)}
+          />
+          {isNarrow && <Chip {...removeAction} isLabelHidden />}
+        </View>
       </ReplacementChips>
       {areDetailsOpen && <FoodDetailsEditor draft={draft} food={food} />}
       {searchText !== null && (

@@ -27,7 +27,7 @@ export function PortionEditor({ draft, food }: FoodEditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const isLargeText = useIsLargeText();
-  // A packaged drink lists millilitres as its most usual unit.
+  // A packaged drink lists milliliters as its most usual unit.
   const [unitName, setUnitName] = useState(food.units[0]?.name === 'ml' ? 'ml' : GRAM_UNIT.name);
   const [isAmountRequested] = useState(draft.amountRequestFoodId === food.id);
   const [isUnitMenuOpen, setIsUnitMenuOpen] = useState(false);

@@ -1,3 +1,4 @@
+import { formatLocalDate } from '@meal-logging/domain';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
@@ -23,6 +24,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { selectedDate } = useSelectedDate();
   const activeTabName = state.routes[state.index]?.name;
 
+  /** Reports keeps its period, and returns to today. */
+  function openTab(name: string): void {
+    const params = state.routes.find((route) => route.name === name)?.params;
+    navigation.navigate(
+      name,
+      name === 'reports' && params ? { ...params, date: formatLocalDate(new Date()) } : undefined,
+    );
+  }
+
   function renderTab(name: keyof typeof TAB_ICONS): ReactNode {
     const isSelected = activeTabName === name;
     const color = isSelected ? 'primary' : 'textMuted';
@@ -30,7 +40,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       <Touchable
         accessibilityState={{ selected: isSelected }}
         aria-current={isSelected && 'page'}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => openTab(name)}
         style={[layout.center, styles.tab]}
       >
         <Icon source={TAB_ICONS[name]} color={color} size={24} />

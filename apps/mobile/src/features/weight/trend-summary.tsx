@@ -16,7 +16,7 @@ function getDirection(changeKg: number): 'steady' | 'up' | 'down' {
   return changeKg > 0 ? 'up' : 'down';
 }
 
-/** The latest trend weight, its change and its chart. Both directions get the same neutral colours. */
+/** The latest trend weight, its change and its chart. Both directions get the same neutral colors. */
 export function TrendSummary({ trend }: { trend: WeightTrend }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();

@@ -22,6 +22,12 @@ export const reminders = {
     undetermined: 'Notifications need your permission on this device.',
     allow: 'Allow',
   },
+  invitation: {
+    title: 'Your week, every Monday',
+    message: 'Get a notification when your weekly report is ready.',
+    accept: 'Notify me',
+    decline: 'No thanks',
+  },
   browserLimit: 'In a browser, notifications work only while the app is open, and only on a computer.',
   notifications: {
     lunch: {
