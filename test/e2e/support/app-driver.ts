@@ -1,3 +1,4 @@
+import type { RecordDataByType, RecordType } from '@meal-logging/domain';
 import { createTestGoal } from '@meal-logging/domain/test';
 import { expect, type FileChooser, type Page } from '@playwright/test';
 import { writeRecords } from '../../../apps/server/src/modules/sync/write-records.ts';
@@ -7,7 +8,9 @@ import type { Backend } from './backend.ts';
 
 export const TEST_PASSWORD = 'plum-tractor-violin';
 
-type UserOptions = Parameters<typeof createTestUser>[1] & { recordsByType?: Record<string, unknown[]> };
+type UserOptions = Parameters<typeof createTestUser>[1] & {
+  recordsByType?: { [Type in RecordType]?: RecordDataByType[Type][] };
+};
 
 export interface ManualFood {
   name: string;
@@ -91,7 +94,7 @@ export class AppDriver {
     const { server } = this.backend;
     const user = await createTestUser(server, { password: TEST_PASSWORD, ...options });
     for (const [type, values] of Object.entries({ goal: [createTestGoal()], ...recordsByType })) {
-      await writeRecords(server.dependencies, user.id, type, values);
+      await writeRecords(server.dependencies, user.id, type as RecordType, values);
     }
     return user;
   }

@@ -1,6 +1,5 @@
 import { calculateTargetNutrients, sumMealNutrients } from '@meal-logging/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui/screen';
 import { ExpiredSignInBanner } from '../auth/expired-sign-in-banner';
 import { useGoal } from '../goals/use-goal';
@@ -16,7 +15,6 @@ import { MealList } from './meal-list';
 import { UnfinishedDrafts } from './unfinished-drafts';
 
 export const HomeScreen = memo(function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
   const { token } = useAccount();
   const { selectedDate } = useSelectedDate();
   const isToday = selectedDate === useToday();
