@@ -51,6 +51,8 @@ export function createRunnerOptions(
     pgPool: database.$client,
     concurrency: 2,
     noHandleSignals: true,
+    // Unless outcomes are batched, a failure to record one is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(() => (level, message) => {
       logger[['error', 'warning'].includes(level) ? 'warn' : 'debug'](message);
     }),
@@ -80,12 +82,7 @@ export async function runJobs(
     await database.execute(sql`select graphile_worker.force_unlock_workers(array[${workerPoolId}])`);
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => (workerPoolId = workerPool.id));
-    const runner = await run({
-      ...createRunnerOptions(jobs, database, logger),
-      events,
-      // Unless outcomes are batched, a failure to record one is an unhandled rejection, which ends the process.
-      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    });
+    const runner = await run({ ...createRunnerOptions(jobs, database, logger), events });
     if (await Promise.race([stopped, runner.promise])) await runner.stop();
   }
 
