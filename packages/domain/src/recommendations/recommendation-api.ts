@@ -8,8 +8,6 @@ import { localDateSchema } from '../time/local-date.ts';
 export const RECOMMENDATION_COUNT = 3;
 export const DAILY_TOTAL_COUNT = 7;
 export const MAX_RECENT_NAME_COUNT = 200;
-/** The longest that the server waits for a model's choice. It is below the app's request timeout. */
-export const MAX_CHOICE_TIMEOUT_MS = 10_000;
 
 /** What a meal mainly is. It selects the idea's picture and keeps a set varied. */
 export const MEAL_KINDS = [

@@ -1,4 +1,3 @@
-import { DEFAULT_ANALYSIS_TIMEOUT_MS } from '@meal-logging/domain';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '../../services/services-provider';
 import { useAsyncAction } from '../../ui/use-async-action';
@@ -23,8 +22,7 @@ export function useAnalysis(draft: Draft): Analysis {
   const account = useAccount();
   const { dietTags } = useGoal(useToday());
   const quota = useQuota('analyses');
-  const analysisTimeoutMs =
-    useBillingContext().status?.usage.analysisTimeoutMs ?? DEFAULT_ANALYSIS_TIMEOUT_MS;
+  const { analysisTimeoutMs } = useBillingContext();
   const activeController = useRef<AbortController | null>(null);
 
   function enterManually(): void {

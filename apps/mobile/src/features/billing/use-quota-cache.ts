@@ -1,4 +1,4 @@
-import { entitlementSchema, usageResponseSchema } from '@meal-logging/domain';
+import { DEFAULT_ANALYSIS_TIMEOUT_MS, entitlementSchema, usageResponseSchema } from '@meal-logging/domain';
 import { useEffect, useState } from 'react';
 import useSWR, { type SWRConfiguration } from 'swr';
 import type { ApiClient } from '../../services/api/api-client';
@@ -10,6 +10,8 @@ import type { QuotaStatus } from './quota-status';
 
 export interface QuotaCache {
   status: QuotaStatus | null;
+  /** How long the server waits for its model. */
+  analysisTimeoutMs: number;
   /** Advances while the app is open, so that an expiry or the daily reset appears without a request. */
   now: Date;
   /** Rejects when the server cannot be reached. */
@@ -66,16 +68,19 @@ export function useQuotaCache(): QuotaCache {
     void mutate();
   }
 
+  const status = data ?? storedStatus ?? null;
   return {
-    status: data ?? storedStatus ?? null,
+    status,
+    analysisTimeoutMs: status?.usage.analysisTimeoutMs ?? DEFAULT_ANALYSIS_TIMEOUT_MS,
     now,
     revalidateStatus,
     async fetchStatus() {
-      const status = await fetchQuotaStatus(apiClient, account);
+      const fetchedStatus = await fetchQuotaStatus(apiClient, account);
       setNow(new Date());
-      await mutate(status, { revalidate: false });
-      return status;
+      await mutate(fetchedStatus, { revalidate: false });
+      return fetchedStatus;
     },
-    updateStatus: (changeStatus) => void mutate((status = storedStatus) => status && changeStatus(status)),
+    updateStatus: (changeStatus) =>
+      void mutate((cachedStatus = storedStatus) => cachedStatus && changeStatus(cachedStatus)),
   };
 }

@@ -4,6 +4,7 @@ import type { RecommendationAttempt } from '../../services/api/meal-recommender'
 import { getErrorCode, type ErrorCode } from '../../services/app-error';
 import { useServices } from '../../services/services-provider';
 import { useAsyncAction } from '../../ui/use-async-action';
+import { useBillingContext } from '../billing/billing-context';
 import { useQuota } from '../billing/use-quota';
 import { requireToken, useAccount } from '../session/session-context';
 import { useLocalValue } from '../session/use-local-query';
@@ -29,6 +30,7 @@ export function useSuggestion(): Suggestion {
   const { mealRecommender, createId } = useServices();
   const account = useAccount();
   const quota = useQuota('recommendations');
+  const { analysisTimeoutMs } = useBillingContext();
   const storedIdeas = useLocalValue<StoredIdeas>(STORAGE_KEY);
   const { ideaSet, unansweredAttempt } = storedIdeas ?? {};
   const activeController = useRef<AbortController | null>(null);
@@ -41,10 +43,10 @@ export function useSuggestion(): Suggestion {
   const { run, isPending, errorCode } = useAsyncAction(
     async (attempt: RecommendationAttempt, resume: () => void) => {
       activeController.current = new AbortController();
-      const { signal } = activeController.current;
+      const options = { analysisTimeoutMs, signal: activeController.current.signal };
       await storeIdeas({ ideaSet, unansweredAttempt: attempt });
       try {
-        const { recommendations } = await mealRecommender.recommend(requireToken(account), attempt, signal);
+        const { recommendations } = await mealRecommender.recommend(requireToken(account), attempt, options);
         await storeIdeas({ ideaSet: createIdeaSet(attempt.body, recommendations, new Date()) });
         quota.reportSuccess();
       } catch (error) {

@@ -2,7 +2,7 @@ import { analysisResponseSchema, type AnalysisHints, type AnalysisResponse } fro
 import type { ApiClient } from './api-client';
 
 /** The server's timeout starts after the upload, and its 504 is more specific than a client timeout. */
-const UPLOAD_ALLOWANCE_MS = 10_000;
+export const UPLOAD_ALLOWANCE_MS = 10_000;
 
 export interface AnalysisRequest extends AnalysisHints {
   photos: Blob[];

@@ -1,10 +1,10 @@
 import {
-  MAX_CHOICE_TIMEOUT_MS,
   recommendationResponseSchema,
   type RecommendationRequest,
   type RecommendationResponse,
 } from '@meal-logging/domain/recommendations';
 import type { ApiClient } from './api-client';
+import { UPLOAD_ALLOWANCE_MS } from './meal-analyzer';
 import { retryWhileInProgress } from './retry-while-in-progress';
 
 export interface RecommendationAttempt {
@@ -16,17 +16,18 @@ export interface MealRecommender {
   recommend(
     token: string,
     attempt: RecommendationAttempt,
-    signal: AbortSignal,
+    options: { analysisTimeoutMs: number; signal: AbortSignal },
   ): Promise<RecommendationResponse>;
 }
 
 export function createHttpMealRecommender(apiClient: ApiClient): MealRecommender {
   return {
-    recommend(token, attempt, signal) {
-      const request = { ...attempt, method: 'POST', path: '/recommend', token, signal } as const;
+    recommend(token, attempt, { analysisTimeoutMs, signal }) {
+      const timeoutMs = analysisTimeoutMs + UPLOAD_ALLOWANCE_MS;
+      const request = { ...attempt, method: 'POST', path: '/recommend', token, timeoutMs, signal } as const;
       return retryWhileInProgress(
         () => apiClient.requestJson(request, recommendationResponseSchema),
-        MAX_CHOICE_TIMEOUT_MS,
+        analysisTimeoutMs,
         signal,
       );
     },
