@@ -12,8 +12,9 @@ import useSWRImmutable from 'swr/immutable';
 import { Database } from '../../database/database';
 import { LocalizationProvider } from '../../i18n/localization-provider';
 import { useServices } from '../../services/services-provider';
+import { MessageScreen } from '../../ui/message-screen';
 import { Screen } from '../../ui/screen';
-import { EmptyState, LoadingState } from '../../ui/status-views';
+import { LoadingState } from '../../ui/status-views';
 import { SessionStoreProvider } from '../session/session-context';
 import { SessionStore } from '../session/session-store';
 import { RecoveryScreen } from './recovery-screen';
@@ -21,18 +22,11 @@ import { useStackOptions } from './use-stack-options';
 
 function StartupScreen({ isBlocked }: { isBlocked: boolean }): ReactNode {
   const { t } = useTranslation();
-  return (
+  return isBlocked ? (
+    <MessageScreen icon={AppWindow} title={t('shell.otherTab.title')} message={t('shell.otherTab.message')} />
+  ) : (
     <Screen>
-      {isBlocked ? (
-        <EmptyState
-          headingLevel={1}
-          icon={AppWindow}
-          title={t('shell.otherTab.title')}
-          message={t('shell.otherTab.message')}
-        />
-      ) : (
-        <LoadingState />
-      )}
+      <LoadingState />
     </Screen>
   );
 }
@@ -40,14 +34,11 @@ function StartupScreen({ isBlocked }: { isBlocked: boolean }): ReactNode {
 function InsecureConnectionScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen>
-      <EmptyState
-        headingLevel={1}
-        icon={Lock}
-        title={t('insecureConnection.title')}
-        message={t('insecureConnection.message')}
-      />
-    </Screen>
+    <MessageScreen
+      icon={Lock}
+      title={t('insecureConnection.title')}
+      message={t('insecureConnection.message')}
+    />
   );
 }
 
