@@ -6,6 +6,7 @@ import {
   listPatches,
   recognizePhotos,
 } from '../../test/synthetic-meal.ts';
+import { normalizeVector, sumVectors } from '../math/vectors.ts';
 
 const region = createRegion({ 'Chicken curry': 0.14, Tofu: 0.12 });
 const food = {
@@ -38,6 +39,19 @@ it('ignores an example of another food, and an embedding of another length', asy
     food,
   }));
   expect(await recognizeFoods({ examples })).toMatchObject([{ name: 'Chicken curry', isLearned: false }]);
+});
+
+it.each([
+  ['Chicken curry', true],
+  ['Broccoli', false],
+])('with a cosine near 0.88 and an example that looks like %s, isLearned is %j', async (name, expected) => {
+  const embedding = normalizeVector(
+    sumVectors(
+      [createEmbedding({ [name]: 0.14 }, 'Chicken curry'), createEmbedding({}, 'Pizza')],
+      [0.89, 0.46],
+    ),
+  );
+  expect(await recognizeFoods({ examples: [{ embedding, food }] })).toMatchObject([{ isLearned: expected }]);
 });
 
 it('prefers the newest of two matching corrections', async () => {

@@ -2,26 +2,37 @@ import { MAX_ALTERNATIVE_COUNT, pickNutrients } from '@meal-logging/domain';
 import { findMax } from '../math/statistics.ts';
 import { calculateDotProduct } from '../math/vectors.ts';
 import type { CorrectionExample, RecognizedFood } from '../types.ts';
+import { calculateNamingLoss, type FoodGroup } from './group-regions.ts';
 
-const MIN_SIMILARITY = 0.885;
+/** Diced melon and diced pineapple on one plate are similar pictures, so differing names raise the threshold. */
+const MIN_SIMILARITY = { base: 0.83, perNamingLoss: 5, maximum: 0.94 };
 /** When the model gives the corrected name by itself, the picture need not match as closely. */
 const MIN_SIMILARITY_WITH_EQUAL_NAME = 0.78;
 /** Among examples this close to the best one the newest wins, so that correcting a food again takes effect. */
 const TIE_MARGIN = 0.03;
 
-/** Returns the user's own name, portion and nutrients for a food that looks like one of `examples` (newest first). */
+export interface ScoredExample extends CorrectionExample {
+  /** The cosine of `embedding` with each food of the vocabulary. */
+  similarities: Float32Array;
+}
+
+/** Returns the user's own name, portion and nutrients when `group` looks like one of `examples` (newest first). */
 export function applyCorrection(
   food: RecognizedFood,
-  examples: readonly CorrectionExample[],
+  group: FoodGroup,
+  examples: readonly ScoredExample[],
 ): RecognizedFood {
-  const { name, grams, units, embedding } = food;
-  const matches = examples
-    .filter((example) => example.embedding.length === embedding?.length)
-    .map((example) => ({ ...example, similarity: calculateDotProduct(example.embedding, embedding!) }))
-    .filter(
-      (match) =>
-        match.similarity >= (match.food.name === name ? MIN_SIMILARITY_WITH_EQUAL_NAME : MIN_SIMILARITY),
+  const { name, grams, units } = food;
+  const matches = examples.flatMap((example) => {
+    const similarity = calculateDotProduct(example.embedding, group.embedding);
+    if (similarity < MIN_SIMILARITY_WITH_EQUAL_NAME) return [];
+    const { base, perNamingLoss, maximum } = MIN_SIMILARITY;
+    const threshold = Math.min(
+      maximum,
+      base + perNamingLoss * calculateNamingLoss(example.similarities, group.similarities),
     );
+    return example.food.name === name || similarity >= threshold ? [{ ...example, similarity }] : [];
+  });
   const bestSimilarity = findMax(matches.map(({ similarity }) => similarity));
   const match = matches.find(({ similarity }) => similarity >= bestSimilarity - TIE_MARGIN);
   if (!match) return food;

@@ -19,7 +19,7 @@ const MAX_NAMING_LOSS = 0.04;
 /** A group with less of the food than this needs more evidence to stay separate. */
 const SMALL_SHARE = 0.2;
 /** The weight of the whole meal's similarities in a group's scores grows with the group's share. */
-const MEAL_WEIGHT = { minimum: 0.2, range: 0.4 };
+const MEAL_WEIGHT = { minimum: 0.15, range: 0.45 };
 
 interface ScoredRegion extends Region {
   /** The cosine of `embedding` with each food of the vocabulary. */
@@ -69,7 +69,7 @@ function createGroup(
   share: number,
   { mealSimilarities, priors }: ScoringContext,
 ): FoodGroup {
-  const mealWeight = MEAL_WEIGHT.minimum + MEAL_WEIGHT.range * share ** 2;
+  const mealWeight = MEAL_WEIGHT.minimum + MEAL_WEIGHT.range * share;
   const scores = sumVectors([region.similarities, mealSimilarities, priors], [1 - mealWeight, mealWeight, 1]);
   return { ...region, share, scores, bestIndex: findMaxIndex(scores) };
 }
@@ -90,14 +90,17 @@ function isStapleBeside(food: VocabularyFood, other: VocabularyFood, isTouching:
   );
 }
 
+/** Returns the score that two regions lose by sharing one name: 0 when their best names are equal. */
+export function calculateNamingLoss(left: Float32Array, right: Float32Array): number {
+  return findMax(left) + findMax(right) - findMax(sumVectors([left, right]));
+}
+
 function proposeMerge(left: FoodGroup, right: FoodGroup, context: ScoringContext): Merge {
   const [small, large] = left.area < right.area ? [left, right] : [right, left];
   const union = createGroup(mergeRegions(small, large), small.share + large.share, context);
   const smallFood = context.foods[small.bestIndex]!;
   const largeFood = context.foods[large.bestIndex]!;
-  // The score that the two groups lose by sharing one name.
-  const namingLoss =
-    findMax(small.scores) + findMax(large.scores) - findMax(sumVectors([small.scores, large.scores]));
+  const namingLoss = calculateNamingLoss(small.scores, large.scores);
   const contact = measureContact(small.patches, large.patches);
   const hasStaple =
     isStapleBeside(smallFood, largeFood, contact > 0) || isStapleBeside(largeFood, smallFood, contact > 0);

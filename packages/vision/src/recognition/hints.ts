@@ -2,8 +2,8 @@ import type { AnalysisHints } from '@meal-logging/domain';
 import { parseTypedMeal, type CatalogFood, type TypedMealPart } from '@meal-logging/foods';
 import { isAllowedByDiet } from '@meal-logging/foods/meals';
 import { findMaxIndex } from '../math/statistics.ts';
-import type { CorrectionExample } from '../types.ts';
 import type { Vocabulary } from '../vocabulary/vocabulary.ts';
+import type { ScoredExample } from './corrections.ts';
 import type { FoodGroup } from './group-regions.ts';
 import { containsWords } from './name-words.ts';
 
@@ -118,10 +118,10 @@ export function excludeNames(
 
 /** Today's note outranks an old correction: drops the examples that contradict it for the food named `foodName`. */
 export function selectExamples(
-  examples: readonly CorrectionExample[],
+  examples: readonly ScoredExample[],
   hints: Hints,
   foodName: string,
-): CorrectionExample[] {
+): ScoredExample[] {
   const confirmations = hints.mentions.filter((mention) => refersToFood(mention, foodName));
   return examples.filter(
     ({ food }) =>

@@ -12,7 +12,7 @@ import type {
 import type { Vocabulary } from '../vocabulary/vocabulary.ts';
 import { applyMentions } from './apply-mentions.ts';
 import { combinePhotos, type PhotoResult } from './combine-photos.ts';
-import { applyCorrection } from './corrections.ts';
+import { applyCorrection, type ScoredExample } from './corrections.ts';
 import { groupRegions } from './group-regions.ts';
 import { calculateNoteBonuses, excludeNames, readHints, selectExamples, type Hints } from './hints.ts';
 import { nameGroup } from './name-group.ts';
@@ -32,7 +32,7 @@ interface RecognizerDependencies extends Pick<VisionNetwork, 'multiplyRows'> {
 async function recognizePhoto(
   { vocabulary, multiplyRows }: RecognizerDependencies,
   photo: SegmentedPhoto,
-  { photoIndex, hints, examples }: { photoIndex: number; hints: Hints; examples: CorrectionExample[] },
+  { photoIndex, hints, examples }: { photoIndex: number; hints: Hints; examples: ScoredExample[] },
 ): Promise<PhotoResult | null> {
   const { foods, foodMatrix } = vocabulary;
   const similarities = await multiplyRows(
@@ -57,11 +57,27 @@ async function recognizePhoto(
   for (const [index, group] of groups.entries()) {
     const allowedGroup = excludeNames(group, hints, noteBonuses);
     const food = { ...nameGroup(foods, photo, allowedGroup ?? group, volumes[index]!), photoIndex };
-    const correctedFood = applyCorrection(food, selectExamples(examples, hints, food.name));
+    const correctedFood = applyCorrection(food, group, selectExamples(examples, hints, food.name));
     const isCounted = correctedFood.isLearned || (allowedGroup !== null && group.share >= MIN_COUNTED_SHARE);
     (isCounted ? result.foods : result.suggestions).push(correctedFood);
   }
   return { ...result, foods: mergeEqualNames(result.foods) };
+}
+
+/** Ignores an embedding of another size, which another model stored. */
+async function scoreExamples(
+  { vocabulary, multiplyRows }: RecognizerDependencies,
+  allExamples: CorrectionExample[],
+): Promise<ScoredExample[]> {
+  const examples = allExamples.filter(
+    ({ embedding }) => embedding.length === vocabulary.foods[0]?.embedding.length,
+  );
+  if (examples.length === 0) return [];
+  const similarities = await multiplyRows(
+    examples.map(({ embedding }) => embedding),
+    vocabulary.foodMatrix,
+  );
+  return examples.map((example, index) => ({ ...example, similarities: similarities[index]! }));
 }
 
 function listAccompaniments(
@@ -78,10 +94,11 @@ export function createRecognizer(
   dependencies: RecognizerDependencies,
 ): (request: RecognitionRequest) => Promise<RecognitionResult> {
   const { vocabulary, segmentPhoto } = dependencies;
-  return async ({ images, examples, ...analysisHints }) => {
-    const hints = readHints(vocabulary, analysisHints);
+  return async (request) => {
+    const hints = readHints(vocabulary, request);
+    const examples = await scoreExamples(dependencies, request.examples);
     const results: PhotoResult[] = [];
-    for (const [photoIndex, image] of images.entries()) {
+    for (const [photoIndex, image] of request.images.entries()) {
       const result = await recognizePhoto(dependencies, await segmentPhoto(image), {
         photoIndex,
         hints,

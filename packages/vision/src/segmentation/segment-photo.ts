@@ -6,14 +6,7 @@ import type { VisionNetwork } from '../network/vision-network.ts';
 import type { RgbImage } from '../types.ts';
 import { clusterPatches } from './cluster-patches.ts';
 import { cropImage } from './crop-image.ts';
-import {
-  findBoundingBox,
-  findPatchAt,
-  getPatchCenter,
-  getPatchDistance,
-  WHOLE_PHOTO,
-  type Box,
-} from './patch-grid.ts';
+import { findPatchAt, getPatchCenter, getPatchDistance, WHOLE_PHOTO, type Box } from './patch-grid.ts';
 import type { SurfaceClassifier } from './surface-classifier.ts';
 import {
   createSurfaceMap,
@@ -22,13 +15,12 @@ import {
   measureFoodArea,
   type SurfaceMap,
 } from './surface-map.ts';
+import { createViewMask, selectViews, type View } from './views.ts';
 
 /** More than a meal has foods: merging regions later is reliable, and splitting them is not. */
 const REGION_COUNT = 12;
 /** The cosine that two patches lose per patch between them, which keeps a region in one bowl. */
 const DISTANCE_PENALTY = 0.03;
-/** An all-zero mask would pool to NaN. */
-const MIN_MASK_WEIGHT = 1e-9;
 
 /** Food patches that look alike. */
 export interface Region {
@@ -52,32 +44,6 @@ export interface SegmentedPhoto {
   mealEmbedding: Float32Array;
   /** The unit embedding of the uncropped photo. */
   sceneEmbedding: Float32Array;
-}
-
-interface View {
-  box: Box;
-  isMirrored: boolean;
-}
-
-/** Projects `patches` onto the SigLIP grid of `view`, with 2 x 2 samples per cell. */
-function createViewMask(
-  map: SurfaceMap,
-  patches: readonly number[],
-  { box, isMirrored }: View,
-): Float32Array {
-  const members = new Set(patches);
-  const coverages = new Float32Array(SIGLIP_GRID_SIZE ** 2);
-  const sampleGridSize = 2 * SIGLIP_GRID_SIZE;
-  for (let sample = 0; sample < sampleGridSize ** 2; sample++) {
-    const patch = findPatchAt(getPatchCenter(sample, box, sampleGridSize), map.box);
-    if (!members.has(patch)) continue;
-    const row = Math.floor(sample / sampleGridSize / 2);
-    const column = Math.floor((sample % sampleGridSize) / 2);
-    coverages[row * SIGLIP_GRID_SIZE + (isMirrored ? SIGLIP_GRID_SIZE - 1 - column : column)]! +=
-      map.food[patch]! / 4;
-  }
-  // Squaring weakens the cells that the region shares with its neighbours.
-  return coverages.map((coverage) => coverage ** 2 + MIN_MASK_WEIGHT);
 }
 
 export async function segmentPhoto(
@@ -119,12 +85,9 @@ export async function segmentPhoto(
     return { whole: whole!, parts };
   }
 
-  const sceneView = await embedView({ box: WHOLE_PHOTO, isMirrored: true });
-  const views = [
-    sceneView,
-    await embedView({ box: map.box, isMirrored: false }),
-    await embedView({ box: findBoundingBox(components[0]!, map.box, 0), isMirrored: true }),
-  ];
+  const { mealViews, sideViews } = selectViews(map.box, components);
+  const viewEmbeddings = [await embedView({ box: WHOLE_PHOTO, isMirrored: true })];
+  for (const view of [...mealViews, ...sideViews]) viewEmbeddings.push(await embedView(view));
   return {
     overview,
     box: map.box,
@@ -132,9 +95,11 @@ export async function segmentPhoto(
       patches,
       area: measureFoodArea(map, patches),
       feature: normalizeVector(sumVectors(patches.map((patch) => map.features[patch]!))),
-      embedding: normalizeVector(sumVectors(views.map(({ parts }) => parts[index]!))),
+      embedding: normalizeVector(sumVectors(viewEmbeddings.map(({ parts }) => parts[index]!))),
     })),
-    mealEmbedding: normalizeVector(sumVectors(views.map(({ whole }) => whole))),
-    sceneEmbedding: sceneView.whole,
+    mealEmbedding: normalizeVector(
+      sumVectors(viewEmbeddings.slice(0, 1 + mealViews.length).map(({ whole }) => whole)),
+    ),
+    sceneEmbedding: viewEmbeddings[0]!.whole,
   };
 }
