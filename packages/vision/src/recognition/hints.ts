@@ -75,7 +75,7 @@ export function readHints({ foods, catalogIndex }: Vocabulary, { note, dietTags 
     mentions,
     priors: Float32Array.from(
       foods,
-      (food, index) =>
+      (food) =>
         COMMONNESS_BONUS * (food.commonness - AVERAGE_COMMONNESS) -
         (isAllowedByDiet(food, dietTags) ? 0 : DIET_PENALTY),
     ),
