@@ -58,7 +58,7 @@ test('sends an upright photo of 1,280 px without metadata, and takes its capture
 });
 
 test('each failure has its own message and keeps the draft', async ({ app, page, context, backend }) => {
-  await app.openAsNewUser();
+  const { email } = await app.openAsNewUser();
   await app.pressButton('Add a meal');
   await app.choosePhotos([Buffer.from('not an image'), await createTestPhoto()]);
   await expect(app.getText('That file couldn’t be read as a photo.')).toBeVisible();
@@ -75,6 +75,14 @@ test('each failure has its own message and keeps the draft', async ({ app, page,
   backend.modelServer.enqueueResponse(createCompletion('Sorry, no JSON.'));
   await app.pressButton('Retry');
   await expect(app.getText('didn’t come through properly')).toBeVisible();
+
+  await backend.server.dependencies.database.execute('delete from sessions');
+  await app.pressButton('Retry');
+  await expect(app.getText('Your sign-in has expired.')).toBeVisible();
+  await app.signIn(email);
+  await app.pressButton(/Not analyzed yet/);
+  await expect(app.getButton('Retry')).toBeVisible();
+  await expect(app.getText('Your sign-in has expired.')).toBeHidden();
 
   await app.pressButton('Close');
   await app.pressButton('Keep for later');

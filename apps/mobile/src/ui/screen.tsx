@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollArea } from './scroll-area';
 import { MaxTextScaleContext } from './text';
@@ -60,6 +60,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
-  footer: { paddingTop: spacing.md, backgroundColor: colors.surface },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.track,
+    backgroundColor: colors.surface,
+  },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '@meal-logging/domain';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
@@ -26,11 +26,15 @@ export const AnalysisFooter = observer(function AnalysisFooter({
 }: AnalysisFooterProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { token } = useAccount();
+  const { token, sync } = useAccount();
   const { startAnalysis, cancelAnalysis, enterManually, isCheckingQuota } = useAnalysis(draft);
-  const { status, note } = draft.state;
+  const { status, note, analysisErrorCode } = draft.state;
   const canAnalyze = !isDisabled && draft.meal.photos.length > 0 && note.length <= MAX_NOTE_LENGTH;
   const startButtonProps = { isDisabled: !canAnalyze, isBusy: isCheckingQuota, onPress: startAnalysis };
+  // Sync is what clears a token that the server rejects.
+  useEffect(() => {
+    if (analysisErrorCode === 'unauthorized') void sync.syncNow();
+  }, [analysisErrorCode, sync]);
   useAnnouncement(status === 'analyzing' ? t('analysis.progress') : undefined);
 
   if (status === 'analyzing') {

@@ -17,6 +17,7 @@ import { removeDraftPhoto } from '../drafts/draft-photos';
 import { PHOTO_SOURCE_ICONS, PhotoPickingNotices } from '../drafts/photo-picking-notices';
 import type { PhotoPicking } from '../drafts/use-photo-picking';
 import { QuickAddSheet } from '../food-search/quick-add-sheet';
+import { useAccount } from '../session/session-context';
 import { PhotoSlots } from './photo-slots';
 import { saveOrReviewDraft } from './save-or-review-draft';
 import { SourceTile } from './source-tile';
@@ -34,6 +35,7 @@ export const CaptureSources = observer(function CaptureSources({
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'barcode' | 'quickAdd' | null>(null);
   const { meal, status, analysisErrorCode } = draft.state;
+  const isSignInRenewed = useAccount().token !== null && analysisErrorCode === 'unauthorized';
   const hasMaxPhotos = meal.photos.length === MAX_PHOTO_COUNT;
   const isAnalyzing = status === 'analyzing';
   const isBusy = isAnalyzing || picking.isPending;
@@ -49,7 +51,7 @@ export const CaptureSources = observer(function CaptureSources({
 
   return (
     <>
-      {status === 'failed' ? (
+      {status === 'failed' && !isSignInRenewed ? (
         <ScrollTarget>
           <ErrorBanner
             code={analysisErrorCode ?? 'unexpected'}
