@@ -44,7 +44,6 @@ export async function createAccessibilityChecker(page: Page) {
   const checkedRoutes = new Set<string>();
 
   async function checkScreen(screenName: string) {
-    checkedRoutes.add(new URL(page.url()).pathname.replace(/[\da-f-]{36}$/, '[mealId]'));
     if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
     for (const { name, viewport, colorScheme, fontSize, runsAxe } of CONDITIONS) {
       await setBrowserFontSize(session, fontSize);
@@ -56,6 +55,7 @@ export async function createAccessibilityChecker(page: Page) {
       const directory = process.env.E2E_SCREENSHOT_DIRECTORY;
       if (directory) await page.screenshot({ path: join(directory, name, `${screenName}.png`) });
     }
+    checkedRoutes.add(new URL(page.url()).pathname.replace(/[\da-f-]{36}$/, '[mealId]'));
   }
 
   return { checkScreen, checkedRoutes };

@@ -45,7 +45,7 @@ export const review = {
     macro: 'Enter 0 to 5,000 g.',
     noFoods: 'Add at least one food to save.',
     tooManyFoods: 'A meal can have up to 50 foods.',
-    invalidFood: 'One food needs a fix before you can save.',
+    invalidFood: 'One food needs a fix.',
     futureTime: 'That time is in the future. Choose one that’s already passed.',
   },
 } as const;
