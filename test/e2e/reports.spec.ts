@@ -154,7 +154,7 @@ test("follows the weekly email's links, and shows the unsubscribe in the app", a
   await expect(page.getByTestId('report-kcal')).toHaveText('1,750 kcal');
   await page.goto(headers['list-unsubscribe'].slice(1, -1));
   await app.pressButton('Unsubscribe');
-  await expect(page.getByRole('heading', { name: /^You.re unsubscribed/  })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^You.re unsubscribed/ })).toBeVisible();
   await page.goto('/settings/reminders');
   await expect(page.getByRole('switch', { name: /^Weekly email/ })).not.toBeChecked();
 });
