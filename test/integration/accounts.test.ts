@@ -18,8 +18,8 @@ beforeEach(async () => {
   meal = await device.saveMealWithPhotos();
 });
 
-/** Returns the names of the tables and stores that hold anything of the user. */
-async function listOccupiedStores({ driver, photoFiles, tokenStorage }) {
+/** Returns the names of the tables and stores that contain `user.id`. */
+async function listStoresWithUserData({ driver, photoFiles, tokenStorage }) {
   const storeNames = [];
   for (const [name] of await driver.query("SELECT name FROM sqlite_schema WHERE type = 'table'", [])) {
     if (JSON.stringify(await driver.query(`SELECT * FROM ${name}`, [])).includes(user.id))
@@ -62,11 +62,11 @@ it('erases a synced account on sign-out, and discards the writes that were in fl
     return new Response(body);
   };
   expect(await device.sync()).toBe('canceled');
-  expect(await listOccupiedStores(device)).toEqual(['pendingErasures']);
+  expect(await listStoresWithUserData(device)).toEqual(['pendingErasures']);
 
   await localValues.put('lateResponse', true);
   await device.restart();
-  expect(await listOccupiedStores(device)).toEqual([]);
+  expect(await listStoresWithUserData(device)).toEqual([]);
 });
 
 it('keeps what is written after signing out and in again across a restart', async () => {
@@ -124,7 +124,7 @@ it('erases a deleted account here, and on a device where it is inactive and has 
   await expect.poll(() => otherDevice.session.accounts.length).toBe(1);
 
   for (const erasedDevice of [device, otherDevice]) {
-    expect(await listOccupiedStores(erasedDevice)).toEqual(['pendingErasures']);
+    expect(await listStoresWithUserData(erasedDevice)).toEqual(['pendingErasures']);
   }
   expect(await otherDevice.listMeals()).toEqual([retainedMeal]);
   expect(await otherDevice.loadPhotoUri(retainedMeal)).not.toBeNull();

@@ -94,9 +94,9 @@ class Simulation {
     let requestIndex = 0;
     device.fetchResponse = async (url, init) => {
       const { network, editInFlight, crashAfterStatementCount = Infinity } = faults[requestIndex++] ?? {};
-      const deliver = () => this.deliverRequest(deviceIndex, url, init);
-      if (['delayed', 'duplicated'].includes(network)) this.delayedRequests.push(deliver);
-      if (!['dropped', 'delayed'].includes(network)) deliveries.push(deliver());
+      const sendRequest = () => this.deliverRequest(deviceIndex, url, init);
+      if (['delayed', 'duplicated'].includes(network)) this.delayedRequests.push(sendRequest);
+      if (!['dropped', 'delayed'].includes(network)) deliveries.push(sendRequest());
       const response = await deliveries.at(-1);
       device.remainingStatementCount = Infinity;
       if (editInFlight) await this.editMeal(deviceIndex, editInFlight);
@@ -115,7 +115,7 @@ class Simulation {
 
   async checkConvergence() {
     for (const deviceIndex of [0, 1, 2, 0, 1]) expect(await this.syncDevice(deviceIndex, [])).toBeNull();
-    for (const deliver of this.delayedRequests) await deliver();
+    for (const sendRequest of this.delayedRequests) await sendRequest();
     this.oracle.checkDelivery();
     for (const type of ['meal', 'weight']) {
       const serializeRecords = (values) => values.map((value) => JSON.stringify(value)).sort();
@@ -129,7 +129,7 @@ class Simulation {
 }
 
 it(
-  'three devices converge with nothing lost or doubled, under network faults, edits in flight and crashes',
+  'three devices converge with no lost or duplicated record, under network faults, edits in flight and crashes',
   async () => {
     const property = fc.asyncProperty(
       fc.array(commandArbitrary, { minLength: 50, maxLength: 50 }),

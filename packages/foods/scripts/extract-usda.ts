@@ -69,7 +69,9 @@ function selectFoodDataFoods(records: Record<string, string>[], dataType: string
 /** Takes the product with the median energy, because single labels contain transcription errors. */
 function selectBrandedIngredients(products: UsdaFood[]): UsdaFood[] {
   return Object.entries(BRANDED_INGREDIENTS).map(([description, pattern]) => {
-    const matches = products.filter((food) => pattern.test(food.description)).sort((a, b) => a.kcal - b.kcal);
+    const matches = products
+      .filter((food) => pattern.test(food.description))
+      .sort((first, second) => first.kcal - second.kcal);
     const medianProduct = matches[Math.floor(matches.length / 2)];
     if (!medianProduct) throw new Error(`No branded row matches ${pattern} for "${description}"`);
     return { ...medianProduct, description };
@@ -95,6 +97,8 @@ const foodsByDescription = new Map(
     .filter(({ description }) => description && !EXCLUDED_DESCRIPTION.test(description))
     .map((food) => [food.description, food]),
 );
-const foods = [...foodsByDescription.values()].sort((a, b) => (a.description < b.description ? -1 : 1));
+const foods = [...foodsByDescription.values()].sort((first, second) =>
+  first.description < second.description ? -1 : 1,
+);
 await writeFile(USDA_EXTRACT_PATH, formatUsdaExtract(foods));
 console.log(`Wrote ${foods.length} rows to ${USDA_EXTRACT_PATH}`);

@@ -1,13 +1,12 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
 import { dietTagsSchema } from '../goals/goal.ts';
 import { uuidSchema } from '../input/field-schemas.ts';
-import { foodEstimateSchema, nullableFractionSchema } from '../meals/food-schemas.ts';
+import { foodEstimateSchema, MAX_ALTERNATIVE_COUNT, nullableFractionSchema } from '../meals/food-schemas.ts';
 import { MAX_FOOD_COUNT, MAX_PHOTO_COUNT } from '../meals/meal.ts';
 
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 16_000_000;
-export const MAX_ALTERNATIVE_COUNT = 3;
 export const MAX_SUGGESTION_COUNT = 4;
 export const DEFAULT_ANALYSIS_TIMEOUT_MS = 20_000;
 

@@ -1,7 +1,7 @@
 export interface Barcode {
   /** Equal for every spelling of one product's code: a UPC-E, its UPC-A and its EAN-13. */
   id: string;
-  /** The spellings that a product database may file it under, in lookup order. */
+  /** The keys that a product database may use for it, in lookup order. */
   lookupCodes: [string, ...string[]];
 }
 

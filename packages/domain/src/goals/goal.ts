@@ -26,10 +26,10 @@ export type MacroSplit = typeof DEFAULT_MACRO_SPLIT;
 export const MACRO_SPLIT_KEYS = { carbsG: 'carbPct', proteinG: 'proteinPct', fatG: 'fatPct' } as const;
 
 export const dietTagsSchema = array(string().oneOf(DIET_TAGS).required()).max(DIET_TAGS.length);
-export const heightCmSchema = number().required().min(100).max(250);
+const heightCmSchema = number().required().min(100).max(250);
 export const weightKgSchema = number().required().min(25).max(400);
-export const kcalTargetSchema = number().required().integer().min(MIN_KCAL_TARGET).max(MAX_KCAL_TARGET);
-export const percentageSchema = number().required().integer().min(0).max(100);
+const kcalTargetSchema = number().required().integer().min(MIN_KCAL_TARGET).max(MAX_KCAL_TARGET);
+const percentageSchema = number().required().integer().min(0).max(100);
 
 /** A stored goal is not checked against this range, which moves every year. */
 export function createBirthYearSchema(currentYear: number): NumberSchema<number> {
@@ -66,4 +66,11 @@ export type Goal = InferType<typeof goalSchema>;
 /** `goals` is ordered by `effectiveDate`. Days before the first goal use the first goal. */
 export function findGoalForDate(goals: readonly Goal[], localDate: LocalDate): Goal | undefined {
   return goals.findLast((goal) => goal.effectiveDate <= localDate) ?? goals[0];
+}
+
+/** Like `findGoalForDate`, for a caller that has at least one goal. */
+export function getGoalForDate(goals: readonly Goal[], localDate: LocalDate): Goal {
+  const goal = findGoalForDate(goals, localDate);
+  if (!goal) throw new RangeError('goals must not be empty');
+  return goal;
 }

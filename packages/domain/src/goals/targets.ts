@@ -1,3 +1,4 @@
+import { clampValue } from '../math/clamp-value.ts';
 import { KCAL_PER_GRAM, type Nutrients } from '../nutrition/nutrients.ts';
 import { MAX_KCAL_TARGET, MIN_KCAL_TARGET, type Goal, type MacroSplit } from './goal.ts';
 
@@ -13,7 +14,7 @@ export function calculateKcalTarget(profile: Profile, currentYear: number): numb
   const basalKcal =
     10 * profile.weightKg + 6.25 * profile.heightCm - 5 * age + MIFFLIN_ST_JEOR_CONSTANTS[profile.sex];
   const kcal = basalKcal * ACTIVITY_FACTORS[profile.activity] + GOAL_KCAL_OFFSETS[profile.goal];
-  return Math.round(Math.min(MAX_KCAL_TARGET, Math.max(MIN_KCAL_TARGET, kcal)));
+  return Math.round(clampValue(kcal, MIN_KCAL_TARGET, MAX_KCAL_TARGET));
 }
 
 export function calculateTargetNutrients(goal: MacroSplit & Pick<Goal, 'kcalTarget'>): Nutrients {
@@ -24,6 +25,11 @@ export function calculateTargetNutrients(goal: MacroSplit & Pick<Goal, 'kcalTarg
     proteinG: (kcalPerPercent * goal.proteinPct) / KCAL_PER_GRAM.proteinG,
     fatG: (kcalPerPercent * goal.fatPct) / KCAL_PER_GRAM.fatG,
   };
+}
+
+/** Compares `kcal` as it is displayed, so that "2,000 of 2,000" is never labelled as over. */
+export function isOverTarget(kcal: number, kcalTarget: number): boolean {
+  return Math.round(kcal) > kcalTarget;
 }
 
 /** Returns the reason that the `lose` goal is not offered, or null when it is. */

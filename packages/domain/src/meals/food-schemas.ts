@@ -5,11 +5,13 @@ import { nutrientsSchema } from '../nutrition/nutrients.ts';
 export const MAX_FOOD_NAME_LENGTH = 60;
 export const MIN_GRAMS = 1;
 export const MAX_GRAMS = 5000;
+export const MAX_SERVINGS = 100;
 export const MAX_FOOD_KCAL = 20_000;
+export const MAX_ALTERNATIVE_COUNT = 3;
 
 export const foodNameSchema = string().trim().required().max(MAX_FOOD_NAME_LENGTH);
 export const gramsSchema = number().required().min(MIN_GRAMS).max(MAX_GRAMS);
-export const servingsSchema = number().required().positive().max(100);
+export const servingsSchema = number().required().positive().max(MAX_SERVINGS);
 export const foodKcalSchema = number().required().min(0).max(MAX_FOOD_KCAL);
 export const macroGramsSchema = number().required().min(0).max(MAX_GRAMS);
 export const nullableFractionSchema = number().min(0).max(1).nullable().defined();
@@ -53,7 +55,7 @@ export const foodItemSchema = foodEstimateSchema.omit(['grams']).shape({
   markerX: nullableFractionSchema,
   markerY: nullableFractionSchema,
   confidence: nullableFractionSchema,
-  alternatives: array(foodEstimateSchema).max(3).required(),
+  alternatives: array(foodEstimateSchema).max(MAX_ALTERNATIVE_COUNT).required(),
   embeddingId: uuidSchema.nullable().defined(),
   /** The analysis took this food from one of the user's earlier corrections. */
   isLearned: boolean().required(),

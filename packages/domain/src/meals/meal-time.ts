@@ -24,6 +24,7 @@ export const USUAL_SLOT_TIMES: Record<MealSlot, ClockTime> = {
   dinner: '19:00',
 };
 
+export const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 const DAY_START_TIME = '04:00';
 const MAX_CAPTURE_AGE_DAYS = 7;
 
@@ -55,6 +56,10 @@ export function changeWallTime(mealTime: MealTime, localDate: LocalDate, clockTi
   }
   const eatenAt = addMinutes(`${localDate}T${clockTime}:00Z`, -utcOffsetMinutes).toISOString();
   return { eatenAt, utcOffsetMinutes, localDate };
+}
+
+export function compareNewestFirst(first: MealTime, second: MealTime): number {
+  return Date.parse(second.eatenAt) - Date.parse(first.eatenAt);
 }
 
 export function inferMealSlot(clockTime: ClockTime): MealSlot {

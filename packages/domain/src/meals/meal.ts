@@ -4,7 +4,14 @@ import { sumNutrients, type Nutrients } from '../nutrition/nutrients.ts';
 import { localDateSchema } from '../time/local-date.ts';
 import { multiplyFoodItem, NO_MARKER } from './food-item.ts';
 import { foodItemSchema } from './food-schemas.ts';
-import { getWallTime, inferMealSlot, MEAL_SLOTS, type MealSlot, type MealTime } from './meal-time.ts';
+import {
+  getWallTime,
+  inferMealSlot,
+  MAX_UTC_OFFSET_MINUTES,
+  MEAL_SLOTS,
+  type MealSlot,
+  type MealTime,
+} from './meal-time.ts';
 
 export const MAX_PHOTO_COUNT = 3;
 export const MAX_FOOD_COUNT = 50;
@@ -24,7 +31,7 @@ export const mealSchema = object({
   id: uuidSchema.required(),
   slot: mealSlotSchema,
   eatenAt: instantSchema.required(),
-  utcOffsetMinutes: number().required().min(-1080).max(1080),
+  utcOffsetMinutes: number().required().min(-MAX_UTC_OFFSET_MINUTES).max(MAX_UTC_OFFSET_MINUTES),
   localDate: localDateSchema,
   photos: array(mealPhotoSchema).max(MAX_PHOTO_COUNT).required(),
   foods: mealFoodsSchema,
@@ -48,6 +55,10 @@ export function createEmptyMeal(id: string, mealTime: MealTime, now: Date, slot?
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   };
+}
+
+export function isUneditedImport(meal: Meal): boolean {
+  return meal.isImported && meal.updatedAt === meal.createdAt;
 }
 
 export function sumMealNutrients(meals: readonly Pick<Meal, 'foods'>[]): Nutrients {

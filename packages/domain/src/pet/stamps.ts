@@ -23,8 +23,8 @@ export interface FirstWeek {
 }
 
 /**
- * An old photo must not use up the first week. The age is measured from the day of saving, not from the
- * clock, so a calculation repeated after a crash gives the same date.
+ * Returns the day of saving for a meal backdated by more than one day, which would otherwise shorten the first
+ * week. It reads `updatedAt`, not the clock, so a calculation repeated after a crash returns the same date.
  */
 export function calculateFirstLogDate(firstMeal: Pick<Meal, 'localDate' | 'updatedAt'>): LocalDate {
   const savedDate = formatLocalDate(new Date(firstMeal.updatedAt));

@@ -1,3 +1,4 @@
+import { clampValue } from '../math/clamp-value.ts';
 import type { RecommendationRequest } from './recommendation-api.ts';
 
 const LIGHT_SNACK_KCAL = 100;
@@ -7,7 +8,7 @@ const MAX_MEAL_KCAL = 1400;
 
 export interface MealBudget {
   kcal: number;
-  /** Too little remains for a meal, so `kcal` is that of a light one: nobody is told to eat nothing. */
+  /** The remaining kcal per meal are below the minimum for `slot`, so `kcal` is that minimum. */
   isLight: boolean;
 }
 
@@ -18,5 +19,5 @@ export function calculateMealBudget({
 }: Pick<RecommendationRequest, 'remainingNutrients' | 'remainingMealCount' | 'slot'>): MealBudget {
   const shareKcal = remainingNutrients.kcal / remainingMealCount;
   const lightKcal = slot === 'snack' ? LIGHT_SNACK_KCAL : LIGHT_MEAL_KCAL;
-  return { kcal: Math.min(Math.max(shareKcal, lightKcal), MAX_MEAL_KCAL), isLight: shareKcal < lightKcal };
+  return { kcal: clampValue(shareKcal, lightKcal, MAX_MEAL_KCAL), isLight: shareKcal < lightKcal };
 }

@@ -1,6 +1,6 @@
-import { findGoalForDate, type Goal } from '../goals/goal.ts';
+import { getGoalForDate, type Goal } from '../goals/goal.ts';
 import { calculateTargetNutrients } from '../goals/targets.ts';
-import type { MealSlot } from '../meals/meal-time.ts';
+import { compareNewestFirst, type MealSlot } from '../meals/meal-time.ts';
 import { sumMealNutrients, type Meal } from '../meals/meal.ts';
 import { mapNutrients } from '../nutrition/nutrients.ts';
 import type { ClockTime } from '../time/clock-time.ts';
@@ -31,17 +31,11 @@ export function getHistoryStartDate(today: LocalDate): LocalDate {
   return addLocalDays(today, 1 - DAILY_TOTAL_COUNT);
 }
 
-function getGoal(goals: readonly Goal[], date: LocalDate): Goal {
-  const goal = findGoalForDate(goals, date);
-  if (!goal) throw new RangeError('goals must not be empty');
-  return goal;
-}
-
 function listRecentFoodNames({ meals, today }: RecommendationContext): string[] {
   const startDate = addLocalDays(today, -RECENT_DAY_COUNT);
   const names = meals
     .filter((meal) => meal.localDate >= startDate)
-    .sort((left, right) => Date.parse(right.eatenAt) - Date.parse(left.eatenAt))
+    .sort(compareNewestFirst)
     .flatMap((meal) => meal.foods.map((food) => food.name));
   return [...new Set(names)].slice(0, MAX_RECENT_NAME_COUNT);
 }
@@ -52,11 +46,11 @@ export function createRecommendationRequest(context: RecommendationContext): Rec
   const summarizeDay = (date: LocalDate): RecommendationRequest['dailyTotals'][number] => ({
     date,
     consumedNutrients: sumMealNutrients(listMeals(date)),
-    targetNutrients: calculateTargetNutrients(getGoal(goals, date)),
+    targetNutrients: calculateTargetNutrients(getGoalForDate(goals, date)),
   });
 
   const { consumedNutrients, targetNutrients } = summarizeDay(today);
-  const { mealsPerDay, dietTags } = getGoal(goals, today);
+  const { mealsPerDay, dietTags } = getGoalForDate(goals, today);
   const progress = { mealsPerDay, loggedSlots: listMeals(today).map((meal) => meal.slot) };
   const slot = context.slot ?? selectNextSlot(progress, clockTime);
   return {

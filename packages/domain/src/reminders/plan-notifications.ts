@@ -6,6 +6,7 @@ import {
   formatLocalDate,
   getWeekStart,
   listLocalDates,
+  type DateRange,
   type LocalDate,
 } from '../time/local-date.ts';
 
@@ -23,8 +24,8 @@ export interface PlannedNotification {
   url: string;
 }
 
-/** The days whose meals can change the plan made on `today`. Both bounds are inclusive. */
-export function getPlanningRange(today: LocalDate): { startDate: LocalDate; endDate: LocalDate } {
+/** The days whose meals can change the plan made on `today`. */
+export function getPlanningRange(today: LocalDate): DateRange {
   return { startDate: addLocalDays(today, -7), endDate: addLocalDays(today, PLANNED_DAY_COUNT - 1) };
 }
 

@@ -1,5 +1,5 @@
 import type { FoodItem } from '../meals/food-schemas.ts';
-import type { MealSlot } from '../meals/meal-time.ts';
+import { compareNewestFirst, type MealSlot } from '../meals/meal-time.ts';
 import type { Meal } from '../meals/meal.ts';
 import { countDaysBetween, type LocalDate } from '../time/local-date.ts';
 import { getFoodListKey, getNameKey } from './food-keys.ts';
@@ -17,7 +17,7 @@ export interface Usuals {
 }
 
 /**
- * Each meal votes once for each of its keys, with a weight that halves every HALF_LIFE_DAYS.
+ * Each meal adds its weight once to the score of each of its keys. The weight halves every HALF_LIFE_DAYS.
  * `meals` must be newest first: a key keeps the first item that it is seen with.
  */
 function rankItems<Item>(
@@ -48,7 +48,7 @@ function isRepeatable(food: FoodItem, meal: Meal): boolean {
 export function rankUsuals(recentMeals: readonly Meal[], slot: MealSlot, today: LocalDate): Usuals {
   const history = recentMeals
     .filter((meal) => meal.foods.some((food) => isRepeatable(food, meal)))
-    .sort((first, second) => Date.parse(second.eatenAt) - Date.parse(first.eatenAt));
+    .sort(compareNewestFirst);
   const slotHistory = history.filter((meal) => meal.slot === slot);
   const isForSlot = slotHistory.length > 0;
   const meals = isForSlot ? slotHistory : history;

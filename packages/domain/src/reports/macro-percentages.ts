@@ -1,10 +1,4 @@
-import { KCAL_PER_GRAM, MACRO_KEYS, type MacroKey } from '../nutrition/nutrients.ts';
-
-export type MacroValues = Record<MacroKey, number>;
-
-export function mapMacros(calculateValue: (macroKey: MacroKey) => number): MacroValues {
-  return Object.fromEntries(MACRO_KEYS.map((key) => [key, calculateValue(key)])) as MacroValues;
-}
+import { KCAL_PER_GRAM, MACRO_KEYS, mapMacros, type MacroValues } from '../nutrition/nutrients.ts';
 
 function sumMacros({ carbsG, proteinG, fatG }: MacroValues): number {
   return carbsG + proteinG + fatG;

@@ -4,16 +4,16 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { addLocalDays, formatLocalDate, parseLocalDate, type LocalDate } from '../time/local-date.ts';
+import {
+  addLocalDays,
+  formatLocalDate,
+  parseLocalDate,
+  type DateRange,
+  type LocalDate,
+} from '../time/local-date.ts';
 
 export const REPORT_PERIODS = ['day', 'week', 'month'] as const;
 export type ReportPeriod = (typeof REPORT_PERIODS)[number];
-
-/** Both bounds are inclusive. */
-export interface PeriodRange {
-  startDate: LocalDate;
-  endDate: LocalDate;
-}
 
 interface PeriodArithmetic {
   getStart: (date: Date) => Date;
@@ -32,7 +32,7 @@ export function addReportPeriods(period: ReportPeriod, localDate: LocalDate, per
 }
 
 /** Returns the day, the Monday-to-Sunday week or the calendar month that contains `localDate`. */
-export function getPeriodRange(period: ReportPeriod, localDate: LocalDate): PeriodRange {
+export function getPeriodRange(period: ReportPeriod, localDate: LocalDate): DateRange {
   const startDate = formatLocalDate(PERIOD_ARITHMETIC[period].getStart(parseLocalDate(localDate)));
   return { startDate, endDate: addLocalDays(addReportPeriods(period, startDate, 1), -1) };
 }

@@ -1,15 +1,10 @@
-import { findGoalForDate, MACRO_SPLIT_KEYS, type Goal } from '../goals/goal.ts';
+import { getGoalForDate, MACRO_SPLIT_KEYS, type Goal } from '../goals/goal.ts';
+import { isOverTarget } from '../goals/targets.ts';
 import { MEAL_SLOTS, type MealSlot } from '../meals/meal-time.ts';
 import { sumMealNutrients, type Meal } from '../meals/meal.ts';
-import { mapNutrients, type Nutrients } from '../nutrition/nutrients.ts';
-import { listLocalDates, type LocalDate } from '../time/local-date.ts';
-import {
-  calculateMacroPercentages,
-  convertToPercentages,
-  mapMacros,
-  type MacroValues,
-} from './macro-percentages.ts';
-import type { PeriodRange } from './report-period.ts';
+import { mapMacros, mapNutrients, type MacroValues, type Nutrients } from '../nutrition/nutrients.ts';
+import { listLocalDates, type DateRange, type LocalDate } from '../time/local-date.ts';
+import { calculateMacroPercentages, convertToPercentages } from './macro-percentages.ts';
 
 interface MealTotals {
   mealCount: number;
@@ -36,7 +31,7 @@ export interface ReportAverage {
   isTodayExcluded: boolean;
 }
 
-export interface Report extends PeriodRange {
+export interface Report extends DateRange {
   days: ReportDay[];
   loggedDayCount: number;
   elapsedDayCount: number;
@@ -44,7 +39,7 @@ export interface Report extends PeriodRange {
   average: ReportAverage | null;
 }
 
-interface ReportInput extends PeriodRange {
+interface ReportInput extends DateRange {
   /** Meals outside the range are ignored. */
   meals: readonly Meal[];
   /** At least one, ordered by `effectiveDate`. */
@@ -57,16 +52,14 @@ function sumMeals(meals: readonly Meal[]): MealTotals {
 }
 
 function buildReportDay(localDate: LocalDate, { meals, goals, today }: ReportInput): ReportDay {
-  const goal = findGoalForDate(goals, localDate);
-  if (!goal) throw new Error('goals must contain at least one goal');
+  const goal = getGoalForDate(goals, localDate);
   const dayMeals = meals.filter((meal) => meal.localDate === localDate);
   const totals = sumMeals(dayMeals);
   return {
     ...totals,
     localDate,
     goal,
-    // Compares the displayed figure, so that "2,000 of 2,000" is never labelled as over.
-    isOverTarget: Math.round(totals.nutrients.kcal) > goal.kcalTarget,
+    isOverTarget: isOverTarget(totals.nutrients.kcal, goal.kcalTarget),
     isElapsed: localDate <= today || dayMeals.length > 0,
     slots: MEAL_SLOTS.map((slot) => ({ slot, ...sumMeals(dayMeals.filter((meal) => meal.slot === slot)) })),
   };

@@ -10,6 +10,12 @@ import { string } from 'yup';
 /** A calendar date as `YYYY-MM-DD`. String order is chronological order. */
 export type LocalDate = string;
 
+/** Both bounds are inclusive. */
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
 export const localDateSchema = string()
   .required()
   .test(

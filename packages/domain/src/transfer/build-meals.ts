@@ -1,4 +1,5 @@
 import { parse as parseUuid, v5 as createNameUuid } from 'uuid';
+import { UUID_PATTERN } from '../input/field-schemas.ts';
 import { createFoodItem } from '../meals/food-item.ts';
 import type { FoodItem } from '../meals/food-schemas.ts';
 import {
@@ -26,7 +27,6 @@ export type RowGroup = [FoodRow, ...FoodRow[]];
 
 /** Changing this value, a source's name or `getGroupKey` makes a second import duplicate the first. */
 const MEAL_ID_NAMESPACE = parseUuid('6f0d3c0e-5b0a-4d5e-9a43-0c1f6b7e2a91');
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 /** The snack comes first, for names such as "After-dinner snack". */
 const SLOT_PATTERNS: [MealSlot, RegExp][] = [
@@ -73,7 +73,7 @@ export function createMealBuilder(
 
   /** A row that was copied to another day in a spreadsheet still has the id of its original. */
   function assignMealId({ mealId: fileId, date }: FoodRow, name: string): string {
-    if (!UUID.test(fileId) || usedIds.has(fileId)) return deriveMealId(date, `${source}|${name}`);
+    if (!UUID_PATTERN.test(fileId) || usedIds.has(fileId)) return deriveMealId(date, `${source}|${name}`);
     usedIds.add(fileId);
     return fileId;
   }

@@ -77,7 +77,7 @@ export function parseTimeCell(cell: string): ClockTime | null {
   return time && createClockTime(time.getHours(), time.getMinutes());
 }
 
-/** A day above 12 settles the order. Without one, or with one on each side, only the user can. */
+/** A day above 12 determines the order. If `cells` has none, or one in each position, returns a question. */
 export function detectDateOrder(cells: Iterable<string>): DateOrder | DateOrderQuestion {
   const provenOrders = new Set<DateOrder>();
   let question: DateOrderQuestion | undefined;

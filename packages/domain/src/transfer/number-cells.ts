@@ -24,7 +24,7 @@ export function parseNumberCell(cell: string, decimalSeparator: DecimalSeparator
   return parseDecimal(cell.replace(UNIT_SUFFIX, ''), decimalSeparator);
 }
 
-/** One fraction such as `7,5` settles how the file's `1,250` reads. Without one, only the user can. */
+/** One fraction such as `7,5` determines the separator. Without one, a cell such as `1,250` yields a question. */
 export function detectDecimalSeparator(cells: Iterable<string>): DecimalSeparator | DecimalSeparatorQuestion {
   let question: DecimalSeparatorQuestion | undefined;
   for (const text of cells) {

@@ -1,4 +1,4 @@
-import { sumMealNutrients, type Meal } from '../meals/meal.ts';
+import { isUneditedImport, sumMealNutrients, type Meal } from '../meals/meal.ts';
 import { sumNutrients, ZERO_NUTRIENTS, type Nutrients } from '../nutrition/nutrients.ts';
 import type { LocalDate } from '../time/local-date.ts';
 import { addToGroup, processInBatches, type ProgressListener } from './batches.ts';
@@ -12,7 +12,7 @@ export type StoredMeals = ReadonlyMap<string, Meal | null>;
 
 export interface MealWrite {
   meal: Meal;
-  /** The stored record when the plan was made. The write is void if that has changed since. */
+  /** The stored record when the plan was made. The write is skipped if that has changed since. */
   storedMeal: Meal | null | undefined;
 }
 
@@ -42,10 +42,6 @@ type FoodTotals = Map<string, FoodTotal>;
 /** A spreadsheet saves numbers as it displays them, which can be rounded to integers. */
 const ROUNDING_TOLERANCE = 1;
 const DAYS_PER_BATCH = 100;
-
-function isUneditedImport(meal: Meal): boolean {
-  return meal.isImported && meal.updatedAt === meal.createdAt;
-}
 
 function sumFoodsByName(meals: readonly Meal[]): FoodTotals {
   const totals: FoodTotals = new Map();

@@ -1,4 +1,4 @@
-import { MAX_GRAMS } from '../meals/food-schemas.ts';
+import { MAX_GRAMS, MAX_SERVINGS } from '../meals/food-schemas.ts';
 import { OUNCE_UNIT } from '../meals/portion-units.ts';
 import type { CsvRow } from './csv-table.ts';
 import { isMissingValue, parseNumberCell, type DecimalSeparator } from './number-cells.ts';
@@ -10,7 +10,6 @@ export interface Portion {
 
 export const ONE_SERVING: Portion = { grams: null, servings: 1 };
 
-const MAX_SERVINGS = 100;
 const WEIGHT_UNITS: [pattern: RegExp, grams: number][] = [
   [/^(g|grams?)$/i, 1],
   [/^(mg|milligrams?)$/i, 0.001],

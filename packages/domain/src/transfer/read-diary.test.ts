@@ -65,7 +65,7 @@ describe('sources', () => {
 });
 
 describe('questions', () => {
-  it('asks for the date order unless a day above 12 settles it', async () => {
+  it('asks for the date order unless a day above 12 determines it', async () => {
     const file = 'Date,Calories\n03/04/2026,100\n';
     expect(await readTestDiary(file)).toMatchObject({
       diary: null,
@@ -79,7 +79,7 @@ describe('questions', () => {
     expect((await readTestDiary(`${file}04/13/2026,100\n13/04/2026,100`)).diary).toBeNull();
   });
 
-  it('asks for the decimal separator unless a fraction settles it', async () => {
+  it('asks for the decimal separator unless a fraction determines it', async () => {
     const file = 'Date;Calories;Fat\n2026-06-01;1.250;7';
     expect((await readTestDiary(file)).questions.decimalSeparator?.readings).toEqual({
       '.': 1.25,

@@ -17,7 +17,7 @@ export interface ImportAnswers {
   decimalSeparator?: DecimalSeparator;
 }
 
-/** What the file does not settle. An answered question stays listed, so that the answer can be changed. */
+/** The ambiguities of the file. An answered question stays listed, so that the answer can be changed. */
 export interface ImportQuestions {
   missingFields: (typeof REQUIRED_FIELDS)[number][];
   dateOrder?: DateOrderQuestion;

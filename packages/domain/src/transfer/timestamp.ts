@@ -1,11 +1,15 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { isValid } from 'date-fns/isValid';
-import { canCountTowardYesterday, createMealTimeAt, type MealTime } from '../meals/meal-time.ts';
+import {
+  canCountTowardYesterday,
+  createMealTimeAt,
+  MAX_UTC_OFFSET_MINUTES,
+  type MealTime,
+} from '../meals/meal-time.ts';
 import { createClockTime, type ClockTime } from '../time/clock-time.ts';
 import { addLocalDays, type LocalDate } from '../time/local-date.ts';
 
 const TIMESTAMP = /^(\d{4}-\d\d-\d\d)T(\d\d:\d\d)(?::\d\d(?:\.\d+)?)?(Z|([-+])(\d\d):(\d\d))$/;
-const MAX_OFFSET_MINUTES = 18 * 60;
 
 /** Formats the wall time with its offset, as in `2026-06-10T08:30:00.000+09:00`. */
 export function formatTimestamp({ eatenAt, utcOffsetMinutes }: MealTime): string {
@@ -27,7 +31,7 @@ export function resolveMealTime(
     TIMESTAMP.exec(timestamp.toUpperCase()) ?? [];
   const instant = new Date(text);
   const magnitude = Number(hours) * 60 + Number(minutes);
-  if (!isValid(instant) || magnitude > MAX_OFFSET_MINUTES) {
+  if (!isValid(instant) || magnitude > MAX_UTC_OFFSET_MINUTES) {
     return { ...createMealTimeAt(date, time ?? defaultTime), localDate: date };
   }
   const utcOffsetMinutes = sign === '-' ? 0 - magnitude : magnitude;
