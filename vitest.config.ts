@@ -22,6 +22,8 @@ export default defineConfig({
         test: {
           name: 'database',
           include: [DATABASE_TESTS],
+          // Each file has its own database and app. Loading the server's modules once halves the run time.
+          isolate: false,
           globalSetup: 'apps/server/test/global-setup.ts',
         },
       },
