@@ -7,6 +7,7 @@ export * from './goals/goal.ts';
 export * from './goals/targets.ts';
 export * from './input/field-schemas.ts';
 export * from './input/parse-decimal.ts';
+export * from './input/truncate-text.ts';
 export * from './math/clamp-value.ts';
 export * from './meals/analyzed-foods.ts';
 export * from './meals/food-item.ts';

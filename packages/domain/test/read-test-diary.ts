@@ -21,8 +21,16 @@ export async function readTestDiary(file: string | Uint8Array, answers: Partial<
     READ_OPTIONS,
   );
   const meals = diary?.meals.map(({ meal }) => mealSchema.validateSync(meal, { strict: true })) ?? [];
-  const [skipped, adjusted] = [diary?.skippedRows, diary?.adjustedRows].map((issues) =>
+  const [skippedRows, adjustedRows] = [diary?.skippedRows, diary?.adjustedRows].map((issues) =>
     issues?.map(({ lineNumber, reason }) => `${lineNumber} ${reason}`),
   );
-  return { table, questions, diary, meals, foods: meals.flatMap((meal) => meal.foods), skipped, adjusted };
+  return {
+    table,
+    questions,
+    diary,
+    meals,
+    foods: meals.flatMap((meal) => meal.foods),
+    skippedRows,
+    adjustedRows,
+  };
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 /** Includes transitions at midnight, a half-hour transition, and both sides of the date line. */
 export const timeZoneArbitrary = fc.constantFrom(
   ...['UTC', 'Europe/Berlin', 'America/Los_Angeles', 'America/Santiago', 'Asia/Seoul', 'Asia/Kathmandu'],
-  ...['Australia/Lord_Howe', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'],
+  ...['America/Havana', 'Australia/Lord_Howe', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'],
 );
 
 /** An instant in the ten days before a daylight saving transition of one of those zones, or on its day. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createTestMeal } from '../../test/test-records.ts';
 import { mergeAnalyzedFoods } from './analyzed-foods.ts';
 import {
   createFoodItem,
@@ -10,18 +11,12 @@ import {
   setFoodMacro,
 } from './food-item.ts';
 import { foodItemSchema } from './food-schemas.ts';
-import { createMealTime } from './meal-time.ts';
-import { createEmptyMeal, mealSchema, removeMealPhoto, setEatenFraction, sumMealNutrients } from './meal.ts';
+import { mealSchema, removeMealPhoto, setEatenFraction, sumMealNutrients } from './meal.ts';
 import { findHouseholdMeasure } from './portion-units.ts';
 
 const oil = { name: 'Oil', grams: 100, kcal: 884, carbsG: 0, proteinG: 0, fatG: 100, units: [] };
 const marker = { photoId: randomUUID(), markerX: 0.25, markerY: 0.75 };
 const food = { ...createFoodItem(randomUUID(), oil, 'ai'), ...marker };
-
-function createMeal(foods) {
-  const now = new Date('2026-06-10T12:00:00Z');
-  return { ...createEmptyMeal(randomUUID(), createMealTime(now), now), foods };
-}
 
 describe('setFoodAmount', () => {
   it('accumulates no rounding error across saves', () => {
@@ -75,14 +70,14 @@ it('renameFoodItem keeps the marker and the numbers', () => {
 });
 
 it('setEatenFraction scales kcalOverride, is reversible, and marks no field as edited', () => {
-  const meal = setEatenFraction(createMeal([overrideFoodKcal(food, 600)]), 1 / 3);
+  const meal = setEatenFraction(createTestMeal({ foods: [overrideFoodKcal(food, 600)] }), 1 / 3);
   expect(sumMealNutrients([meal]).kcal).toBeCloseTo(200);
   expect(meal.foods[0].editedFields).toEqual([]);
   expect(setEatenFraction(meal, 1).foods[0].grams).toBeCloseTo(100, 9);
 });
 
 it('mergeAnalyzedFoods adds only the new foods of new photos, and applies eatenFraction', () => {
-  const meal = setEatenFraction(createMeal([renameFoodItem(food, 'Ghee')]), 1 / 2);
+  const meal = setEatenFraction(createTestMeal({ foods: [renameFoodItem(food, 'Ghee')] }), 1 / 2);
   const newPhotoFoods = ['Ghee', 'Oil', 'Soup'].map((name) => ({ ...food, name, photoId: randomUUID() }));
   const { foods } = mergeAnalyzedFoods(meal, [{ ...food, name: 'Lard' }, ...newPhotoFoods], {
     analyzedPhotoIds: [marker.photoId],
@@ -92,17 +87,18 @@ it('mergeAnalyzedFoods adds only the new foods of new photos, and applies eatenF
 });
 
 it('removeMealPhoto keeps the foods without their markers', () => {
-  expect(removeMealPhoto(createMeal([food]), marker.photoId).foods).toEqual([
+  expect(removeMealPhoto(createTestMeal({ foods: [food] }), marker.photoId).foods).toEqual([
     { ...food, photoId: null, markerX: null, markerY: null },
   ]);
 });
 
 it('mealSchema accepts a food whose nutrients are all 0, and rejects a meal without foods', () => {
   const water = createFoodItem(randomUUID(), { ...oil, kcal: 0, fatG: 0 }, 'manual');
-  expect([createMeal([water]), createMeal([])].map((meal) => mealSchema.isValidSync(meal))).toEqual([
-    true,
-    false,
-  ]);
+  expect(
+    [createTestMeal({ foods: [water] }), createTestMeal({ foods: [] })].map((meal) =>
+      mealSchema.isValidSync(meal),
+    ),
+  ).toEqual([true, false]);
 });
 
 it.each([

@@ -40,7 +40,7 @@ describe('rewards', () => {
     [[1, 1, 1, 1, 1], 50],
     [[1, 1, 1, 1, 1, 1], 100],
     [[3, 3, 3], 110],
-  ])('gives the meal counts %j %i xp', (mealCounts, expectedXp) => {
+  ])('for the meal counts %j, grants %i xp', (mealCounts, expectedXp) => {
     expect(calculateXp(listDueRewards(createDays(...mealCounts), [], NOW))).toBe(expectedXp);
   });
 

@@ -60,7 +60,7 @@ it.each([
   [6, 'dailyReward'],
   [10, 'accessoryUnlocked'],
   [25, 'levelUp'],
-])('celebrates daily reward number %i as %s', (rewardCount, expected) => {
+])('after daily reward number %i, selects %s', (rewardCount, expected) => {
   const celebration = findCelebration(createDailyRewards(rewardCount), NOW);
   expect(celebration.gainedXp).toBe(20);
   expect(selectPetSituation({ ...CONTEXT, celebration })).toBe(expected);

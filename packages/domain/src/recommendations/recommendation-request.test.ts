@@ -11,54 +11,60 @@ const CONTEXT = {
 };
 
 it.each([
-  { clockTime: '08:00', mealsPerDay: 3, logged: [], expectedSlot: 'breakfast', expectedKcal: 667 },
-  { clockTime: '08:30', mealsPerDay: 3, logged: ['breakfast'], expectedSlot: 'lunch', expectedKcal: 750 },
+  { clockTime: '08:00', mealsPerDay: 3, loggedSlots: [], expectedSlot: 'breakfast', expectedKcal: 667 },
+  {
+    clockTime: '08:30',
+    mealsPerDay: 3,
+    loggedSlots: ['breakfast'],
+    expectedSlot: 'lunch',
+    expectedKcal: 750,
+  },
   {
     clockTime: '16:00',
     mealsPerDay: 3,
-    logged: ['breakfast', 'lunch'],
+    loggedSlots: ['breakfast', 'lunch'],
     expectedSlot: 'dinner',
     expectedKcal: 1000,
   },
   {
     clockTime: '16:00',
     mealsPerDay: 4,
-    logged: ['breakfast', 'lunch'],
+    loggedSlots: ['breakfast', 'lunch'],
     expectedSlot: 'snack',
     expectedKcal: 286,
   },
   {
     clockTime: '18:00',
     mealsPerDay: 4,
-    logged: ['breakfast', 'lunch'],
+    loggedSlots: ['breakfast', 'lunch'],
     expectedSlot: 'dinner',
     expectedKcal: 714,
   },
-  { clockTime: '19:00', mealsPerDay: 3, logged: [], expectedSlot: 'dinner', expectedKcal: 667 },
-  { clockTime: '12:00', mealsPerDay: 2, logged: [], expectedSlot: 'lunch', expectedKcal: 1000 },
-  { clockTime: '19:00', mealsPerDay: 1, logged: [], expectedSlot: 'dinner', expectedKcal: 1400 },
+  { clockTime: '19:00', mealsPerDay: 3, loggedSlots: [], expectedSlot: 'dinner', expectedKcal: 667 },
+  { clockTime: '12:00', mealsPerDay: 2, loggedSlots: [], expectedSlot: 'lunch', expectedKcal: 1000 },
+  { clockTime: '19:00', mealsPerDay: 1, loggedSlots: [], expectedSlot: 'dinner', expectedKcal: 1400 },
   {
     clockTime: '21:00',
     mealsPerDay: 3,
-    logged: ['breakfast', 'lunch', 'dinner'],
+    loggedSlots: ['breakfast', 'lunch', 'dinner'],
     expectedSlot: 'snack',
     expectedKcal: 500,
   },
   {
     clockTime: '19:00',
     mealsPerDay: 3,
-    logged: Array(5).fill('lunch'),
+    loggedSlots: Array(5).fill('lunch'),
     expectedSlot: 'dinner',
     expectedKcal: 200,
   },
 ])(
   'budgets $expectedKcal kcal for $expectedSlot at $clockTime with mealsPerDay $mealsPerDay',
-  ({ clockTime, mealsPerDay, logged, expectedSlot, expectedKcal }) => {
+  ({ clockTime, mealsPerDay, loggedSlots, expectedSlot, expectedKcal }) => {
     const request = createRecommendationRequest({
       ...CONTEXT,
       clockTime,
       goals: [createTestGoal({ mealsPerDay })],
-      meals: logged.map((slot) => createTestMeal({ slot, foods: [createTestFood({ kcal: 500 })] })),
+      meals: loggedSlots.map((slot) => createTestMeal({ slot, foods: [createTestFood({ kcal: 500 })] })),
     });
     expect(recommendationRequestSchema.validateSync(request, { strict: true }).slot).toBe(expectedSlot);
     expect(Math.round(calculateMealBudget(request).kcal)).toBe(expectedKcal);

@@ -16,7 +16,7 @@ function rankFoodNames(meals, slot = 'lunch') {
 }
 
 describe('rankUsuals', () => {
-  it('ranks a current habit above a single recent meal, and that above a past habit', () => {
+  it('ranks two recent occurrences above one newer occurrence, and that above four old ones', () => {
     const meals = [
       ...[50, 51, 52, 53].map((ageDays) => createMeal(ageDays, ['Soup'])),
       createMeal(1, ['Pizza']),

@@ -1,6 +1,7 @@
 import { createTestFood, createTestGoal, createTestMeal } from '@meal-logging/domain/test';
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
+import { timeZoneArbitrary } from '../../test/time-arbitraries.ts';
 import { setFoodAmount } from '../meals/food-item.ts';
 import { createMealTime, MEAL_SLOTS } from '../meals/meal-time.ts';
 import { addReportPeriods, getPeriodRange, REPORT_PERIODS } from './report-period.ts';
@@ -109,11 +110,7 @@ describe('buildReport', () => {
 });
 
 describe('across time zones and daylight saving', () => {
-  const timezoneArbitrary = fc.constantFrom(
-    ...['UTC', 'Europe/Berlin', 'America/Los_Angeles', 'America/Santiago', 'America/Havana'],
-    ...['Asia/Seoul', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'],
-  );
-  // The daylight saving transitions of those zones, and a year's end.
+  // The daylight saving transitions of `timeZoneArbitrary`, and a year's end.
   const dateArbitrary = fc.constantFrom(
     ...['2026-03-08', '2026-03-29', '2026-04-05', '2026-09-06', '2026-10-04', '2026-10-25', '2026-11-01'],
     '2026-12-31',
@@ -121,7 +118,7 @@ describe('across time zones and daylight saving', () => {
   const amountArbitrary = fc.nat(90_000).map((hundredths) => hundredths / 100);
   const nutrientKeys = ['kcal', 'carbsG', 'proteinG', 'fatG'];
   const entryArbitrary = fc.record({
-    timezone: timezoneArbitrary,
+    timezone: timeZoneArbitrary,
     offsetMinutes: fc.oneof(fc.integer({ min: -2000, max: 3000 }), fc.integer({ min: -50_000, max: 50_000 })),
     slot: fc.constantFrom(...MEAL_SLOTS),
     foods: fc.array(fc.record(Object.fromEntries(nutrientKeys.map((key) => [key, amountArbitrary]))), {
@@ -143,7 +140,7 @@ describe('across time zones and daylight saving', () => {
     const scenarioArbitrary = fc.record({
       period: fc.constantFrom(...REPORT_PERIODS),
       localDate: dateArbitrary,
-      viewerTimezone: timezoneArbitrary,
+      viewerTimezone: timeZoneArbitrary,
       entries: fc.array(entryArbitrary, { maxLength: 15, size: 'max' }),
     });
     fc.assert(

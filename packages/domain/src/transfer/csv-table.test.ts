@@ -37,9 +37,9 @@ describe('a file that was saved again', () => {
       }),
     }),
   )('gives the same meals with %s', async (_, file) => {
-    const { meals, skipped } = await readTestDiary(file);
+    const { meals, skippedRows } = await readTestDiary(file);
     expect(meals).toEqual((await readTestDiary(text)).meals);
-    expect(skipped).toEqual([]);
+    expect(skippedRows).toEqual([]);
   });
 });
 
@@ -81,7 +81,9 @@ describe('readCsvRows', () => {
   });
 
   it('stops when onProgress rejects', async () => {
-    const reading = readCsvRows(table, {}, new RowIssueLog(), () => Promise.reject(new Error('canceled')));
-    await expect(reading).rejects.toThrow('canceled');
+    const rowsPromise = readCsvRows(table, {}, new RowIssueLog(), () =>
+      Promise.reject(new Error('canceled')),
+    );
+    await expect(rowsPromise).rejects.toThrow('canceled');
   });
 });

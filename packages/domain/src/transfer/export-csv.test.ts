@@ -58,8 +58,8 @@ describe('export', () => {
 });
 
 describe('round trip', () => {
-  const nutrient = fc.double({ min: 0, max: 5000, noNaN: true });
-  const name = fc
+  const nutrientArbitrary = fc.double({ min: 0, max: 5000, noNaN: true });
+  const nameArbitrary = fc
     .oneof(
       fc.string({ maxLength: 60 }),
       fc.string({ unit: 'grapheme' }),
@@ -67,25 +67,25 @@ describe('round trip', () => {
     )
     .map((text) => text.normalize().trim())
     .filter((text) => text.length > 0 && text.length <= 60);
-  const food = fc
+  const foodArbitrary = fc
     .record({
-      name,
+      name: nameArbitrary,
       grams: fc.option(fc.double({ min: 0.25, max: 5000, noNaN: true })),
       servings: fc.double({ min: 0.01, max: 100, noNaN: true }),
-      kcal: nutrient,
-      carbsG: nutrient,
-      proteinG: nutrient,
-      fatG: nutrient,
+      kcal: nutrientArbitrary,
+      carbsG: nutrientArbitrary,
+      proteinG: nutrientArbitrary,
+      fatG: nutrientArbitrary,
     })
     .map((values) => ({ ...createTestFood(), ...values }));
-  const meal = fc
+  const mealArbitrary = fc
     .record({
       slot: fc.constantFrom(...MEAL_SLOTS),
       eatenAt: fc
         .date({ min: new Date('2000-01-01'), max: new Date('2026-06-01'), noInvalidDate: true })
         .map((date) => date.toISOString()),
       utcOffsetMinutes: fc.constantFrom(-720, -210, 0, 345, 840),
-      foods: fc.array(food, { minLength: 1, maxLength: 3 }),
+      foods: fc.array(foodArbitrary, { minLength: 1, maxLength: 3 }),
     })
     .map((values) => {
       const testMeal = createTestMeal(values);
@@ -97,7 +97,7 @@ describe('round trip', () => {
 
   it('keeps ids, names, instants, offsets, days and numbers exactly', async () => {
     await fc.assert(
-      fc.asyncProperty(meal, async (original) => {
+      fc.asyncProperty(mealArbitrary, async (original) => {
         const { meals } = await readTestDiary(exportText([original]));
         expect(meals.map(pickExportedValues)).toEqual([pickExportedValues(original)]);
       }),

@@ -1,3 +1,4 @@
+import { truncateText } from '../input/truncate-text.ts';
 import { MAX_FOOD_KCAL, MAX_FOOD_NAME_LENGTH, MAX_GRAMS } from '../meals/food-schemas.ts';
 import { MACRO_KEYS, ZERO_NUTRIENTS, type Nutrients } from '../nutrition/nutrients.ts';
 import type { ClockTime } from '../time/clock-time.ts';
@@ -63,8 +64,7 @@ function cleanText(cell: string): string {
 
 function truncateName(name: string): string {
   if (name.length <= MAX_FOOD_NAME_LENGTH) return name;
-  // PostgreSQL rejects half of a surrogate pair.
-  return `${name.slice(0, MAX_FOOD_NAME_LENGTH - 1).replace(/[\s\ud800-\udbff]+$/, '')}…`;
+  return `${truncateText(name, MAX_FOOD_NAME_LENGTH - 1)}…`;
 }
 
 /** The returned function gives null for a row that it skips, and reports every skip and change to `issueLog`. */

@@ -29,7 +29,7 @@ describe('sources', () => {
   });
 
   it('groups Cronometer foods into meals, and lists the rows that it skips or changes', async () => {
-    const { table, meals, foods, skipped, adjusted } = await readTestDiary(readFixture('cronometer'));
+    const { table, meals, foods, skippedRows, adjustedRows } = await readTestDiary(readFixture('cronometer'));
     expect(table.source).toBe('cronometer');
     expect(meals.map(describeMeal)).toEqual([
       '2026-06-08 08:20 breakfast: Yogurt, Plain 150 91.5; Seed Crackers x2 160',
@@ -37,19 +37,19 @@ describe('sources', () => {
       '2026-06-09 12:40 lunch: Barley, Cooked 200 246; Olive Oil 14.1747615625 125',
     ]);
     expect(setFoodAmount(foods[1], 1)).toMatchObject({ kcal: 80, carbsG: 9 });
-    expect(skipped).toEqual(['5 invalidDate', '8 invalidNumber', '9 futureDate']);
-    expect(adjusted).toEqual(['4 unusableAmount']);
+    expect(skippedRows).toEqual(['5 invalidDate', '8 invalidNumber', '9 futureDate']);
+    expect(adjustedRows).toEqual(['4 unusableAmount']);
   });
 
   it('reads Lose It, without deleted rows and exercise', async () => {
-    const { table, meals, skipped } =
+    const { table, meals, skippedRows } =
       await readTestDiary(`Date,Name,Type,Quantity,Units,Calories,Deleted,Fat (g)
 05/20/2026,Lasagna,Dinner,450.0,Grams,"1,020",0,n/a
 05/20/2026,Fudge,Evening Snacks,1,Piece,90,1,4
 05/20/2026,Cycling,Exercise,30,Minutes,210,0,n/a`);
     expect(table.source).toBe('loseIt');
     expect(meals.map(describeMeal)).toEqual(['2026-05-20 19:00 dinner: Lasagna 450 1020']);
-    expect(skipped).toEqual(['3 deletedInSource', '4 exercise']);
+    expect(skippedRows).toEqual(['3 deletedInSource', '4 exercise']);
   });
 
   it('reads MacroFactor, without its placeholder weight', async () => {
@@ -101,11 +101,11 @@ describe('limits of a meal', () => {
   const header = 'Date,Time,Meal,Food,Amount,Calories\n';
 
   it('splits more than 50 foods into several meals', async () => {
-    const { meals, adjusted } = await readTestDiary(header + '2026-06-01,,Lunch,Pea,1 g,1\n'.repeat(101));
+    const { meals, adjustedRows } = await readTestDiary(header + '2026-06-01,,Lunch,Pea,1 g,1\n'.repeat(101));
     expect(meals.map((meal) => meal.foods.length)).toEqual([50, 50, 1]);
     expect(new Set(meals.map((meal) => meal.id)).size).toBe(3);
     expect(new Set(meals[0].foods.map((food) => food.id)).size).toBe(50);
-    expect(adjusted).toEqual(['52 splitMeal', '102 splitMeal']);
+    expect(adjustedRows).toEqual(['52 splitMeal', '102 splitMeal']);
   });
 
   it.each([
@@ -119,7 +119,7 @@ describe('limits of a meal', () => {
   ])('keeps the row %j and reports %s', async (cells, reason, food) => {
     expect(await readTestDiary(`${header}2026-06-01,${cells}`)).toMatchObject({
       foods: [food],
-      adjusted: [`2 ${reason}`],
+      adjustedRows: [`2 ${reason}`],
     });
   });
 
@@ -136,17 +136,17 @@ describe('limits of a meal', () => {
   ])('skips the row %j as %s', async (row, reason) => {
     expect(await readTestDiary(header + row)).toMatchObject({
       meals: [],
-      skipped: [`2 ${reason}`],
-      adjusted: [],
+      skippedRows: [`2 ${reason}`],
+      adjustedRows: [],
     });
   });
 
   it('moves a time later today to now', async () => {
-    const { meals, adjusted } = await readTestDiary(
+    const { meals, adjustedRows } = await readTestDiary(
       `${header}2026-06-10,,Dinner,Stew,,400\n2026-06-10,21:00,Snack,Fig,,40`,
     );
     expect(meals.map((meal) => new Date(meal.eatenAt))).toEqual([READ_OPTIONS.now, READ_OPTIONS.now]);
-    expect(adjusted).toEqual(['3 futureTime']);
+    expect(adjustedRows).toEqual(['3 futureTime']);
   });
 
   it('converts kilojoules, and removes control characters from names', async () => {

@@ -1,3 +1,4 @@
+import { KILOJOULES_PER_KCAL } from '../nutrition/nutrients.ts';
 import { addToGroup, processInBatches, scaleProgress, type ProgressListener } from './batches.ts';
 import { createMealBuilder, getGroupKey, type FileMeal, type RowGroup } from './build-meals.ts';
 import type { ColumnMapping } from './columns.ts';
@@ -39,7 +40,6 @@ interface ReadOptions {
 
 const REQUIRED_FIELDS = ['date', 'kcal'] as const;
 const BATCH_SIZE = 500;
-const KILOJOULES_PER_KCAL = 4.184;
 
 function* iterateNumberCells(rows: readonly CsvRow[]): Generator<string> {
   for (const { cells } of rows) {

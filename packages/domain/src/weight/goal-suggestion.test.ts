@@ -6,13 +6,13 @@ import { suggestGoal } from './goal-suggestion.ts';
 const today = '2026-06-10';
 const loseGoal = createTestGoal({ goal: 'lose', kcalTarget: 2359, dietTags: ['vegan'] });
 
-function suggestAt(trendKg, { weightKg = trendKg, localDate = today, ...changes } = {}) {
+function suggestGoalAt(trendKg, { weightKg = trendKg, localDate = today, ...changes } = {}) {
   const latestPoint = { localDate, weightKg, trendKg };
   return suggestGoal({ currentGoal: loseGoal, latestPoint, declinedGoal: null, today, ...changes });
 }
 
 it('recomputes the target at the trend weight and keeps every other setting', () => {
-  const { suggestedGoal, restriction } = suggestAt(76, { weightKg: 75.2 });
+  const { suggestedGoal, restriction } = suggestGoalAt(76, { weightKg: 75.2 });
   expect(suggestedGoal).toEqual({ ...loseGoal, effectiveDate: today, weightKg: 76, kcalTarget: 2297 });
   expect(goalSchema.isValidSync(suggestedGoal, { strict: true })).toBe(true);
   expect(restriction).toBeNull();
@@ -29,30 +29,30 @@ it.each([
   ],
   ['the target would change by under 10 kcal', 76, { currentGoal: { ...loseGoal, kcalTarget: 2300 } }],
 ])('returns null when %s', (_condition, trendKg, changes) => {
-  expect(suggestAt(trendKg, changes)).toBeNull();
+  expect(suggestGoalAt(trendKg, changes)).toBeNull();
 });
 
 it('returns null once the suggestion is accepted', () => {
-  expect(suggestAt(76, { currentGoal: suggestAt(76).suggestedGoal })).toBeNull();
+  expect(suggestGoalAt(76, { currentGoal: suggestGoalAt(76).suggestedGoal })).toBeNull();
 });
 
 it('repeats a declined suggestion only after a further 1 kg', () => {
-  const declinedGoal = suggestAt(76).suggestedGoal;
-  expect(suggestAt(75.5, { declinedGoal })).toBeNull();
-  expect(suggestAt(75, { declinedGoal }).suggestedGoal.kcalTarget).toBe(2282);
+  const declinedGoal = suggestGoalAt(76).suggestedGoal;
+  expect(suggestGoalAt(75.5, { declinedGoal })).toBeNull();
+  expect(suggestGoalAt(75, { declinedGoal }).suggestedGoal.kcalTarget).toBe(2282);
 });
 
 it('suggests maintain as soon as an entry is below BMI 18.5, also after a declined suggestion', () => {
   const currentGoal = { ...loseGoal, weightKg: 60.5, kcalTarget: 2057 };
   const declinedGoal = { ...currentGoal, effectiveDate: today };
-  expect(suggestAt(60, { weightKg: 59.8, currentGoal, declinedGoal })).toMatchObject({
+  expect(suggestGoalAt(60, { weightKg: 59.8, currentGoal, declinedGoal })).toMatchObject({
     restriction: 'bmi',
     suggestedGoal: { goal: 'maintain', kcalTarget: 2449 },
   });
 });
 
 it('keeps a gain goal below BMI 18.5', () => {
-  expect(suggestAt(55, { currentGoal: createTestGoal({ goal: 'gain', weightKg: 52 }) })).toMatchObject({
+  expect(suggestGoalAt(55, { currentGoal: createTestGoal({ goal: 'gain', weightKg: 52 }) })).toMatchObject({
     restriction: null,
     suggestedGoal: { goal: 'gain' },
   });
