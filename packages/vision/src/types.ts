@@ -19,6 +19,11 @@ export interface RecognitionRequest extends AnalysisHints {
   examples: CorrectionExample[];
 }
 
+export interface ModelRequest extends Omit<RecognitionRequest, 'images'> {
+  /** A function is called only once the queue has accepted the request, so a refused one decodes nothing. */
+  images: (RgbImage | (() => Promise<RgbImage>))[];
+}
+
 export interface RecognizedFood extends Omit<AnalyzedFood, 'embeddingId'> {
   /** Null for a food that has no region in any image. */
   embedding: Float32Array | null;
@@ -43,7 +48,7 @@ export interface EmbeddedModelOptions {
 export interface EmbeddedModel {
   getStatus(): ModelStatus;
   /** Rejects with a ModelError, or with `signal.reason` once `signal` aborts. */
-  recognize(request: RecognitionRequest, signal: AbortSignal): Promise<RecognitionResult>;
+  recognize(request: ModelRequest, signal: AbortSignal): Promise<RecognitionResult>;
   close(): Promise<void>;
 }
 

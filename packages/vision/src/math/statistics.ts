@@ -17,10 +17,6 @@ export function calculateQuantile(values: readonly number[], fraction: number): 
   return values.toSorted((left, right) => left - right)[Math.round((values.length - 1) * fraction)] ?? NaN;
 }
 
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 /** Returns the indices of the `count` largest values, largest first. */
 export function findTopIndices(values: ArrayLike<number>, count: number): number[] {
   const indices: number[] = [];

@@ -1,13 +1,6 @@
-import { MAX_ALTERNATIVE_COUNT } from '@meal-logging/domain';
+import { clampValue, MAX_ALTERNATIVE_COUNT } from '@meal-logging/domain';
 import { convertRowToEstimate } from '@meal-logging/foods';
-import {
-  calculateSoftmax,
-  calculateSum,
-  clampValue,
-  findMax,
-  findMaxIndex,
-  findTopIndices,
-} from '../math/statistics.ts';
+import { calculateSoftmax, calculateSum, findMax, findMaxIndex, findTopIndices } from '../math/statistics.ts';
 import { calculateDotProduct } from '../math/vectors.ts';
 import { findInnermostPatch, getPatchCenter } from '../segmentation/patch-grid.ts';
 import type { SegmentedPhoto } from '../segmentation/segment-photo.ts';

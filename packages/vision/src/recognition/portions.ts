@@ -1,6 +1,6 @@
-import { MAX_GRAMS, MIN_GRAMS } from '@meal-logging/domain';
+import { clampValue, MAX_GRAMS, MIN_GRAMS } from '@meal-logging/domain';
 import { isMeasureUnit } from '@meal-logging/foods';
-import { calculateSoftmax, calculateSum, clampValue } from '../math/statistics.ts';
+import { calculateSoftmax, calculateSum } from '../math/statistics.ts';
 import { calculateDotProduct, sumVectors } from '../math/vectors.ts';
 import { measureContact } from '../segmentation/patch-grid.ts';
 import type { SegmentedPhoto } from '../segmentation/segment-photo.ts';
