@@ -1,12 +1,12 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { listPhotoIds, PhotoUploadRepository, type QueuedUpload } from '../database/photo-upload-repository';
 import { RecordRepository } from '../database/record-repository';
 import type { PhotoKey } from '../services/photos/photo-files';
 import { assertNotAborted, requireConnection, type SyncContext } from './sync-context';
 
-const MINUTE_MS = 60_000;
-const INITIAL_RETRY_DELAYS_MS = [1 * MINUTE_MS, 5 * MINUTE_MS];
+const INITIAL_RETRY_DELAYS_MS = [1 * millisecondsInMinute, 5 * millisecondsInMinute];
 /** Repeats for as long as the upload fails. */
-const FINAL_RETRY_DELAY_MS = 30 * MINUTE_MS;
+const FINAL_RETRY_DELAY_MS = 30 * millisecondsInMinute;
 
 async function uploadPhoto(
   context: SyncContext,

@@ -1,8 +1,7 @@
 import { formatLocalDate, type LocalDate } from '@meal-logging/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-const MINUTE_MS = 60_000;
 
 /** Checks at each full minute. One timer for midnight would miss a change of the clock or the time zone. */
 function subscribeToClock(listener: () => void): () => void {
@@ -13,7 +12,7 @@ function subscribeToClock(listener: () => void): () => void {
         listener();
         scheduleCheck();
       },
-      MINUTE_MS - (Date.now() % MINUTE_MS),
+      millisecondsInMinute - (Date.now() % millisecondsInMinute),
     );
   }
   scheduleCheck();

@@ -2,7 +2,9 @@ import {
   foodEstimateSchema,
   gramsSchema,
   MACRO_KEYS,
+  KILOJOULES_PER_KCAL,
   MAX_FOOD_NAME_LENGTH,
+  truncateText,
   multiplyNutrients,
   type Nutrients,
   type PortionUnit,
@@ -12,7 +14,6 @@ import type { Product } from './product-lookup';
 
 type Fields = Record<string, unknown>;
 
-const KILOJOULES_PER_KCAL = 4.184;
 /** Pure fat has 900 kcal in 100 g. The margins allow for rounded labels, and for syrups that are labelled per 100 ml. */
 const MAX_KCAL_PER_100_GRAMS = 950;
 const MAX_MACRO_GRAMS_PER_100_GRAMS = 120;
@@ -45,10 +46,7 @@ function readName(product: Fields): string {
   const name = readText(product.product_name_en) || readText(product.product_name);
   const brand = readText(readText(product.brands).split(',')[0]);
   const hasBrand = normalizeSearchText(name).includes(normalizeSearchText(brand));
-  return (hasBrand ? name : `${brand} ${name}`)
-    .slice(0, MAX_FOOD_NAME_LENGTH)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trim();
+  return truncateText(hasBrand ? name : `${brand} ${name}`, MAX_FOOD_NAME_LENGTH);
 }
 
 /** The values of a drink are per 100 ml, so 1 g per ml makes an amount in millilitres exact. */
