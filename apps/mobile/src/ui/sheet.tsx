@@ -9,6 +9,7 @@ import { ModalLayer } from './modal-layer';
 import { ScrollArea, ScrollControllerContext } from './scroll-area';
 import { MaxTextScaleContext, Text } from './text';
 import { createThemedStyles, layout, maxTextScale, radius, spacing } from './theme';
+import { ToastProvider } from './toast';
 import { useReducedMotion } from './use-reduced-motion';
 
 interface SheetProps {
@@ -92,7 +93,10 @@ export function Sheet(props: SheetProps): ReactNode {
     useIsFocused() && (
       <ModalLayer label={props.title} onRequestClose={props.onClose}>
         <ScrollControllerContext value={null}>
-          <SheetContent {...props} />
+          {/* A toast of the screen below would be hidden by the sheet. */}
+          <ToastProvider>
+            <SheetContent {...props} />
+          </ToastProvider>
         </ScrollControllerContext>
       </ModalLayer>
     )
