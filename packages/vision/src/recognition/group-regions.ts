@@ -18,6 +18,8 @@ const CUE_WEIGHTS = {
 const MAX_NAMING_LOSS = 0.04;
 /** A group with less of the food than this needs more evidence to stay separate. */
 const SMALL_SHARE = 0.2;
+/** A small part of a meal is more often a plain food than a composed dish: kimchi, not kimchi fried rice. */
+const SIDE_DISH_PENALTY = 0.008;
 /** The weight of the whole meal's similarities in a group's scores grows with the group's share. */
 const MEAL_WEIGHT = { minimum: 0.15, range: 0.45 };
 
@@ -67,10 +69,13 @@ function mergeRegions(left: ScoredRegion, right: ScoredRegion): ScoredRegion {
 function createGroup(
   region: ScoredRegion,
   share: number,
-  { mealSimilarities, priors }: ScoringContext,
+  { foods, mealSimilarities, priors }: ScoringContext,
 ): FoodGroup {
   const mealWeight = MEAL_WEIGHT.minimum + MEAL_WEIGHT.range * share;
   const scores = sumVectors([region.similarities, mealSimilarities, priors], [1 - mealWeight, mealWeight, 1]);
+  foods.forEach(({ kind }, index) => {
+    if (kind === 'dish') scores[index]! -= SIDE_DISH_PENALTY * (1 - share);
+  });
   return { ...region, share, scores, bestIndex: findMaxIndex(scores) };
 }
 
