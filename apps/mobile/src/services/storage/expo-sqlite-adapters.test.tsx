@@ -14,6 +14,8 @@ jest.mock('expo', () => ({
 }));
 // Metro replaces an asset with its numeric id.
 jest.mock('../../../assets/foods.db', () => 1);
+// In development, expo-sqlite connects to Metro's inspector.
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 
 const { NativeDatabase, NativeStatement } = sqlJsNativeModule;
 const INSERT_SQL = 'INSERT INTO foods VALUES (?, ?)';
