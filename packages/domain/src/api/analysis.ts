@@ -23,7 +23,7 @@ const analyzedFoodSchema = foodEstimateSchema.shape({
   x: nullableFractionSchema,
   y: nullableFractionSchema,
   confidence: nullableFractionSchema,
-  /** Each at its own typical serving. */
+  /** Each at its own portion. */
   alternatives: array(foodEstimateSchema).max(MAX_ALTERNATIVE_COUNT).default([]),
   embeddingId: uuidSchema.nullable().default(null),
   isLearned: boolean().default(false),
