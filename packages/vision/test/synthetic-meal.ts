@@ -69,6 +69,7 @@ export const CATALOG = [
       { name: 'whole', grams: 856 },
     ],
   }),
+  createFood('Apple', 182, 95, { category: 'fruit', units: [{ name: 'medium', grams: 182 }] }),
   createFood('Cola', 330, 140, { kind: 'drink' }),
   createFood('Diet cola', 330, 1, { kind: 'drink', appearance: null }),
 ];

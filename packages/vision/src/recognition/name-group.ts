@@ -7,7 +7,7 @@ import type { SegmentedPhoto } from '../segmentation/segment-photo.ts';
 import type { RecognizedFood } from '../types.ts';
 import type { VocabularyFood } from '../vocabulary/vocabulary.ts';
 import type { FoodGroup } from './group-regions.ts';
-import { convertVolumeToGrams, findWholeGrams, roundPortion, type VolumeEstimate } from './portions.ts';
+import { convertVolumeToGrams, getMinimumGrams, roundPortion, type VolumeEstimate } from './portions.ts';
 
 const CANDIDATE_COUNT = 12;
 const LOGIT_SCALE = 70;
@@ -78,8 +78,10 @@ export function nameGroup(
   const estimates = candidates.map(({ food, grams }, index) =>
     convertRowToEstimate(
       food,
-      findWholeGrams(food, group, photo) ??
+      Math.max(
+        getMinimumGrams(food, group, photo),
         roundPortion(food, index === bestIndex ? grams * adjustment : grams),
+      ),
     ),
   );
   return {

@@ -102,14 +102,10 @@ export function roundPortion({ units: [unit] }: VocabularyFood, grams: number): 
   return clampValue(Math.round(grams / step) * step, MIN_GRAMS, MAX_GRAMS);
 }
 
-/** Returns the weight of a whole pizza, cake or loaf when the photo shows one and not a slice. */
-export function findWholeGrams(
-  food: VocabularyFood,
-  group: FoodGroup,
-  photo: SegmentedPhoto,
-): number | undefined {
+/** Returns the weight of a whole pizza, loaf or apple when the photo shows one, and 0 for a slice. */
+export function getMinimumGrams(food: VocabularyFood, group: FoodGroup, photo: SegmentedPhoto): number {
   const embedding = sumVectors([group.embedding, photo.mealEmbedding], [0.5, 0.5]);
   const isWhole =
     food.wholeDirection && calculateDotProduct(embedding, food.wholeDirection) > MIN_WHOLE_SIMILARITY;
-  return isWhole ? findWholeUnit(food)?.grams : undefined;
+  return isWhole ? findWholeUnit(food)!.grams : 0;
 }

@@ -86,6 +86,15 @@ describe('portions', () => {
     expect((await recognizeFood([createRegion({ Pizza: 0.14, slice: 0.02 })])).grams).toBe(214);
   });
 
+  it('are at least one piece of a whole fruit, however little of the plate it covers', async () => {
+    expect((await recognizeFood([createRegion({ Apple: 0.14, whole: 0.02 }, listPatches(7, 9))])).grams).toBe(
+      182,
+    );
+    expect(
+      (await recognizeFood([createRegion({ Apple: 0.14, slice: 0.02 }, listPatches(7, 9))])).grams,
+    ).toBeLessThan(60);
+  });
+
   it('are a whole count of a counted food, and one serving of a drink', async () => {
     expect((await recognizeFood([createRegion({ Dumplings: 0.14 })])).grams % 37).toBe(0);
     expect((await recognizeFood([createRegion({ Cola: 0.14 }, [0, 1])])).grams).toBe(330);

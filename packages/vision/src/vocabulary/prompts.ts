@@ -69,8 +69,9 @@ export function createPrompt(subject: string): string {
   return `a photo of ${subject.toLowerCase()}.`;
 }
 
-/** Returns the unit of a whole pizza, cake or loaf: of a food that is usually eaten by the slice. */
+/** Returns the unit of a whole pizza, cake, loaf or apple: of a food that a photo shows either whole or sliced. */
 export function findWholeUnit(food: CatalogFood): PortionUnit | undefined {
+  if (food.category === 'fruit' && food.units[0]?.name === 'medium') return food.units[0];
   if (food.units.some(({ name }) => name === 'piece')) return undefined;
   return food.units.find(
     ({ name, grams }) => name === 'whole' && grams >= food.serving_weight_grams * MIN_SERVINGS_PER_WHOLE,
