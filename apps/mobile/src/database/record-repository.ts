@@ -1,13 +1,7 @@
-import { getRecordKeys, type LocalDate, type RecordDataByType, type RecordType } from '@meal-logging/domain';
+import { getRecordKeys, type DateRange, type RecordDataByType, type RecordType } from '@meal-logging/domain';
 import { and, between, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database, Queries } from './database';
 import { outboxTable, recordsTable } from './schema';
-
-/** Both bounds are inclusive. */
-export interface DateRange {
-  startDate: LocalDate;
-  endDate: LocalDate;
-}
 
 type RecordWrite = Pick<typeof recordsTable.$inferSelect, 'type' | 'id' | 'localDate' | 'data'>;
 

@@ -1,3 +1,4 @@
+import { clampValue } from '@meal-logging/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from './text';
@@ -16,7 +17,7 @@ const RESERVED_HEIGHT = 400;
 
 export function IllustratedMessage({ title, message, children }: IllustratedMessageProps): ReactNode {
   const styles = useStyles();
-  const scale = Math.min(1, Math.max(0.5, (useWindowDimensions().height - RESERVED_HEIGHT) / BACKDROP_SIZE));
+  const scale = clampValue((useWindowDimensions().height - RESERVED_HEIGHT) / BACKDROP_SIZE, 0.5, 1);
   return (
     <View style={[layout.center, styles.container, useIsLargeText() && styles.topAligned]}>
       <View aria-hidden style={[layout.center, { height: (BACKDROP_SIZE + spacing.xl) * scale }]}>

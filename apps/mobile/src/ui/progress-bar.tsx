@@ -1,3 +1,4 @@
+import { clampValue } from '@meal-logging/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, useColors, type ColorName } from './theme';
@@ -11,7 +12,7 @@ export function ProgressBar({
   color?: ColorName;
 }): ReactNode {
   const colors = useColors();
-  const width = `${Math.min(1, Math.max(0, progress || 0)) * 100}%` as const;
+  const width = `${clampValue(progress || 0, 0, 1) * 100}%` as const;
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: colors.track }]}>
       <View style={[styles.bar, { width, backgroundColor: colors[color] }]} />

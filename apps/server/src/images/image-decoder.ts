@@ -43,7 +43,7 @@ async function readHeader(bytes: Uint8Array): Promise<{ image: Sharp; pixelCount
 
 export function createImageDecoder(): ImageDecoder {
   sharp.cache(false);
-  // libvips holds a whole progressive JPEG or interlaced PNG in memory, so large images are decoded one at a time.
+  // libvips cannot stream a progressive JPEG or an interlaced PNG, so large images are decoded one at a time.
   // Their queue is separate, so that they do not delay the app's photos.
   const largeImageQueue = new PQueue({ concurrency: 1 });
   const smallImageQueue = new PQueue({ concurrency: 2 });

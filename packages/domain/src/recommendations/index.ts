@@ -1,4 +1,3 @@
-export { mapMacros } from '../nutrition/nutrients.ts';
 export * from './energy-shares.ts';
 export * from './meal-budget.ts';
 export * from './next-meal.ts';

@@ -3,6 +3,7 @@ import {
   createBirthYearSchema,
   findWeightLossRestriction,
   goalSchema,
+  parseLocalDate,
   type Goal,
 } from '@meal-logging/domain';
 import { object, type AnyObject } from 'yup';
@@ -46,4 +47,8 @@ export function resolveGoalValues(values: Goal, isTargetCustom: boolean, current
     ? values.kcalTarget
     : (suggestKcalTarget({ ...values, goal }, currentYear) ?? NaN);
   return { ...values, goal, kcalTarget };
+}
+
+export function hasCustomTarget(goal: Goal): boolean {
+  return goal.kcalTarget !== calculateKcalTarget(goal, parseLocalDate(goal.effectiveDate).getFullYear());
 }

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { calculateKcalTarget, DEFAULT_MACRO_SPLIT, parseLocalDate, type Goal } from '@meal-logging/domain';
+import { DEFAULT_MACRO_SPLIT, parseLocalDate, type Goal } from '@meal-logging/domain';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { useBrowserBackGuard } from '../../ui/use-browser-back-guard';
 import { DiscardDialog } from '../drafts/discard-dialog';
 import { useAccount } from '../session/session-context';
 import { useToday } from '../session/use-today';
-import { createGoalFormSchema, resolveGoalValues } from './goal-form-model';
+import { createGoalFormSchema, hasCustomTarget, resolveGoalValues } from './goal-form-model';
 import { HabitsCard } from './habits-card';
 import { ProfileCard } from './profile-card';
 import { saveGoal } from './save-goal';
@@ -29,10 +29,6 @@ const DEFAULT_VALUES: Partial<Goal> = {
   mealsPerDay: 3,
   dietTags: [],
 };
-
-function hasCustomTarget(goal: Goal): boolean {
-  return goal.kcalTarget !== calculateKcalTarget(goal, parseLocalDate(goal.effectiveDate).getFullYear());
-}
 
 function GoalForm({ currentGoal }: { currentGoal?: Goal }): ReactNode {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { MACRO_KEYS, type Nutrients } from '@meal-logging/domain';
+import { isOverTarget, MACRO_KEYS, type Nutrients } from '@meal-logging/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +24,7 @@ export function DaySummaryCard({ consumed, target, isToday }: DaySummaryCardProp
     <Card style={styles.card}>
       <View style={styles.ringColumn}>
         <CalorieRing kcal={consumed.kcal} kcalTarget={target.kcal} />
-        {Math.round(consumed.kcal) > target.kcal && <OverTargetBadge isToday={isToday} />}
+        {isOverTarget(consumed.kcal, target.kcal) && <OverTargetBadge isToday={isToday} />}
       </View>
       <View style={styles.macroColumn}>
         {MACRO_KEYS.map((macroKey) => (

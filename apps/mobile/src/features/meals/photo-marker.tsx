@@ -1,3 +1,4 @@
+import { clampValue } from '@meal-logging/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -38,7 +39,7 @@ interface PhotoMarkerProps extends MarkerDragHandlers {
 }
 
 export function clampFraction(value: number): number {
-  return Math.min(1, Math.max(0, value));
+  return clampValue(value, 0, 1);
 }
 
 export function PhotoMarker({

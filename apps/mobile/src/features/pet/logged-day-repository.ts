@@ -1,8 +1,7 @@
-import type { LocalDate, Meal, MealSlot } from '@meal-logging/domain';
+import type { DateRange, LocalDate, Meal, MealSlot } from '@meal-logging/domain';
 import type { LoggedDay } from '@meal-logging/domain/pet';
 import { and, between, count, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/database';
-import type { DateRange } from '../../database/record-repository';
 import { recordsTable } from '../../database/schema';
 
 const { data, localDate } = recordsTable;

@@ -46,7 +46,7 @@ function TargetBar({ day, isToday }: DayCardProps): ReactNode {
   );
 }
 
-/** The day against its target, and a bar for each slot's share of the day. */
+/** Compares the day's kcal with `kcalTarget`, and splits them by slot. */
 export function DayCard({ day, isToday }: DayCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatKcal } = useFormatter();

@@ -1,8 +1,12 @@
-import { SINGLETON_RECORD_ID, type RecordDataByType, type RecordType } from '@meal-logging/domain';
+import {
+  SINGLETON_RECORD_ID,
+  type DateRange,
+  type RecordDataByType,
+  type RecordType,
+} from '@meal-logging/domain';
 import { useEffect } from 'react';
 import useSWR, { useSWRConfig, type SWRConfiguration } from 'swr';
 import type { ChangeTopic } from '../../database/database';
-import type { DateRange } from '../../database/record-repository';
 import type { Repositories } from '../../database/repositories';
 import { useAccount, useSessionStore } from './session-context';
 

@@ -1,10 +1,9 @@
-import type { Nutrients } from '@meal-logging/domain';
+import type { DateRange, Nutrients } from '@meal-logging/domain';
 import { listStamps } from '@meal-logging/domain/pet';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { DateRange } from '../../database/record-repository';
 import { useFormatter } from '../../i18n/use-formatter';
 import { Badge } from '../../ui/badge';
 import { Card, Divider } from '../../ui/card';

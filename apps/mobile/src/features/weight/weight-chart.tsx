@@ -1,8 +1,7 @@
-import { countDaysBetween, type LocalDate } from '@meal-logging/domain';
+import { countDaysBetween, type DateRange, type LocalDate } from '@meal-logging/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { DateRange } from '../../database/record-repository';
 import { useFormatter } from '../../i18n/use-formatter';
 import { AxisLabel } from '../../ui/axis-label';
 import { layout, useColors } from '../../ui/theme';

@@ -20,7 +20,7 @@ export const goals = {
   setupTitle: 'Set your goals',
   setupMessage: 'A few details give you a daily target. You can change it at any time.',
   editTitle: 'Goals',
-  editMessage: 'Changes apply from today. Earlier days keep the target they had.',
+  editMessage: 'Changes apply from today and don’t affect earlier days.',
   aboutYou: 'About you',
   habits: 'Habits',
   dailyTarget: 'Daily target',

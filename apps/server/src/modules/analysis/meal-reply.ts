@@ -1,4 +1,4 @@
-import { mapNutrients, MAX_FOOD_COUNT, MAX_FOOD_NAME_LENGTH } from '@meal-logging/domain';
+import { clampValue, mapNutrients, MAX_FOOD_COUNT, MAX_FOOD_NAME_LENGTH } from '@meal-logging/domain';
 import type { RecognizedFood } from '@meal-logging/vision';
 import { array, object, string } from 'yup';
 import { ApiError } from '../../api-error.ts';
@@ -20,7 +20,7 @@ function parseNumber(value: unknown): number {
 }
 
 function clampFraction(value: number): number | null {
-  return Number.isNaN(value) ? null : Math.min(Math.max(value, 0), 1);
+  return Number.isNaN(value) ? null : clampValue(value, 0, 1);
 }
 
 /** Some models answer with fractions although asked for integers. */

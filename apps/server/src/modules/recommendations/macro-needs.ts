@@ -2,12 +2,12 @@ import {
   calculateTargetNutrients,
   DEFAULT_MACRO_SPLIT,
   MACRO_KEYS,
+  mapMacros,
   sumNutrients,
   type MacroKey,
 } from '@meal-logging/domain';
 import {
   calculateEnergyShares,
-  mapMacros,
   normalizeShares,
   type EnergyShares,
   type RecommendationRequest,

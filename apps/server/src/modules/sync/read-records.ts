@@ -1,14 +1,14 @@
-import type { LocalDate, RecordDataByType, RecordType } from '@meal-logging/domain';
+import type { DateRange, RecordDataByType, RecordType } from '@meal-logging/domain';
 import { and, between, eq, isNotNull } from 'drizzle-orm';
 import type { QueryExecutor } from '../../database/database.ts';
 import { records } from '../../database/schema/sync.ts';
 
-/** Returns the user's live records of `type`, ordered by `localDate`. Both bounds of `range` are inclusive. */
+/** Returns the user's live records of `type`, ordered by `localDate`. */
 export async function listRecords<Type extends RecordType>(
   executor: QueryExecutor,
   userId: string,
   type: Type,
-  range?: { startDate: LocalDate; endDate: LocalDate },
+  range?: DateRange,
 ): Promise<RecordDataByType[Type][]> {
   const isInRange = range && between(records.localDate, range.startDate, range.endDate);
   const rows = await executor

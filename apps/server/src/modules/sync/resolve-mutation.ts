@@ -1,4 +1,10 @@
-import { getRecordKeys, type Meal, type RecordDataByType, type RecordType } from '@meal-logging/domain';
+import {
+  getRecordKeys,
+  isUneditedImport,
+  type Meal,
+  type RecordDataByType,
+  type RecordType,
+} from '@meal-logging/domain';
 import type { Mutation } from '@meal-logging/domain/sync';
 import type { StoredRecord } from '../../database/schema/sync.ts';
 
@@ -18,9 +24,8 @@ export function hasSeenRecord(stored: StoredRecord, mutation: Mutation, deviceId
   return stored.authorDeviceIds.includes(deviceId) || getBaseTimeMs(mutation) >= stored.writtenAt.getTime();
 }
 
-function isUneditedImport({ type, data }: Mutation): boolean {
-  const meal = type === 'meal' ? (data as Meal | null) : null;
-  return meal !== null && meal.isImported && meal.createdAt === meal.updatedAt;
+function writesUneditedImport({ type, data }: Mutation): boolean {
+  return type === 'meal' && data !== null && isUneditedImport(data as Meal);
 }
 
 function shouldReplaceRecord(stored: StoredRecord, mutation: Mutation, deviceId: string): boolean {
@@ -31,7 +36,7 @@ function shouldReplaceRecord(stored: StoredRecord, mutation: Mutation, deviceId:
   }
   if (stored.data === null) return mutation.data !== null && hasSeenRecord(stored, mutation, deviceId);
   // An import repeats ids, so a device that is still pulling could otherwise revert another device's edit.
-  if (isUneditedImport(mutation)) return hasSeenRecord(stored, mutation, deviceId);
+  if (writesUneditedImport(mutation)) return hasSeenRecord(stored, mutation, deviceId);
   return !isFirstWriteKept;
 }
 
