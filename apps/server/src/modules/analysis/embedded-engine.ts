@@ -6,8 +6,7 @@ export function createEmbeddedEngine(model: EmbeddedModel): AnalysisEngine {
   return {
     getStatus: async () => model.getStatus(),
     async recognize({ photos, ...request }, signal) {
-      const images = await Promise.all(photos.map((photo) => photo.decodePixels()));
-      signal.throwIfAborted();
+      const images = photos.map((photo) => photo.decodePixels);
       // A food that had no region, or that the generative engine named, has an empty embedding.
       const examples = request.examples.filter(({ embedding }) => embedding.length > 0);
       return model.recognize({ ...request, images, examples }, signal).catch((error: unknown) => {
