@@ -54,7 +54,6 @@ export function TextField({
       messageId={messageId}
       style={style}
     >
-      {' '}
       <View
         ref={boxRef}
         style={[layout.row, styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}
