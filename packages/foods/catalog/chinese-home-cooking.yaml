@@ -8,8 +8,6 @@ Soy-glazed chicken wings: {kind: dish, commonness: 3, serving: 160, units: {wing
   recipe: {Chicken wings: 140, Soy sauce: 12, Sugar: 10}, cookedWeight: 160, servedWith: [White rice]}
 Braised duck: {kind: dish, commonness: 2, serving: 180, units: {portion: 180}, aliases: [beer duck, 啤酒鸭], appearance: chopped dark duck pieces with chilies,
   recipe: {Roast duck: 130, Soy sauce: 12, Green pepper: 25, Ginger: 5}, cookedWeight: 180, servedWith: [White rice]}
-Braised pork ribs: {kind: dish, commonness: 3, serving: 180, units: {portion: 180, piece: 22}, aliases: [红烧排骨], appearance: short brown rib pieces in soy glaze,
-  recipe: {Pork ribs: 140, Soy sauce: 14, Sugar: 7, Scallion: 5}, cookedWeight: 180, servedWith: [White rice]}
 Steamed pork ribs: {kind: dish, commonness: 2, serving: 130, units: {portion: 130, piece: 15}, aliases: [豉汁蒸排骨], appearance: small pale rib pieces with black beans,
   recipe: {Pork ribs: 95, Black bean paste: 6, Cornstarch: 5, Garlic: 4}, cookedWeight: 130, servedWith: [White rice]}
 Steamed pork belly: {kind: dish, commonness: 2, serving: 180, units: {portion: 180, slice: 25}, aliases: [mei cai kou rou, 梅菜扣肉], appearance: dome of sliced pork belly over dark preserved greens,
@@ -34,8 +32,6 @@ Braised fish: {kind: dish, commonness: 3, serving: 220, units: {portion: 220}, a
   recipe: {Raw white fish: 210, Soy sauce: 16, Vegetable oil: 13, Sugar: 6, Scallion: 8}, cookedWeight: 220, servedWith: [White rice]}
 Fish with pickled greens: {kind: dish, commonness: 2, serving: 350, units: {bowl: 350}, aliases: [suan cai yu, 酸菜鱼], appearance: white fish slices in yellow broth with chilies,
   recipe: {Raw white fish: 160, Sauerkraut: 60, Fish stock: 120, Vegetable oil: 16, Cornstarch: 5}, cookedWeight: 350, servedWith: [White rice]}
-Braised shrimp: {kind: dish, commonness: 2, serving: 150, units: {portion: 150, shrimp: 18}, aliases: [油焖大虾], appearance: glossy red shell-on shrimp in sauce,
-  recipe: {Raw shrimp: 160, Vegetable oil: 10, Ketchup: 10, Soy sauce: 7, Sugar: 4}, cookedWeight: 150, servedWith: [White rice]}
 Spicy crayfish: {kind: dish, commonness: 1, serving: 150, units: {portion: 150}, aliases: [麻辣小龙虾], appearance: heap of red crayfish with chilies,
   recipe: {Crayfish: 130, Chili oil: 12, Garlic: 8}, cookedWeight: 150}
 Stir-fried clams: {kind: dish, commonness: 1, serving: 130, units: {portion: 130}, aliases: [炒蛤蜊], appearance: open clams with chilies and scallion,
@@ -52,12 +48,8 @@ Pork and celery stir-fry: {kind: dish, commonness: 2, serving: 200, units: {port
   recipe: {Celery: 135, Raw pork shoulder: 75, Vegetable oil: 10, Soy sauce: 8}, cookedWeight: 200, servedWith: [White rice]}
 Lettuce with oyster sauce: {kind: dish, commonness: 2, serving: 160, units: {plate: 160}, aliases: [蚝油生菜], appearance: wilted lettuce under brown garlic sauce,
   recipe: {Romaine lettuce: 170, Oyster sauce: 14, Vegetable oil: 6, Garlic: 5}, cookedWeight: 160, servedWith: [White rice]}
-Braised napa cabbage: {kind: dish, commonness: 2, serving: 220, units: {plate: 220}, aliases: [炖白菜], appearance: soft pale yellow cabbage in light broth,
-  recipe: {Napa cabbage: 200, Chicken stock: 40, Vegetable oil: 7, Garlic: 4}, cookedWeight: 220, servedWith: [White rice]}
 Braised winter melon: {kind: dish, commonness: 1, serving: 200, units: {plate: 200}, aliases: [红烧冬瓜], appearance: translucent brown cubes,
   recipe: {Zucchini: 210, Soy sauce: 10, Vegetable oil: 7, Sugar: 3}, cookedWeight: 200, servedWith: [White rice]}
-Egg and vegetable stir-fry: {kind: dish, commonness: 3, serving: 200, units: {plate: 200}, aliases: [韭菜炒蛋, 黄瓜炒蛋], appearance: yellow egg curds mixed with green vegetables,
-  recipe: {Raw egg: 105, Cucumber: 60, Scallion: 40, Vegetable oil: 11}, cookedWeight: 200, servedWith: [White rice]}
 Glass noodles with minced pork: {kind: dish, commonness: 2, serving: 220, units: {portion: 220}, aliases: [蚂蚁上树], appearance: brown translucent noodles with minced meat,
   recipe: {Dry glass noodles: 55, Raw ground pork: 45, Vegetable oil: 9, Soy sauce: 10}, cookedWeight: 220}
 Hot and sour noodles: {kind: dish, commonness: 2, serving: 450, units: {bowl: 450}, aliases: [酸辣粉, 螺蛳粉], appearance: noodles in red broth with peanuts and greens,

@@ -36,7 +36,7 @@ Tiramisu: {kind: dish, commonness: 3, serving: 130, units: {piece: 130, whole: 7
   recipe: {Mascarpone: 50, Sponge cake: 26, Raw egg: 20, Sugar: 12, Espresso: 20, Cocoa powder: 2}, cookedWeight: 130}
 Apple pie: {kind: dish, commonness: 3, serving: 135, units: {slice: 135, whole: 1080}, aliases: [pie, apple tart, tarte tatin], appearance: golden pastry wedge filled with apple,
   usda: 'Pie, apple', contains: [dairy, gluten], servedWith: [Vanilla ice cream]}
-Cherry pie: {kind: dish, commonness: 2, serving: 135, units: {slice: 135, whole: 1080}, appearance: lattice pie with dark red fruit,
+Cherry pie: {kind: dish, commonness: 2, serving: 135, units: {slice: 135, whole: 1080}, aliases: [berry pie, blueberry pie], appearance: lattice pie with dark red fruit,
   usda: 'Pie, cherry', contains: [dairy, gluten]}
 Pumpkin pie: {kind: dish, commonness: 2, serving: 135, units: {slice: 135, whole: 1080}, aliases: [sweet potato pie], appearance: smooth orange-brown pie wedge,
   usda: 'Pie, pumpkin', contains: [dairy, egg, gluten], servedWith: [Whipped cream]}

@@ -1,33 +1,19 @@
-Roast chicken with vegetables: {kind: dish, commonness: 3, serving: 350, units: {portion: 350}, aliases: [sheet pan chicken], appearance: browned chicken pieces among roasted vegetables on a tray,
-  recipe: {Chicken thigh: 150, Roast potatoes: 100, Roasted vegetables: 100}, cookedWeight: 350}
 Chicken and rice casserole: {kind: dish, commonness: 2, serving: 320, units: {portion: 320, cup: 220, whole: 1920}, aliases: [one-pot chicken and rice], appearance: chicken pieces baked into seasoned rice,
   recipe: {White rice: 180, Chicken thigh: 90, Mixed vegetables: 40, Butter: 8}, cookedWeight: 320}
 Honey garlic chicken: {kind: dish, commonness: 2, serving: 180, units: {portion: 180}, aliases: [glazed chicken], appearance: sticky brown glazed chicken pieces,
   recipe: {Chicken thigh: 155, Honey: 16, Soy sauce: 10, Garlic: 4}, cookedWeight: 180, servedWith: [White rice]}
-Pork stew: {kind: dish, commonness: 2, serving: 320, units: {bowl: 320, cup: 245}, appearance: pork chunks and vegetables in brown gravy,
-  recipe: {Raw pork shoulder: 140, Raw potato: 80, Carrot: 40, Onion: 30, Vegetable oil: 5, Flour: 5}, cookedWeight: 320}
-Sausage stew: {kind: dish, commonness: 2, serving: 320, units: {bowl: 320, cup: 245}, aliases: [sausage casserole], appearance: sausage slices in tomato sauce,
-  recipe: {Sausage: 100, Canned tomatoes: 150, Onion: 40, Bell pepper: 40, Olive oil: 4}, cookedWeight: 320}
 Bean stew: {kind: dish, commonness: 3, serving: 320, units: {bowl: 320, cup: 250}, aliases: [cassoulet, fabada], appearance: beans in thick red-brown sauce,
   recipe: {White beans: 190, Canned tomatoes: 70, Chorizo: 22, Onion: 25, Olive oil: 5}, cookedWeight: 320}
 Vegetable stew: {kind: dish, commonness: 3, serving: 320, units: {bowl: 320, cup: 245}, appearance: chunky mixed vegetables in tomato broth,
   recipe: {Raw potato: 90, Carrot: 55, Zucchini: 60, Canned tomatoes: 100, Onion: 30, Olive oil: 8}, cookedWeight: 320}
 Fish soup: {kind: dish, commonness: 2, serving: 350, units: {bowl: 350, cup: 245}, aliases: [鱼汤], appearance: fish pieces in pale broth with herbs,
   recipe: {Raw white fish: 100, Raw potato: 50, Carrot: 20, Fish stock: 190, Butter: 5}, cookedWeight: 350}
-Lamb soup: {kind: dish, commonness: 2, serving: 380, units: {bowl: 380, cup: 245}, aliases: [shorba, 羊肉汤], appearance: lamb pieces in cloudy broth with herbs,
-  recipe: {Raw lamb: 85, Daikon: 40, Beef stock: 270, Scallion: 6}, cookedWeight: 380}
 Meatball soup: {kind: dish, commonness: 2, serving: 350, units: {bowl: 350, cup: 245}, aliases: [丸子汤], appearance: small meatballs in clear broth,
   recipe: {Meatballs: 85, Carrot: 30, Raw potato: 40, Chicken stock: 200}, cookedWeight: 350}
-Tofu soup: {kind: dish, commonness: 2, serving: 350, units: {bowl: 350, cup: 245}, aliases: [豆腐汤], appearance: white tofu cubes and vegetables in light broth,
-  recipe: {Silken tofu: 120, Bok choy: 40, Raw mushrooms: 25, Sesame oil: 4, Soy sauce: 6}, cookedWeight: 350}
 Potato and meat casserole: {kind: dish, commonness: 2, serving: 300, units: {portion: 300, whole: 1800}, aliases: [hotdish], appearance: layers of potato and minced meat under browned cheese,
   recipe: {Boiled potatoes: 160, Ground beef: 70, White sauce: 50, Cheddar cheese: 22}, cookedWeight: 300}
-Vegetable gratin: {kind: dish, commonness: 2, serving: 250, units: {portion: 250, whole: 1500}, aliases: [vegetable bake], appearance: green vegetables under melted cheese in a baking dish,
-  recipe: {Broccoli: 90, Zucchini: 80, White sauce: 70, Cheddar cheese: 25}, cookedWeight: 250}
 Ground beef skillet: {kind: dish, commonness: 2, serving: 280, units: {portion: 280, cup: 220}, aliases: [savoury mince], appearance: crumbled beef with diced vegetables,
   recipe: {Ground beef: 130, Bell pepper: 55, Onion: 40, Canned tomatoes: 75, Olive oil: 4}, cookedWeight: 280, servedWith: [White rice]}
-Potato hash: {kind: dish, commonness: 2, serving: 260, units: {portion: 260, cup: 190}, aliases: [breakfast hash, breakfast skillet], appearance: fried diced potato with egg and onion,
-  recipe: {Home fries: 175, Scrambled eggs: 65, Ham: 20}, cookedWeight: 260}
 Sausage and peppers: {kind: dish, commonness: 2, serving: 260, units: {portion: 260}, appearance: browned sausage with pepper and onion strips,
   recipe: {Italian sausage: 130, Bell pepper: 100, Onion: 55, Olive oil: 5}, cookedWeight: 260}
 Sausage pasta: {kind: dish, commonness: 2, serving: 350, units: {plate: 350, cup: 230}, appearance: short pasta with sausage pieces in sauce,
@@ -44,11 +30,7 @@ Stuffed eggplant: {kind: dish, commonness: 2, serving: 260, units: {half: 260}, 
   recipe: {Raw eggplant: 200, Ground beef: 55, Tomato sauce: 50, Olive oil: 12}, cookedWeight: 260}
 Stuffed zucchini: {kind: dish, commonness: 1, serving: 240, units: {half: 120}, aliases: [zucchini boats], appearance: halved zucchini with filling and melted cheese,
   recipe: {Zucchini: 170, Ground beef: 50, Tomato sauce: 30, Mozzarella: 20}, cookedWeight: 240}
-Dutch baby: {kind: dish, commonness: 1, serving: 120, units: {slice: 60, whole: 240}, appearance: puffed golden pancake with raised edges,
-  recipe: {Raw egg: 50, Milk: 55, Flour: 30, Butter: 10, Sugar: 6}, cookedWeight: 120}
 Apple cake: {kind: dish, commonness: 2, serving: 100, units: {slice: 100, whole: 1000}, aliases: [sharlotka], appearance: golden cake with apple slices,
   recipe: {Apple: 42, Flour: 24, Sugar: 19, Raw egg: 17, Butter: 11}, cookedWeight: 100}
-Berry pie: {kind: dish, commonness: 2, serving: 130, units: {slice: 130, whole: 1040}, aliases: [blueberry pie], appearance: lattice crust over dark berry filling,
-  recipe: {Shortcrust pastry: 45, Mixed berries: 75, Sugar: 18, Cornstarch: 4}, cookedWeight: 130}
 Egg muffins: {kind: dish, commonness: 1, serving: 120, units: {muffin: 60}, aliases: [egg bites], appearance: small round baked eggs with vegetables,
   recipe: {Raw egg: 90, Bell pepper: 22, Spinach: 8, Cheddar cheese: 14}, cookedWeight: 120}
