@@ -1,3 +1,5 @@
+import { calculateSum } from './statistics.ts';
+
 export function calculateDotProduct(left: Float32Array, right: Float32Array): number {
   let total = 0;
   for (let index = 0; index < left.length; index++) total += left[index]! * right[index]!;
@@ -9,6 +11,16 @@ export function normalizeVector(vector: Float32Array): Float32Array {
   const result = new Float32Array(vector.length);
   for (let index = 0; index < vector.length; index++) result[index] = vector[index]! * scale;
   return result;
+}
+
+function centerVector(vector: Float32Array): Float32Array {
+  const mean = calculateSum(vector) / vector.length;
+  return vector.map((value) => value - mean);
+}
+
+/** Returns Pearson's coefficient, or 0 when either vector is constant. */
+export function calculateCorrelation(left: Float32Array, right: Float32Array): number {
+  return calculateDotProduct(normalizeVector(centerVector(left)), normalizeVector(centerVector(right)));
 }
 
 /** `vectors` must not be empty. `weights` default to 1. */

@@ -27,7 +27,7 @@ async function recognizeFoods(request, regions = [region]) {
 it("returns the corrected name, portion and nutrients, with the model's answer as the first alternative", async () => {
   const [{ embedding }] = await recognizeFoods({});
   const foods = await recognizeFoods({ examples: [{ embedding, food }] }, [
-    createRegion({ 'Chicken curry': 0.11 }),
+    createRegion({ 'Chicken curry': 0.11, Tofu: 0.08 }),
   ]);
   expect(foods).toMatchObject([{ ...food, isLearned: true }]);
   expect(foods[0].alternatives[0].name).toBe('Chicken curry');
@@ -47,15 +47,29 @@ it.each([
 ])('with a cosine near 0.88 and an example that looks like %s, isLearned is %j', async (name, expected) => {
   const embedding = normalizeVector(
     sumVectors(
-      [createEmbedding({ [name]: 0.14 }, 'Chicken curry'), createEmbedding({}, 'Pizza')],
+      [createEmbedding({ [name]: 0.14, Tofu: 0.1 }, 'Chicken curry'), createEmbedding({}, 'Pizza')],
       [0.89, 0.46],
     ),
   );
   expect(await recognizeFoods({ examples: [{ embedding, food }] })).toMatchObject([{ isLearned: expected }]);
 });
 
+it('ignores an example of another food in the same setting, although their cosine is near 1', async () => {
+  const embedding = createEmbedding({ Broccoli: 0.14 }, 'Chicken curry');
+  expect(await recognizeFoods({ examples: [{ embedding, food }] })).toMatchObject([{ isLearned: false }]);
+});
+
+it("applies a corrected portion of the model's own name, although the name scores differ", async () => {
+  const embedding = createEmbedding({ 'Chicken curry': 0.14, Broccoli: 0.12 });
+  const examples = [{ embedding, food: { ...food, name: 'Chicken curry' } }];
+  expect(await recognizeFoods({ examples })).toMatchObject([{ grams: food.grams, isLearned: true }]);
+});
+
 it('prefers the newest of two matching corrections', async () => {
-  const newest = { embedding: createEmbedding({ 'Chicken curry': 0.1 }), food: { ...food, grams: 200 } };
+  const newest = {
+    embedding: createEmbedding({ 'Chicken curry': 0.1, Tofu: 0.08 }),
+    food: { ...food, grams: 200 },
+  };
   expect(await recognizeFoods({ examples: [newest, example] })).toMatchObject([{ grams: 200 }]);
 });
 

@@ -1,13 +1,16 @@
 import { MAX_ALTERNATIVE_COUNT, pickNutrients } from '@meal-logging/domain';
 import { findMax } from '../math/statistics.ts';
-import { calculateDotProduct } from '../math/vectors.ts';
+import { calculateCorrelation, calculateDotProduct } from '../math/vectors.ts';
 import type { CorrectionExample, RecognizedFood } from '../types.ts';
-import { calculateNamingLoss, type FoodGroup } from './group-regions.ts';
+import type { FoodGroup } from './group-regions.ts';
 
-/** Diced melon and diced pineapple on one plate are similar pictures, so differing names raise the threshold. */
-const MIN_SIMILARITY = { base: 0.83, perNamingLoss: 5, maximum: 0.94 };
-/** When the model gives the corrected name by itself, the picture need not match as closely. */
-const MIN_SIMILARITY_WITH_EQUAL_NAME = 0.78;
+/** The cosine of the embeddings, which suffices when the model gives the corrected name by itself. */
+const MIN_SIMILARITY = 0.78;
+/**
+ * The correlation of the name scores that replacing the name needs too. A shared plate, table and light raise the
+ * cosine of any two foods, but move all their name scores alike.
+ */
+const MIN_SCORE_CORRELATION = 0.89;
 /** Among examples this close to the best one the newest wins, so that correcting a food again takes effect. */
 const TIE_MARGIN = 0.03;
 
@@ -25,13 +28,11 @@ export function applyCorrection(
   const { name, grams, units } = food;
   const matches = examples.flatMap((example) => {
     const similarity = calculateDotProduct(example.embedding, group.embedding);
-    if (similarity < MIN_SIMILARITY_WITH_EQUAL_NAME) return [];
-    const { base, perNamingLoss, maximum } = MIN_SIMILARITY;
-    const threshold = Math.min(
-      maximum,
-      base + perNamingLoss * calculateNamingLoss(example.similarities, group.similarities),
-    );
-    return example.food.name === name || similarity >= threshold ? [{ ...example, similarity }] : [];
+    const isMatch =
+      similarity >= MIN_SIMILARITY &&
+      (example.food.name === name ||
+        calculateCorrelation(example.similarities, group.similarities) >= MIN_SCORE_CORRELATION);
+    return isMatch ? [{ ...example, similarity }] : [];
   });
   const bestSimilarity = findMax(matches.map(({ similarity }) => similarity));
   const match = matches.find(({ similarity }) => similarity >= bestSimilarity - TIE_MARGIN);

@@ -96,7 +96,7 @@ function isStapleBeside(food: VocabularyFood, other: VocabularyFood, isTouching:
 }
 
 /** Returns the score that two regions lose by sharing one name: 0 when their best names are equal. */
-export function calculateNamingLoss(left: Float32Array, right: Float32Array): number {
+function calculateNamingLoss(left: Float32Array, right: Float32Array): number {
   return findMax(left) + findMax(right) - findMax(sumVectors([left, right]));
 }
 
