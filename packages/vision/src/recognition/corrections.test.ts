@@ -65,6 +65,13 @@ it("applies a corrected portion of the model's own name, although the name score
   expect(await recognizeFoods({ examples })).toMatchObject([{ grams: food.grams, isLearned: true }]);
 });
 
+it('offers a near match as the first alternative without applying it', async () => {
+  const embedding = createEmbedding({ 'Chicken curry': 0.14, Tofu: 0.12, Broccoli: 0.11 });
+  const [result] = await recognizeFoods({ examples: [{ embedding, food }] });
+  expect(result).toMatchObject({ name: 'Chicken curry', isLearned: false });
+  expect(result.alternatives.slice(0, 2)).toMatchObject([food, { name: 'Tofu' }]);
+});
+
 it('prefers the newest of two matching corrections', async () => {
   const newest = {
     embedding: createEmbedding({ 'Chicken curry': 0.1, Tofu: 0.08 }),

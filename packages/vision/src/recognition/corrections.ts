@@ -1,4 +1,4 @@
-import { MAX_ALTERNATIVE_COUNT, pickNutrients } from '@meal-logging/domain';
+import { MAX_ALTERNATIVE_COUNT, pickNutrients, type FoodEstimate } from '@meal-logging/domain';
 import { findMax } from '../math/statistics.ts';
 import { calculateCorrelation, calculateDotProduct } from '../math/vectors.ts';
 import type { CorrectionExample, RecognizedFood } from '../types.ts';
@@ -11,12 +11,26 @@ const MIN_SIMILARITY = 0.78;
  * cosine of any two foods, but move all their name scores alike.
  */
 const MIN_SCORE_CORRELATION = 0.89;
+/** An example between this and `MIN_SCORE_CORRELATION` is only offered as an alternative. */
+const MIN_ALTERNATIVE_CORRELATION = 0.8;
 /** Among examples this close to the best one the newest wins, so that correcting a food again takes effect. */
 const TIE_MARGIN = 0.03;
 
 export interface ScoredExample extends CorrectionExample {
   /** The cosine of `embedding` with each food of the vocabulary. */
   similarities: Float32Array;
+}
+
+function selectMatch<Match extends { similarity: number }>(matches: Match[]): Match | undefined {
+  const bestSimilarity = findMax(matches.map(({ similarity }) => similarity));
+  return matches.find(({ similarity }) => similarity >= bestSimilarity - TIE_MARGIN);
+}
+
+function prependAlternative(food: RecognizedFood, first: FoodEstimate): RecognizedFood {
+  const alternatives = [first, ...food.alternatives.filter(({ name }) => name !== first.name)]
+    .filter(({ name }) => name !== food.name)
+    .slice(0, MAX_ALTERNATIVE_COUNT);
+  return { ...food, alternatives };
 }
 
 /** Returns the user's own name, portion and nutrients when `group` looks like one of `examples` (newest first). */
@@ -26,20 +40,26 @@ export function applyCorrection(
   examples: readonly ScoredExample[],
 ): RecognizedFood {
   const { name, grams, units } = food;
-  const matches = examples.flatMap((example) => {
+  const candidates = examples.flatMap((example) => {
     const similarity = calculateDotProduct(example.embedding, group.embedding);
-    const isMatch =
-      similarity >= MIN_SIMILARITY &&
-      (example.food.name === name ||
-        calculateCorrelation(example.similarities, group.similarities) >= MIN_SCORE_CORRELATION);
-    return isMatch ? [{ ...example, similarity }] : [];
+    if (similarity < MIN_SIMILARITY) return [];
+    const correlation = calculateCorrelation(example.similarities, group.similarities);
+    return [{ food: example.food, similarity, correlation }];
   });
-  const bestSimilarity = findMax(matches.map(({ similarity }) => similarity));
-  const match = matches.find(({ similarity }) => similarity >= bestSimilarity - TIE_MARGIN);
-  if (!match) return food;
+  const match = selectMatch(
+    candidates.filter(
+      (example) => example.food.name === name || example.correlation >= MIN_SCORE_CORRELATION,
+    ),
+  );
+  if (!match) {
+    const nearMatch = selectMatch(
+      candidates.filter(({ correlation }) => correlation >= MIN_ALTERNATIVE_CORRELATION),
+    );
+    return nearMatch ? prependAlternative(food, nearMatch.food) : food;
+  }
   // The model's own answer comes first among the alternatives, so a wrong match costs one tap.
-  const alternatives = [{ name, grams, units, ...pickNutrients(food) }, ...food.alternatives]
-    .filter((alternative) => alternative.name !== match.food.name)
-    .slice(0, MAX_ALTERNATIVE_COUNT);
-  return { ...food, ...match.food, alternatives, confidence: Math.min(1, match.similarity), isLearned: true };
+  return prependAlternative(
+    { ...food, ...match.food, confidence: Math.min(1, match.similarity), isLearned: true },
+    { name, grams, units, ...pickNutrients(food) },
+  );
 }
