@@ -102,10 +102,19 @@ export function roundPortion({ units: [unit] }: VocabularyFood, grams: number): 
   return clampValue(Math.round(grams / step) * step, MIN_GRAMS, MAX_GRAMS);
 }
 
+/** A minor group that borders closely on other food, such as the fruit on a cake, is a part of that food. */
+function isPartOfLargerFood({ patches, share }: FoodGroup, { regions }: SegmentedPhoto): boolean {
+  const otherPatches = regions
+    .flatMap((region) => region.patches)
+    .filter((patch) => !patches.includes(patch));
+  return share < 0.5 && measureContact(patches, otherPatches) >= MAX_SEPARATE_CONTACT;
+}
+
 /** Returns the weight of a whole pizza, loaf or apple when the photo shows one, and 0 for a slice. */
 export function getMinimumGrams(food: VocabularyFood, group: FoodGroup, photo: SegmentedPhoto): number {
   const embedding = sumVectors([group.embedding, photo.mealEmbedding], [0.5, 0.5]);
   const isWhole =
     food.wholeDirection && calculateDotProduct(embedding, food.wholeDirection) > MIN_WHOLE_SIMILARITY;
-  return isWhole ? findWholeUnit(food)!.grams : 0;
+  if (!isWhole || (food.category !== 'fruit' && isPartOfLargerFood(group, photo))) return 0;
+  return findWholeUnit(food)!.grams;
 }

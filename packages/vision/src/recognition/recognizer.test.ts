@@ -86,6 +86,19 @@ describe('portions', () => {
     expect((await recognizeFood([createRegion({ Pizza: 0.14, slice: 0.02 })])).grams).toBe(214);
   });
 
+  it.each([
+    ['inside a larger food', [...listPatches(0, 6), ...listPatches(9, 15)], false],
+    ['apart from a larger food', listPatches(0, 5), true],
+  ])('of a pizza %s follow from whether it is a food of its own', async (_, otherPatches, isWhole) => {
+    const { foods } = await recognizePhotos([
+      createPhoto([
+        createRegion({ Broccoli: 0.14 }, otherPatches),
+        createRegion({ Pizza: 0.14, whole: 0.03 }, listPatches(6, 9)),
+      ]),
+    ]);
+    expect(foods.find(({ name }) => name === 'Pizza').grams === 856).toBe(isWhole);
+  });
+
   it('are at least one piece of a whole fruit, however little of the plate it covers', async () => {
     expect((await recognizeFood([createRegion({ Apple: 0.14, whole: 0.02 }, listPatches(7, 9))])).grams).toBe(
       182,
