@@ -99,3 +99,13 @@ export function measureContact(patches: readonly number[], otherPatches: readonl
   const outline = patches.flatMap(getNeighbors).filter((patch) => !members.has(patch));
   return outline.filter((patch) => others.has(patch)).length / Math.max(1, outline.length);
 }
+
+/** Returns the patches that lie between two of `patches` in both their row and their column. */
+export function findEnclosedPatches(patches: readonly number[]): number[] {
+  return ALL_PATCHES.filter((patch) =>
+    [getRow, getColumn].every((getLine) => {
+      const line = patches.filter((other) => getLine(other) === getLine(patch));
+      return line.some((other) => other < patch) && line.some((other) => other > patch);
+    }),
+  );
+}

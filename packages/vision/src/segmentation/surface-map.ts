@@ -1,5 +1,5 @@
 import { calculateSum } from '../math/statistics.ts';
-import { ALL_PATCHES, findBoundingBox, findComponents, type Box } from './patch-grid.ts';
+import { ALL_PATCHES, findBoundingBox, findComponents, findEnclosedPatches, type Box } from './patch-grid.ts';
 import { classifySurface, type SurfaceClassifier } from './surface-classifier.ts';
 
 /** A group of food patches this much smaller than the largest is a crumb or a classification error. */
@@ -53,5 +53,8 @@ export function measureFoodArea({ box, food }: SurfaceMap, patches: readonly num
 export function measureContainerArea({ box, food, tableware }: SurfaceMap): number {
   const coverages = ALL_PATCHES.map((patch) => food[patch]! + tableware[patch]!);
   const [patches = []] = findComponents(ALL_PATCHES.filter((patch) => coverages[patch]! > 0.5));
-  return measureArea(box, coverages, patches);
+  // A container has no holes, but its glare and shadows are often classified as background.
+  const enclosedPatches = findEnclosedPatches(patches);
+  for (const patch of enclosedPatches) coverages[patch] = 1;
+  return measureArea(box, coverages, [...new Set([...patches, ...enclosedPatches])]);
 }
