@@ -8,7 +8,7 @@ import type { FoodGroup } from './group-regions.ts';
 import { containsWords } from './name-words.ts';
 
 // Scores are cosines: a plainly visible food leads an unrelated one by about 0.1, and 0.005 is a tie.
-const COMMONNESS_BONUS = 0.004;
+const COMMONNESS_BONUS = 0.0064;
 const AVERAGE_COMMONNESS = 3;
 const DIET_PENALTY = 0.005;
 const NAMED_FOOD_BONUS = 0.06;
