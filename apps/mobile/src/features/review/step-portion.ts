@@ -13,7 +13,7 @@ function selectStep(food: FoodItem, unit: PortionUnit): number {
   if (!isStandardUnit(unit) || unit === OUNCE_UNIT) return unit.grams / 2;
   // A row that says "2 slices" steps through slices even while the field shows grams.
   const measure = findHouseholdMeasure(food);
-  if (measure) return measure.unit.grams / (measure.count > 2 ? 1 : 2);
+  if (measure && measure.count > 0.5) return measure.unit.grams / (measure.count > 2 ? 1 : 2);
   return unit.grams * (food.grams > 200 ? 50 : food.grams > 30 ? 10 : 5);
 }
 
