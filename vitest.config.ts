@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
 const DATABASE_TESTS = '{apps/server,test}/**/*.test.ts';
@@ -5,6 +6,8 @@ const DATABASE_TESTS = '{apps/server,test}/**/*.test.ts';
 // `*.test.ts` runs under Node with Vitest; `*.test.tsx` runs under jest-expo; `*.spec.ts` runs in Chromium.
 export default defineConfig({
   test: {
+    // Each worker opens connection pools, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 4),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000, interval: 20 } },

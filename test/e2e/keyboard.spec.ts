@@ -36,8 +36,8 @@ test('signs in, logs and corrects a meal, and opens a report with the keyboard a
   await page.goto('/');
   await expectNewScreen('Welcome', 'Snap it.');
   await operateControl(app.getButton('Sign in'));
-  await expect(app.getField('Email')).toBeFocused();
-  for (const text of [email, TEST_PASSWORD]) {
+  for (const [label, text] of Object.entries({ Email: email, Password: TEST_PASSWORD })) {
+    await expect(app.getField(label)).toBeFocused();
     await keyboard.insertText(text);
     await keyboard.press('Enter');
   }

@@ -234,3 +234,9 @@ test("the browser's Back button on Review shows the same confirmation as Cancel"
   await app.saveMeal();
   await app.expectRingKcal('816');
 });
+
+test('the address of a draft that no longer exists leads to one Home screen', async ({ app, page }) => {
+  await page.goto('/review?mealId=missing');
+  await app.expectRingKcal('0');
+  await expect(page.getByRole('button', { name: 'Previous day', includeHidden: true })).toHaveCount(1);
+});

@@ -1,4 +1,4 @@
-import { Redirect, router, useFocusEffect, useLocalSearchParams, type Href } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams, type Href } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
 import { navigateBack } from '../../ui/screen-header';
@@ -40,8 +40,9 @@ const DraftNavigation = observer(function DraftNavigation({
 
   useFocusEffect(
     useCallback(() => {
-      if (!draft) return;
-      if (outcome === 'saved') {
+      // Home is already below this screen, so a redirect would mount a second one.
+      if (!draft) router.dismissTo('/');
+      else if (outcome === 'saved') {
         selectDate(draft.meal.localDate);
         router.dismissTo('/');
       } else if (outcome === 'discarded') navigateBack();
@@ -49,7 +50,7 @@ const DraftNavigation = observer(function DraftNavigation({
     }, [draft, outcome, isOtherScreenDue, selectDate]),
   );
 
-  return draft ? <Content draft={draft} /> : <Redirect href="/" />;
+  return draft && <Content draft={draft} />;
 });
 
 export function DraftRoute(props: DraftRouteProps): ReactNode {
