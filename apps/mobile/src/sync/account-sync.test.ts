@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { EMPTY_SYNC_RESPONSE } from '@meal-logging/domain/sync';
 import { createTestMeal } from '@meal-logging/domain/test';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { EMPTY_SYNC_RESPONSE } from '../../test/fakes/empty-account-api-client';
 import { FakeNetworkMonitor } from '../../test/fakes/fake-network-monitor';
 import { FakePhotoFiles } from '../../test/fakes/fake-photo-files';
 import { FakePhotoStore } from '../../test/fakes/fake-photo-store';

@@ -1,5 +1,10 @@
 import { addLocalDays, formatLocalDate } from '@meal-logging/domain';
-import { syncResponseSchema, type SyncRequest, type SyncResponse } from '@meal-logging/domain/sync';
+import {
+  EMPTY_SYNC_RESPONSE,
+  syncResponseSchema,
+  type SyncRequest,
+  type SyncResponse,
+} from '@meal-logging/domain/sync';
 import { applySyncResponse } from '../database/apply-sync-response';
 import type { ChangeTopic, Queries } from '../database/database';
 import { createRepositories } from '../database/repositories';
@@ -64,11 +69,8 @@ async function sendRequest(context: SyncContext, token: string, body: SyncReques
     // A record that exceeds a page is sent alone, so a 413 rejects that record and must block no other.
     if (getErrorCode(error) !== 'payload_too_large' || body.mutations.length !== 1) throw error;
     return {
-      isResetRequired: false,
-      acknowledgements: [],
+      ...EMPTY_SYNC_RESPONSE,
       rejections: body.mutations.map(({ sequence }) => ({ sequence, message: String(error) })),
-      missingPhotos: [],
-      changes: [],
       cursor: body.cursor,
       hasMore: true,
     };

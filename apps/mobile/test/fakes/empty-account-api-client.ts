@@ -1,15 +1,5 @@
-import type { SyncResponse } from '@meal-logging/domain/sync';
+import { EMPTY_SYNC_RESPONSE } from '@meal-logging/domain/sync';
 import { ApiClient } from '../../src/services/api/api-client';
-
-export const EMPTY_SYNC_RESPONSE: SyncResponse = {
-  isResetRequired: false,
-  acknowledgements: [],
-  rejections: [],
-  missingPhotos: [],
-  changes: [],
-  cursor: null,
-  hasMore: false,
-};
 
 /** Answers a pull as the server does for a new account, so a first sign-in proceeds. Other requests fail. */
 export function createEmptyAccountApiClient() {

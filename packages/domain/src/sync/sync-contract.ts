@@ -80,3 +80,13 @@ export const syncResponseSchema = object({
   hasMore: boolean().required(),
 }).strict();
 export type SyncResponse = InferType<typeof syncResponseSchema>;
+
+export const EMPTY_SYNC_RESPONSE: SyncResponse = {
+  isResetRequired: false,
+  acknowledgements: [],
+  rejections: [],
+  missingPhotos: [],
+  changes: [],
+  cursor: null,
+  hasMore: false,
+};

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import type { Meal } from '@meal-logging/domain';
 import {
+  EMPTY_SYNC_RESPONSE,
   formatRecordKey,
   syncRequestSchema,
   type Acknowledgement,
@@ -17,16 +18,6 @@ import { pullChanges, convertToServerRecord } from './pull-changes.ts';
 import { findHead, isKnownCursor } from './sync-counter.ts';
 import { validateMutations, type ValidMutation } from './validate-mutations.ts';
 import { applyMutations } from './write-records.ts';
-
-const EMPTY_RESPONSE: SyncResponse = {
-  isResetRequired: false,
-  acknowledgements: [],
-  rejections: [],
-  missingPhotos: [],
-  changes: [],
-  cursor: null,
-  hasMore: false,
-};
 
 function createAcknowledgement(mutation: ValidMutation, stored: StoredRecord | undefined): Acknowledgement {
   assert(stored);
@@ -54,9 +45,9 @@ export function registerSyncModule(app: FastifyInstance, { config, database, now
         cursor.version === cursor.head.version &&
         isDeepStrictEqual(cursor.head, await findHead(database, userId));
       // Most requests are polls by a device that has everything.
-      if (isAtHead && body.mutations.length === 0) return { ...EMPTY_RESPONSE, cursor };
+      if (isAtHead && body.mutations.length === 0) return { ...EMPTY_SYNC_RESPONSE, cursor };
       if (!isAtHead && !(await isKnownCursor(database, userId, cursor))) {
-        return { ...EMPTY_RESPONSE, isResetRequired: true, hasMore: true };
+        return { ...EMPTY_SYNC_RESPONSE, isResetRequired: true, hasMore: true };
       }
     }
 
